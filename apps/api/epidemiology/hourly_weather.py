@@ -1,0 +1,56 @@
+"""The merged hourly weather series that every model reads."""
+
+import math
+from dataclasses import dataclass
+from datetime import datetime, timedelta
+from enum import IntEnum
+
+from epidemiology.arrays import FloatArray, IntArray
+
+HOUR = timedelta(hours=1)
+HOURS_PER_DAY = 24
+
+
+class HourSource(IntEnum):
+    """Values of `HourlyWeather.source`."""
+
+    NONE = 0
+    STATION = 1
+    FORECAST = 2
+
+
+@dataclass(frozen=True, slots=True, eq=False)
+class HourlyWeather:
+    """Consecutive past and forecast hours, in arrays of equal length. NaN is unknown, never dry.
+
+    Element `i` covers the hour that ends at `start + (i + 1) h`. The running hour holds what the
+    station has measured so far, or else the forecast.
+    """
+
+    start: datetime  # Start of element 0: a whole hour in UTC.
+    air_temp_c: FloatArray  # Mean of the hour.
+    rel_humidity_pct: FloatArray  # Mean of the hour, without calibration.
+    rain_mm: FloatArray  # Total of the hour.
+    leaf_wetness_min: FloatArray  # Wet minutes of the hour; NaN without a sensor.
+    wind_speed_kmh: FloatArray  # Mean of the hour; NaN excludes no spray hour.
+    source: IntArray  # `HourSource` of each hour.
+    # Mean station humidity minus forecast humidity, already limited to ±5 points.
+    humidity_bias_pct: float = 0.0
+    # The forecast service's rain in the hours of a possibly blocked gauge, NaN in all others.
+    substitute_rain_mm: FloatArray | None = None
+
+    @property
+    def hour_count(self) -> int:
+        return len(self.air_temp_c)
+
+    def get_time(self, offset_hours: float) -> datetime:
+        """Return `start + offset_hours`: element `i` starts at offset `i` and ends at `i + 1`."""
+        return self.start + HOUR * offset_hours
+
+    def get_offset_hours(self, time: datetime) -> float:
+        """Return the hours from `start` to `time`."""
+        return (time - self.start) / HOUR
+
+    def get_index(self, time: datetime) -> int:
+        """Return the index of the hour that contains or ends at `time`; it may be out of range."""
+        return math.ceil(self.get_offset_hours(time)) - 1

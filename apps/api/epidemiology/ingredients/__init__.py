@@ -1,0 +1,1 @@
+"""Active ingredients: the catalogue and the matching of typed names."""

@@ -1,0 +1,82 @@
+"""What the engine needs to know about a vineyard unit. Every datetime is timezone-aware."""
+
+from collections.abc import Collection, Sequence
+from dataclasses import dataclass
+from datetime import date, datetime
+from uuid import UUID
+
+from epidemiology.diseases import DEFAULT_MONITORED_DISEASES, Disease
+from epidemiology.ingredients.types import DepositLimits
+from epidemiology.results.infection import InfectionOutcome
+
+
+@dataclass(frozen=True, slots=True)
+class Site:
+    """The position that defines local days, darkness and the start of the season."""
+
+    latitude: float  # Degrees north.
+    longitude: float  # Degrees east.
+    time_zone: str  # IANA name, such as "Europe/Zurich".
+
+
+@dataclass(frozen=True, slots=True)
+class GrowthObservation:
+    """A dated growth stage, from the unit form or from a scouting."""
+
+    observed_at: datetime  # For a scouting, the start of its local date.
+    bbch_stage: int  # 0 to 97.
+    shoot_length_cm: float | None = None  # None for a scouting.
+
+
+@dataclass(frozen=True, slots=True)
+class AppliedTreatment:
+    applied_at: datetime
+    active_ingredient: str  # As typed; a mixture names several.
+    target_disease: Disease | None  # None for "other".
+    area_ha: float  # Treated area.
+    protection_days: int
+    re_entry_hours: float | None = None  # From the label.
+    id: UUID | None = None  # Returned in the protection results.
+    deposit_limits: DepositLimits | None = None  # Replaces the limits of the ingredient's class.
+
+
+@dataclass(frozen=True, slots=True)
+class ScoutingVisit:
+    unit_id: UUID
+    date: date  # Local date.
+    disease: Disease | None  # None for "other".
+    symptoms: bool
+
+
+@dataclass(frozen=True, slots=True)
+class CanopyScan:
+    taken_at: datetime
+    stress_flag: bool  # NDVI more than 0.1 below the unit's 30-day mean.
+
+
+@dataclass(frozen=True, slots=True)
+class PreviousEvent:
+    """The fields of a stored `InfectionEvent` that the next computation carries over."""
+
+    id: UUID
+    disease: Disease
+    started_at: datetime
+    ended_at: datetime
+    first_warned_at: datetime | None
+    outcome: InfectionOutcome | None
+
+
+@dataclass(frozen=True, slots=True, kw_only=True)
+class UnitInputs:
+    """One unit's records, in any order. Records of earlier seasons are allowed and not needed."""
+
+    unit_id: UUID  # Namespace of the ids of new infection events.
+    area_ha: float
+    created_at: datetime
+    growth_observations: Sequence[GrowthObservation]  # The unit's own and its scoutings'.
+    treatments: Sequence[AppliedTreatment] = ()
+    scoutings: Sequence[ScoutingVisit] = ()  # Of this unit.
+    farm_scoutings: Sequence[ScoutingVisit] = ()  # Of the farm's other units.
+    scans: Sequence[CanopyScan] = ()
+    monitored_diseases: Collection[Disease] = DEFAULT_MONITORED_DISEASES
+    previous_events: Sequence[PreviousEvent] = ()  # This season's, and older ones still open.
