@@ -1,0 +1,14 @@
+import type { Role } from '../../api/types';
+
+export const ROLE_LABELS: Record<Role, string> = {
+  owner: 'Owner',
+  agronomist: 'Agronomist',
+  technician: 'Technician',
+};
+
+export const ROLE_DESCRIPTIONS: Record<Role, string> = {
+  owner: 'Can do everything, including editing or deleting the farm, its units and its members.',
+  agronomist: 'Sees the whole farm, logs treatments and scoutings, and can edit any scouting.',
+  technician:
+    'Sees the whole farm, logs treatments and scoutings, can edit any treatment, links stations and imports scans.',
+};

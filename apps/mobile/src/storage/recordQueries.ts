@@ -1,0 +1,50 @@
+import type { EntityName, EntityRecords } from '../api/types';
+import type { DatabaseReader } from './LocalDatabase';
+
+export interface RecordFilter {
+  farmId?: string;
+  unitId?: string;
+}
+
+/** Parses the `data` column of a row of `_entity`. */
+export function parseRecord<Entity extends EntityName>(
+  _entity: Entity,
+  data: string,
+): EntityRecords[Entity] {
+  return JSON.parse(data) as EntityRecords[Entity];
+}
+
+export async function getRecord<Entity extends EntityName>(
+  database: DatabaseReader,
+  entity: Entity,
+  id: string,
+): Promise<EntityRecords[Entity] | null> {
+  const [row] = await database.selectRows<{ data: string }>(
+    'SELECT data FROM records WHERE entity = ? AND id = ?',
+    [entity, id],
+  );
+  return row ? parseRecord(entity, row.data) : null;
+}
+
+/** Lists the matching records, newest first. */
+export async function listRecords<Entity extends EntityName>(
+  database: DatabaseReader,
+  entity: Entity,
+  { farmId, unitId }: RecordFilter = {},
+): Promise<EntityRecords[Entity][]> {
+  const conditions = ['entity = ?'];
+  const parameters: string[] = [entity];
+  if (farmId !== undefined) {
+    conditions.push('farm_id = ?');
+    parameters.push(farmId);
+  }
+  if (unitId !== undefined) {
+    conditions.push('unit_id = ?');
+    parameters.push(unitId);
+  }
+  const rows = await database.selectRows<{ data: string }>(
+    `SELECT data FROM records WHERE ${conditions.join(' AND ')} ORDER BY sort_time DESC, id`,
+    parameters,
+  );
+  return rows.map((row) => parseRecord(entity, row.data));
+}

@@ -1,0 +1,3 @@
+import type { PostPullStep } from './SyncContext';
+
+export const POST_PULL_STEPS: readonly PostPullStep[] = [];

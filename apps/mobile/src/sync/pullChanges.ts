@@ -1,0 +1,45 @@
+import type { ChangeTopic } from '../storage/ChangeTopic';
+import { type Change, isParentEntity, storeChanges } from '../storage/serverRecords';
+import { getSyncState, storeCursor, storeLastSyncedAt } from '../storage/syncState';
+import { deleteAcceptedMutations } from './outbox';
+import type { SyncContext } from './SyncContext';
+
+interface ChangePage {
+  changes: Change[];
+  cursor: string;
+  hasMore: boolean;
+}
+
+function getChangeTopic({ entity, deleted }: Change): ChangeTopic {
+  return deleted && isParentEntity(entity) ? 'all' : entity;
+}
+
+/** Stores the page with its cursor in one transaction, so an interrupted pull resumes after it. */
+async function storePage(
+  { database, getNowMs, notifyChange }: SyncContext,
+  page: ChangePage,
+): Promise<void> {
+  const topics = page.changes.map(getChangeTopic);
+  await database.runTransaction(async (transaction) => {
+    await storeChanges(transaction, page.changes);
+    await storeCursor(transaction, page.cursor);
+    if (page.hasMore) return;
+    // Push and pull never overlap, so the feed has now delivered every accepted mutation's result.
+    topics.push(...(await deleteAcceptedMutations(transaction)));
+    await storeLastSyncedAt(transaction, new Date(getNowMs()).toISOString());
+  });
+  await notifyChange(topics);
+}
+
+/** Reads the change feed from the stored cursor to its end. */
+export async function pullChanges(context: SyncContext): Promise<void> {
+  let hasMore = true;
+  while (hasMore) {
+    const state = await getSyncState(context.database);
+    const { data: page } = await context.apiClient.get<ChangePage>('/sync', {
+      params: { since: state?.cursor },
+    });
+    await storePage(context, page);
+    hasMore = page.hasMore;
+  }
+}

@@ -1,0 +1,81 @@
+import { ApiError } from '../api/ApiError';
+import { getErrorMessage } from '../api/getErrorMessage';
+import { acceptMutations, deleteMutations, listPendingMutations, type Mutation } from './outbox';
+import { hasLocalPhotos, uploadPhotos } from './photoUploads';
+import { REJECTION_STATUSES, storeRejections } from './rejections';
+import type { SyncContext } from './SyncContext';
+
+const MAX_BATCH_SIZE = 500;
+
+interface MutationResult {
+  mutationId: string;
+  status: number;
+  record: object | null;
+  error?: unknown;
+}
+
+const isAccepted = ({ status }: MutationResult): boolean => status >= 200 && status < 300;
+const isRejected = ({ status }: MutationResult): boolean => REJECTION_STATUSES.includes(status);
+
+function createResultError({ status, error }: MutationResult): ApiError {
+  return new ApiError('http', { status, data: error });
+}
+
+/**
+ * Returns the next mutations to send. A mutation with local photos starts a new batch, because
+ * the upload requires its unit, which an earlier mutation may create.
+ */
+async function prepareBatch(context: SyncContext): Promise<Mutation[]> {
+  const [first, ...others] = await listPendingMutations(context.database, MAX_BATCH_SIZE);
+  if (!first) return [];
+  const endIndex = others.findIndex(hasLocalPhotos);
+  return [
+    hasLocalPhotos(first) ? await uploadPhotos(context, first) : first,
+    ...(endIndex === -1 ? others : others.slice(0, endIndex)),
+  ];
+}
+
+async function sendBatch({ apiClient }: SyncContext, batch: Mutation[]): Promise<MutationResult[]> {
+  const mutations = batch.map((mutation) =>
+    mutation.operation === 'delete' ? { ...mutation, record: { id: mutation.record.id } } : mutation,
+  );
+  const { data } = await apiClient.post<{ results: MutationResult[] }>('/sync', { mutations });
+  if (data.results.length !== batch.length) {
+    throw new Error(`POST /sync returned ${data.results.length} results, expected ${batch.length}`);
+  }
+  return data.results;
+}
+
+async function storeResults({ database }: SyncContext, results: MutationResult[]): Promise<void> {
+  const rejections = results.filter(isRejected).map((result) => ({
+    mutationId: result.mutationId,
+    message: getErrorMessage(createResultError(result)),
+  }));
+  await database.runTransaction(async (transaction) => {
+    await acceptMutations(transaction, results.filter(isAccepted));
+    if (rejections.length === 0) return;
+    await storeRejections(transaction, rejections);
+    await deleteMutations(
+      transaction,
+      rejections.map(({ mutationId }) => mutationId),
+    );
+  });
+}
+
+/** Sends the outbox in order until it is empty, and returns the number of mutations sent. */
+export async function pushMutations(context: SyncContext): Promise<number> {
+  let sentCount = 0;
+  let batch = await prepareBatch(context);
+  while (batch.length > 0) {
+    const results = await sendBatch(context, batch);
+    await storeResults(context, results);
+    await context.notifyChange(
+      results.some(isRejected) ? ['all'] : ['outbox', 'rejections', ...batch.map(({ entity }) => entity)],
+    );
+    const failure = results.find((result) => !isAccepted(result) && !isRejected(result));
+    if (failure) throw createResultError(failure);
+    sentCount += batch.length;
+    batch = await prepareBatch(context);
+  }
+  return sentCount;
+}
