@@ -1,0 +1,35 @@
+"""The Celery application. Beat's schedule is the PERIODIC_TASKS list of every app's tasks module."""
+
+import os
+from typing import Any
+
+from celery import Celery
+from celery.signals import beat_init
+
+from common.discovery import collect_declarations
+from common.tasks import PeriodicTask
+
+os.environ.setdefault("DJANGO_SETTINGS_MODULE", "config.settings")
+
+celery_app = Celery("rowrose")
+celery_app.config_from_object("django.conf:settings", namespace="CELERY")
+celery_app.autodiscover_tasks()
+
+
+def get_periodic_tasks() -> list[PeriodicTask]:
+    return collect_declarations("tasks", "PERIODIC_TASKS")
+
+
+@beat_init.connect
+def schedule_periodic_tasks(sender: Any, **_kwargs: Any) -> None:
+    sender.scheduler.update_from_dict(
+        {
+            periodic_task.task.name: {
+                "task": periodic_task.task.name,
+                "schedule": periodic_task.interval,
+                # Runs that were queued while no worker was up are discarded, except the last one.
+                "options": {"expires": periodic_task.interval.total_seconds()},
+            }
+            for periodic_task in get_periodic_tasks()
+        }
+    )

@@ -1,0 +1,84 @@
+"""Base classes of the entities that an app lists as SYNC_ENTITIES in its sync_entities module."""
+
+import hashlib
+import json
+from abc import ABC, abstractmethod
+from collections.abc import Iterable
+from functools import cached_property
+from typing import Any, Generic, TypeVar
+from uuid import UUID
+
+from django.db.models import Model, QuerySet
+from rest_framework.exceptions import NotFound, PermissionDenied
+from rest_framework.serializers import Serializer
+
+from accounts.models import User
+from sync.feed import lock_scopes
+
+ModelT = TypeVar("ModelT", bound=Model)
+Record = dict[str, Any]
+
+
+class Entity:
+    name: str
+    serializer_class: type[Serializer[Any]]
+
+
+class ReferenceEntity(Entity, ABC):
+    """One record, the same for every user, that changes only with a release. Its id is RECORD_ID."""
+
+    RECORD_ID = "current"
+
+    @abstractmethod
+    def build_record(self) -> Record: ...
+
+    @cached_property
+    def record(self) -> Record:
+        return {**self.build_record(), "id": self.RECORD_ID}
+
+    @cached_property
+    def digest(self) -> str:
+        return hashlib.sha256(json.dumps(self.record, sort_keys=True).encode()).hexdigest()[:12]
+
+
+class SyncEntity(Entity, Generic[ModelT]):
+    """Records that devices read through the change feed."""
+
+    queryset: QuerySet[ModelT]
+
+    def serialize_records(self, instances: Iterable[ModelT]) -> list[Record]:
+        """Return one record per instance, in order, in the shape of `serializer_class`."""
+        return list(self.serializer_class(many=True).to_representation(instances))  # type: ignore[arg-type]
+
+
+class WritableSyncEntity(SyncEntity[ModelT], ABC):
+    """Records that devices also write. The model has an `updated_at` field.
+
+    sync.mutations checks that the user follows the scope, locks it, resolves conflicts and validates
+    the record. The write methods publish their own changes. `fields` includes `updated_at`.
+    """
+
+    @abstractmethod
+    def get_scope_id(self, instance: ModelT) -> UUID: ...
+
+    def find_new_record_scope_id(self, record: Record) -> UUID | None:
+        """Return the scope in which the unvalidated `record` would be created, or None for a new scope."""
+        raise NotFound
+
+    def lock_scope(self, scope_id: UUID) -> None:
+        lock_scopes([scope_id])
+
+    def authorize_upsert(self, user: User, scope_id: UUID, instance: ModelT | None) -> None:
+        """Raise PermissionDenied unless `user` may write `instance`; None is a new record."""
+
+    def authorize_delete(self, user: User, scope_id: UUID, instance: ModelT) -> None:
+        self.authorize_upsert(user, scope_id, instance)
+
+    def create_record(self, user: User, record_id: UUID, fields: Record) -> None:
+        raise NotFound
+
+    @abstractmethod
+    def update_record(self, user: User, instance: ModelT, fields: Record) -> None: ...
+
+    def delete_record(self, instance: ModelT) -> None:
+        raise PermissionDenied("This record cannot be deleted.")
