@@ -1,10 +1,9 @@
-export const MAX_PHOTO_SIZE_BYTES = 10 * 1024 * 1024;
+// These keep any photo far below the server's upload limit of 10 MB.
+export const MAX_PHOTO_EDGE_PX = 2048;
+export const PHOTO_JPEG_QUALITY = 0.8;
 
 export type PhotoPickResult =
-  | { status: 'picked'; uris: string[] }
-  | { status: 'cancelled' }
-  | { status: 'denied' }
-  | { status: 'too_large' };
+  { status: 'picked'; uris: string[] } | { status: 'cancelled' } | { status: 'denied' };
 
 export interface PhotoSource {
   uri: string;
