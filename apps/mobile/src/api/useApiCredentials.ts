@@ -14,8 +14,5 @@ export interface ApiCredentials {
 export function useApiCredentials(): ApiCredentials {
   const baseUrl = useServices().config.apiUrl;
   const { token } = useSession();
-  return useMemo(
-    () => ({ baseUrl, token, headers: getAuthorizationHeaders(token) }),
-    [baseUrl, token],
-  );
+  return useMemo(() => ({ baseUrl, token, headers: getAuthorizationHeaders(token) }), [baseUrl, token]);
 }

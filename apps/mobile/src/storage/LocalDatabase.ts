@@ -30,8 +30,7 @@ export function createLocalDatabase(connection: SqlDatabase): LocalDatabase {
 
   const transaction: Transaction = {
     selectRows: (sql, parameters = []) => connection.getAllAsync(sql, parameters),
-    executeStatement: async (sql, parameters = []) =>
-      (await connection.runAsync(sql, parameters)).changes,
+    executeStatement: async (sql, parameters = []) => (await connection.runAsync(sql, parameters)).changes,
     executeScript: (sql) => connection.execAsync(sql),
   };
 

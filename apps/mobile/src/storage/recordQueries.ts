@@ -7,10 +7,7 @@ export interface RecordFilter {
 }
 
 /** Parses the `data` column of a row of `_entity`. */
-export function parseRecord<Entity extends EntityName>(
-  _entity: Entity,
-  data: string,
-): EntityRecords[Entity] {
+export function parseRecord<Entity extends EntityName>(_entity: Entity, data: string): EntityRecords[Entity] {
   return JSON.parse(data) as EntityRecords[Entity];
 }
 

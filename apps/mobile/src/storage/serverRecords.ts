@@ -14,10 +14,7 @@ export function isParentEntity(entity: EntityName): boolean {
 }
 
 /** Stores a page of the change feed with at most three statements, whatever its size. */
-export async function storeChanges(
-  transaction: Transaction,
-  changes: readonly Change[],
-): Promise<void> {
+export async function storeChanges(transaction: Transaction, changes: readonly Change[]): Promise<void> {
   const upserts = changes.filter((change) => !change.deleted);
   const tombstones = changes.filter((change) => change.deleted);
   const parentIds = tombstones.filter(({ entity }) => isParentEntity(entity)).map(({ id }) => id);

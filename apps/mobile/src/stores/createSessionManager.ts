@@ -52,7 +52,10 @@ export function createSessionManager(services: Services, database: LocalDatabase
       postPullSteps: POST_PULL_STEPS,
     });
     useSettingsStore.setState({ unitSystem: user.unitSystem });
-    useSessionStore.setState({ session: { id: ids.createId(), token, user, syncEngine, queryClient }, expiredUser: null });
+    useSessionStore.setState({
+      session: { id: ids.createId(), token, user, syncEngine, queryClient },
+      expiredUser: null,
+    });
   }
 
   function deactivateSession(expiredUser: User | null): void {

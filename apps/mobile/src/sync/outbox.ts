@@ -32,10 +32,7 @@ export async function enqueueMutation(
 }
 
 /** Lists the first `maxCount` mutations that the server has not accepted, oldest first. */
-export async function listPendingMutations(
-  database: DatabaseReader,
-  maxCount: number,
-): Promise<Mutation[]> {
+export async function listPendingMutations(database: DatabaseReader, maxCount: number): Promise<Mutation[]> {
   const rows = await database.selectRows<Omit<Mutation, 'record'> & { data: string }>(
     `SELECT mutation_id AS mutationId, entity, operation, data
      FROM outbox WHERE NOT is_accepted ORDER BY sequence LIMIT ?`,

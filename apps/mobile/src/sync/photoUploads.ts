@@ -63,9 +63,7 @@ export async function uploadPhotos(context: SyncContext, mutation: Mutation): Pr
   const { mutationId, record } = mutation;
   const photoUrls: string[] = [];
   for (const uri of record.photoUrls ?? []) {
-    const result = isLocalPhotoUri(uri)
-      ? await uploadPhoto(context, uri, record.unitId ?? '')
-      : { url: uri };
+    const result = isLocalPhotoUri(uri) ? await uploadPhoto(context, uri, record.unitId ?? '') : { url: uri };
     if ('url' in result) {
       photoUrls.push(result.url);
       continue;
@@ -88,10 +86,9 @@ export async function deleteUploadedPhotoFiles({ database, photos }: SyncContext
     await photos.deletePhoto(localUri);
     // The row stays, because a form that was open during the upload still saves the local URI.
     await database.runTransaction((transaction) =>
-      transaction.executeStatement(
-        'UPDATE uploaded_photos SET has_local_file = 0 WHERE local_uri = ?',
-        [localUri],
-      ),
+      transaction.executeStatement('UPDATE uploaded_photos SET has_local_file = 0 WHERE local_uri = ?', [
+        localUri,
+      ]),
     );
   }
 }

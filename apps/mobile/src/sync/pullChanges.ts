@@ -15,10 +15,7 @@ function getChangeTopic({ entity, deleted }: Change): ChangeTopic {
 }
 
 /** Stores the page with its cursor in one transaction, so an interrupted pull resumes after it. */
-async function storePage(
-  { database, getNowMs, notifyChange }: SyncContext,
-  page: ChangePage,
-): Promise<void> {
+async function storePage({ database, getNowMs, notifyChange }: SyncContext, page: ChangePage): Promise<void> {
   const topics = page.changes.map(getChangeTopic);
   await database.runTransaction(async (transaction) => {
     await storeChanges(transaction, page.changes);

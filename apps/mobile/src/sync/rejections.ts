@@ -56,10 +56,7 @@ export async function dismissRejection(
   { sequence, kind }: Rejection,
 ): Promise<void> {
   await database.runTransaction((transaction) =>
-    transaction.executeStatement('DELETE FROM rejections WHERE sequence = ? AND kind = ?', [
-      sequence,
-      kind,
-    ]),
+    transaction.executeStatement('DELETE FROM rejections WHERE sequence = ? AND kind = ?', [sequence, kind]),
   );
   await notifyChange(['rejections']);
 }
