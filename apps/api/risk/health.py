@@ -1,0 +1,55 @@
+"""Checks of the services that risk computation depends on."""
+
+import logging
+from dataclasses import dataclass
+from datetime import timedelta
+
+from celery import current_app
+from django.db import Error as DatabaseError
+from django.utils import timezone
+from kombu.exceptions import OperationalError
+from redis import RedisError
+
+from farms.models import VineyardUnit
+from risk.models import HourlyJobHeartbeat
+
+logger = logging.getLogger(__name__)
+
+HOURLY_JOB_STALL_TIMEOUT = timedelta(hours=2)
+
+
+@dataclass(frozen=True)
+class Health:
+    database: bool
+    broker: bool
+    hourly_job: bool
+
+
+def check_health() -> Health:
+    is_broker_reachable = _ping_broker()
+    try:
+        return Health(database=True, broker=is_broker_reachable, hourly_job=not _is_hourly_job_stalled())
+    except DatabaseError as error:
+        logger.warning("The database health check failed: %s", error)
+        return Health(database=False, broker=is_broker_reachable, hourly_job=False)
+
+
+def record_hourly_job_heartbeat() -> None:
+    HourlyJobHeartbeat.objects.update_or_create(id=1, defaults={"completed_at": timezone.now()})
+
+
+def _is_hourly_job_stalled() -> bool:
+    cutoff = timezone.now() - HOURLY_JOB_STALL_TIMEOUT
+    if HourlyJobHeartbeat.objects.filter(completed_at__gt=cutoff).exists():
+        return False
+    return VineyardUnit.objects.filter(created_at__lte=cutoff).exists()
+
+
+def _ping_broker() -> bool:
+    try:
+        with current_app.connection_for_write() as broker_connection:
+            broker_connection.ensure_connection(max_retries=0)
+    except (OperationalError, RedisError) as error:
+        logger.warning("The broker health check failed: %s", error)
+        return False
+    return True

@@ -1,0 +1,64 @@
+from django.db import models
+from django.utils import timezone
+
+from farms.models import VineyardUnit
+
+
+class RecomputationRequest(models.Model):
+    """A change to a farm's inputs that no stored result includes yet.
+
+    Writers only insert, and `farm_id` is not a foreign key, so a request never waits for a lock.
+    """
+
+    farm_id = models.UUIDField(db_index=True)
+    requested_at = models.DateTimeField(default=timezone.now)
+    changed_from = models.DateTimeField(null=True)
+
+
+class HourlyJobHeartbeat(models.Model):
+    """One row: when a worker last finished a batch of the hourly job."""
+
+    completed_at = models.DateTimeField()
+
+
+class ComputedRecord(models.Model):
+    """A result of the engine. `record` is the JSON that devices receive, with snake_case keys."""
+
+    record = models.JSONField()
+
+    class Meta:
+        abstract = True
+
+
+class UnitRiskSnapshot(ComputedRecord):
+    unit = models.OneToOneField(
+        VineyardUnit, primary_key=True, on_delete=models.CASCADE, related_name="risk_snapshot"
+    )
+    computed_at = models.DateTimeField()
+
+
+class UnitHistoryRecord(ComputedRecord):
+    """A result that is rewritten only when `digest`, the hash of `record`, changes."""
+
+    id = models.UUIDField(primary_key=True)
+    unit = models.ForeignKey(VineyardUnit, on_delete=models.CASCADE, related_name="+")
+    digest = models.CharField(max_length=32)
+
+    class Meta:
+        abstract = True
+
+
+class StoredInfectionEvent(UnitHistoryRecord):
+    """The columns repeat the fields of `record` that the next computation reads."""
+
+    disease = models.CharField(max_length=32)
+    started_at = models.DateTimeField()
+    ended_at = models.DateTimeField()
+    first_warned_at = models.DateTimeField(null=True)
+    outcome = models.CharField(max_length=16, blank=True)
+
+
+class RiskSummary(UnitHistoryRecord):
+    """The daily summaries of one unit in one calendar month."""
+
+    month = models.DateField()
