@@ -1,0 +1,54 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { SpriteName } from '../constants/art';
+import { COLORS } from '../constants/colors';
+import { RADIUS, SPACING } from '../constants/spacing';
+import { AppButton, type ButtonAction } from './AppButton';
+import { AppText } from './AppText';
+import { Sprite } from './Sprite';
+
+interface EmptyStateProps {
+  sprite: SpriteName;
+  title: string;
+  message?: string;
+  action?: ButtonAction;
+}
+
+export function EmptyState({ sprite, title, message, action }: EmptyStateProps): ReactNode {
+  return (
+    <View style={styles.container}>
+      <View style={styles.art}>
+        <Sprite name={sprite} size={72} />
+      </View>
+      <AppText role="heading" variant="header" color="primary" align="center">
+        {title}
+      </AppText>
+      {message ? (
+        <AppText color="secondary" align="center" style={styles.message}>
+          {message}
+        </AppText>
+      ) : null}
+      {action && <AppButton {...action} style={styles.action} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.md,
+    paddingVertical: SPACING.xl,
+  },
+  art: {
+    marginBottom: SPACING.sm,
+    padding: SPACING.xl,
+    borderRadius: RADIUS.pill,
+    backgroundColor: COLORS.track,
+  },
+  message: { maxWidth: 300 },
+  action: { minWidth: 200, marginTop: SPACING.md },
+});

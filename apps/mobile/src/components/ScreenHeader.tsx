@@ -1,0 +1,79 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { LAYOUT } from '../constants/layout';
+import { SPACING } from '../constants/spacing';
+import { AppText } from './AppText';
+import { GlyphButton } from './GlyphButton';
+import { useLayoutSize } from './useLayoutSize';
+
+/** A longer title is set in a smaller size. */
+const MAX_LARGE_TITLE_LENGTH = 18;
+
+export interface ScreenHeaderProps {
+  title: string;
+  /** Shows a close button instead of the back button. */
+  isModal?: boolean;
+  /** Replaces the back button. */
+  headerLeft?: ReactNode;
+  headerRight?: ReactNode;
+}
+
+export function ScreenHeader({
+  title,
+  isModal = false,
+  headerLeft,
+  headerRight,
+}: ScreenHeaderProps): ReactNode {
+  const navigation = useNavigation();
+  const { width: leftWidth, onLayout: onLeftLayout } = useLayoutSize();
+  const { width: rightWidth, onLayout: onRightLayout } = useLayoutSize();
+
+  return (
+    <View style={styles.header}>
+      <View onLayout={onLeftLayout}>
+        {headerLeft ?? (
+          <GlyphButton
+            glyph={isModal ? 'close' : 'chevron-left'}
+            size={isModal ? 26 : 32}
+            accessibilityLabel={isModal ? 'Close' : 'Back'}
+            onPress={() => navigation.goBack()}
+            style={styles.backButton}
+          />
+        )}
+      </View>
+      {/* The spacers centre the title on the screen, and collapse before the title wraps. */}
+      <View style={[styles.spacer, { maxWidth: Math.max(0, rightWidth - leftWidth) }]} />
+      <AppText
+        role="heading"
+        variant={title.length > MAX_LARGE_TITLE_LENGTH ? 'title' : 'header'}
+        color="text"
+        align="center"
+        numberOfLines={2}
+        maxFontSizeMultiplier={LAYOUT.maxCompactFontScale}
+        style={styles.title}
+      >
+        {title}
+      </AppText>
+      <View style={[styles.spacer, { maxWidth: Math.max(0, leftWidth - rightWidth) }]} />
+      <View onLayout={onRightLayout} style={styles.right}>
+        {headerRight}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    minHeight: LAYOUT.headerHeight,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingHorizontal: SPACING.gutter,
+    paddingVertical: SPACING.sm,
+  },
+  backButton: { marginLeft: -SPACING.md },
+  spacer: { flexGrow: 1000 },
+  title: { flexGrow: 1, flexShrink: 1, paddingHorizontal: SPACING.xs },
+  right: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+});
