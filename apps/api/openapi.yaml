@@ -94,6 +94,173 @@ paths:
       responses:
         '204':
           description: No response body
+  /stations:
+    post:
+      operationId: stationsCreate
+      description: Devices read stations through the change feed.
+      tags:
+      - stations
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/StationCreationRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CreatedStation'
+          description: ''
+  /stations/{externalId}/readings:
+    post:
+      operationId: stationsReadingsCreate
+      description: 'Stores a station''s readings. The header `Authorization: Bearer
+        KEY` carries the station''s key.'
+      parameters:
+      - in: path
+        name: externalId
+        schema:
+          type: string
+        required: true
+      tags:
+      - stations
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ReadingBatchRequest'
+        required: true
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/IngestResult'
+          description: ''
+  /stations/{stationId}:
+    patch:
+      operationId: stationsPartialUpdate
+      description: Devices read stations through the change feed.
+      parameters:
+      - in: path
+        name: stationId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - stations
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedStationUpdateRequest'
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Station'
+          description: ''
+    delete:
+      operationId: stationsDestroy
+      description: Devices read stations through the change feed.
+      parameters:
+      - in: path
+        name: stationId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - stations
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+  /stations/{stationId}/imports:
+    post:
+      operationId: stationsImportsCreate
+      parameters:
+      - in: path
+        name: stationId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - stations
+      requestBody:
+        content:
+          multipart/form-data:
+            schema:
+              $ref: '#/components/schemas/StationFileRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '202':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/StationImport'
+          description: ''
+  /stations/{stationId}/imports/{importId}:
+    get:
+      operationId: stationsImportsRetrieve
+      parameters:
+      - in: path
+        name: importId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: stationId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - stations
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/StationImport'
+          description: ''
+  /stations/{stationId}/key:
+    post:
+      operationId: stationsKeyCreate
+      description: Devices read stations through the change feed.
+      parameters:
+      - in: path
+        name: stationId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - stations
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/StationKey'
+          description: ''
   /sync:
     get:
       operationId: pullChanges
@@ -132,6 +299,52 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/MutationResults'
+          description: ''
+  /units/{unitId}/forecast:
+    get:
+      operationId: unitsForecastRetrieve
+      parameters:
+      - in: path
+        name: unitId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - units
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/UnitForecast'
+          description: ''
+  /units/{unitId}/readings:
+    get:
+      operationId: unitsReadingsRetrieve
+      parameters:
+      - in: query
+        name: since
+        schema:
+          type: string
+      - in: path
+        name: unitId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - units
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/UnitReadings'
           description: ''
   /units/{unitId}/risk:
     get:
@@ -480,6 +693,7 @@ components:
       - $ref: '#/components/schemas/InfectionEventChange'
       - $ref: '#/components/schemas/RiskSummaryChange'
       - $ref: '#/components/schemas/IngredientCatalogueChange'
+      - $ref: '#/components/schemas/StationChange'
       discriminator:
         propertyName: entity
         mapping:
@@ -492,6 +706,7 @@ components:
           infectionEvent: '#/components/schemas/InfectionEventChange'
           riskSummary: '#/components/schemas/RiskSummaryChange'
           ingredientCatalogue: '#/components/schemas/IngredientCatalogueChange'
+          station: '#/components/schemas/StationChange'
     ChangePage:
       type: object
       properties:
@@ -507,6 +722,113 @@ components:
       - changes
       - cursor
       - hasMore
+    CreatedStation:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        farmId:
+          type: string
+          format: uuid
+        externalId:
+          type: string
+          maxLength: 64
+        name:
+          type: string
+          maxLength: 120
+        unitId:
+          type: string
+          format: uuid
+          nullable: true
+          readOnly: true
+          description: The first of unitIds.
+        unitIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          readOnly: true
+        createdAt:
+          type: string
+          format: date-time
+          readOnly: true
+        lastReadingAt:
+          type: string
+          format: date-time
+          nullable: true
+        status:
+          enum:
+          - online
+          - stale
+          - offline
+          type: string
+          x-spec-enum-id: bf992f9c51924c34
+        readingCount:
+          type: integer
+          maximum: 9223372036854775807
+          minimum: -9223372036854775808
+          format: int64
+        latestValues:
+          allOf:
+          - $ref: '#/components/schemas/StationLatestValues'
+          nullable: true
+        warnings:
+          type: array
+          items:
+            enum:
+            - outdoor_sensor_lost
+            - wrong_clock
+            - gauge_blocked
+            - rain_missing
+            - impossible_temperature
+            - impossible_humidity
+            - impossible_rain
+            - impossible_leaf_wetness
+            type: string
+            x-spec-enum-id: 263b32a10e35f9e9
+        calibrations:
+          type: array
+          items:
+            $ref: '#/components/schemas/UnitCalibration'
+        preferredRainGauge:
+          enum:
+          - bucket
+          - piezo
+          type: string
+          x-spec-enum-id: 630a62c0e3fe2be9
+        leafWetnessScale:
+          enum:
+          - percent
+          - davis
+          type: string
+          x-spec-enum-id: d3840a1296a78697
+        leafWetThresholdPct:
+          type: integer
+          maximum: 32767
+          minimum: 0
+        key:
+          type: string
+          description: Returned once; the server keeps only its digest.
+      required:
+      - calibrations
+      - createdAt
+      - externalId
+      - farmId
+      - id
+      - key
+      - lastReadingAt
+      - latestValues
+      - leafWetThresholdPct
+      - leafWetnessScale
+      - name
+      - preferredRainGauge
+      - readingCount
+      - status
+      - unitId
+      - unitIds
+      - warnings
     CurativeAction:
       type: object
       properties:
@@ -995,6 +1317,18 @@ components:
       - wetHours
       - wetnessEstimated
       - wetnessProgressPct
+    IngestResult:
+      type: object
+      properties:
+        acceptedCount:
+          type: integer
+        rejections:
+          type: array
+          items:
+            $ref: '#/components/schemas/ReadingRejection'
+      required:
+      - acceptedCount
+      - rejections
     IngredientCatalogue:
       type: object
       properties:
@@ -1051,6 +1385,17 @@ components:
       - entity
       - id
       - record
+    LineProblem:
+      type: object
+      properties:
+        lineNumber:
+          type: integer
+          nullable: true
+        message:
+          type: string
+      required:
+      - lineNumber
+      - message
     MutationBatchRequest:
       type: object
       properties:
@@ -1133,6 +1478,35 @@ components:
       - maturedOn
       - maturityPct
       - pastDormancyPct
+    PatchedStationUpdateRequest:
+      type: object
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 120
+        unitIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 1000
+        preferredRainGauge:
+          enum:
+          - bucket
+          - piezo
+          type: string
+          x-spec-enum-id: 630a62c0e3fe2be9
+        leafWetnessScale:
+          enum:
+          - percent
+          - davis
+          type: string
+          x-spec-enum-id: d3840a1296a78697
+        leafWetThresholdPct:
+          type: integer
+          maximum: 100
+          minimum: 1
     Photo:
       type: object
       properties:
@@ -1271,6 +1645,97 @@ components:
           pattern: ^Expo(nent)?PushToken\[[!-~]+\]$
       required:
       - token
+    Reading:
+      type: object
+      description: One hour of a unit's weather.
+      properties:
+        id:
+          type: string
+        stationId:
+          type: string
+          description: The id of the station, or "forecast".
+        unitId:
+          type: string
+          format: uuid
+        time:
+          type: string
+          format: date-time
+          description: End of the hour.
+        airTempC:
+          type: number
+          format: double
+          nullable: true
+        relHumidityPct:
+          type: number
+          format: double
+          nullable: true
+        rainMm:
+          type: number
+          format: double
+          nullable: true
+        leafWetnessMin:
+          type: number
+          format: double
+          nullable: true
+        windSpeedKmh:
+          type: number
+          format: double
+          nullable: true
+        source:
+          enum:
+          - station
+          - forecast
+          type: string
+          x-spec-enum-id: 2b2fb5e9bd7ebb56
+        rainSource:
+          enum:
+          - station
+          - forecast
+          type: string
+          x-spec-enum-id: 2b2fb5e9bd7ebb56
+      required:
+      - airTempC
+      - id
+      - leafWetnessMin
+      - rainMm
+      - rainSource
+      - relHumidityPct
+      - source
+      - stationId
+      - time
+      - unitId
+      - windSpeedKmh
+    ReadingBatchRequest:
+      type: object
+      properties:
+        readings:
+          type: array
+          items:
+            $ref: '#/components/schemas/StationReadingRequest'
+          maxItems: 5000
+      required:
+      - readings
+    ReadingRejection:
+      type: object
+      properties:
+        index:
+          type: integer
+        field:
+          enum:
+          - time
+          - airTempC
+          - relHumidityPct
+          - rainMm
+          - leafWetnessMin
+          type: string
+          x-spec-enum-id: 3b2f54b234aa6bf9
+          description: '"time" rejects the whole reading.'
+        message:
+          type: string
+      required:
+      - field
+      - index
+      - message
     ResistanceGroup:
       type: object
       properties:
@@ -1824,6 +2289,317 @@ components:
       - maxTempC
       - maxWindSpeedKmh
       - startsAt
+    Station:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        farmId:
+          type: string
+          format: uuid
+        externalId:
+          type: string
+          maxLength: 64
+        name:
+          type: string
+          maxLength: 120
+        unitId:
+          type: string
+          format: uuid
+          nullable: true
+          readOnly: true
+          description: The first of unitIds.
+        unitIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          readOnly: true
+        createdAt:
+          type: string
+          format: date-time
+          readOnly: true
+        lastReadingAt:
+          type: string
+          format: date-time
+          nullable: true
+        status:
+          enum:
+          - online
+          - stale
+          - offline
+          type: string
+          x-spec-enum-id: bf992f9c51924c34
+        readingCount:
+          type: integer
+          maximum: 9223372036854775807
+          minimum: -9223372036854775808
+          format: int64
+        latestValues:
+          allOf:
+          - $ref: '#/components/schemas/StationLatestValues'
+          nullable: true
+        warnings:
+          type: array
+          items:
+            enum:
+            - outdoor_sensor_lost
+            - wrong_clock
+            - gauge_blocked
+            - rain_missing
+            - impossible_temperature
+            - impossible_humidity
+            - impossible_rain
+            - impossible_leaf_wetness
+            type: string
+            x-spec-enum-id: 263b32a10e35f9e9
+        calibrations:
+          type: array
+          items:
+            $ref: '#/components/schemas/UnitCalibration'
+        preferredRainGauge:
+          enum:
+          - bucket
+          - piezo
+          type: string
+          x-spec-enum-id: 630a62c0e3fe2be9
+        leafWetnessScale:
+          enum:
+          - percent
+          - davis
+          type: string
+          x-spec-enum-id: d3840a1296a78697
+        leafWetThresholdPct:
+          type: integer
+          maximum: 32767
+          minimum: 0
+      required:
+      - calibrations
+      - createdAt
+      - externalId
+      - farmId
+      - id
+      - lastReadingAt
+      - latestValues
+      - leafWetThresholdPct
+      - leafWetnessScale
+      - name
+      - preferredRainGauge
+      - readingCount
+      - status
+      - unitId
+      - unitIds
+      - warnings
+    StationChange:
+      type: object
+      properties:
+        entity:
+          enum:
+          - station
+          type: string
+          x-spec-enum-id: 36fa4464b8936767
+        id:
+          type: string
+        deleted:
+          type: boolean
+        record:
+          allOf:
+          - $ref: '#/components/schemas/Station'
+          nullable: true
+      required:
+      - deleted
+      - entity
+      - id
+      - record
+    StationCreationRequest:
+      type: object
+      properties:
+        externalId:
+          type: string
+          minLength: 1
+          maxLength: 64
+          pattern: ^[A-Za-z0-9][A-Za-z0-9_.:-]*$
+        name:
+          type: string
+          description: Defaults to externalId.
+          maxLength: 120
+        unitId:
+          type: string
+          format: uuid
+        unitIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 1000
+      required:
+      - externalId
+    StationFileRequest:
+      type: object
+      properties:
+        file:
+          type: string
+          format: binary
+        dateOrder:
+          enum:
+          - day_first
+          - month_first
+          type: string
+          x-spec-enum-id: 9ea3c6229542c1c6
+        units:
+          enum:
+          - metric
+          - imperial
+          type: string
+          x-spec-enum-id: 69db27ae37d2c8e4
+        clock:
+          enum:
+          - local
+          - standard
+          - utc
+          type: string
+          x-spec-enum-id: 5ccf8d016770a4cd
+      required:
+      - file
+    StationImport:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        status:
+          enum:
+          - pending
+          - succeeded
+          - failed
+          type: string
+          x-spec-enum-id: 469489865b979fb7
+        progress:
+          type: number
+          format: double
+        summary:
+          allOf:
+          - $ref: '#/components/schemas/StationImportSummary'
+          nullable: true
+        errorCode:
+          enum:
+          - malformed
+          - ambiguous_date_order
+          - ambiguous_units
+          - ambiguous_clock
+          - ''
+          type: string
+          x-spec-enum-id: b2b914459ad7f7c6
+        problems:
+          type: array
+          items:
+            $ref: '#/components/schemas/LineProblem'
+          description: The first 100 errors of a failed import, or dropped values
+            of a successful one.
+      required:
+      - errorCode
+      - id
+      - problems
+      - progress
+      - status
+      - summary
+    StationImportSummary:
+      type: object
+      properties:
+        readingCount:
+          type: integer
+        droppedCount:
+          type: integer
+        firstReadingAt:
+          type: string
+          format: date-time
+        lastReadingAt:
+          type: string
+          format: date-time
+        variables:
+          type: array
+          items:
+            enum:
+            - time
+            - airTempC
+            - relHumidityPct
+            - rainMm
+            - leafWetnessMin
+            type: string
+            x-spec-enum-id: 3b2f54b234aa6bf9
+        rainMm:
+          type: number
+          format: double
+          nullable: true
+      required:
+      - droppedCount
+      - firstReadingAt
+      - lastReadingAt
+      - rainMm
+      - readingCount
+      - variables
+    StationKey:
+      type: object
+      properties:
+        key:
+          type: string
+          description: Returned once; the server keeps only its digest.
+      required:
+      - key
+    StationLatestValues:
+      type: object
+      properties:
+        airTempC:
+          type: number
+          format: double
+          nullable: true
+        relHumidityPct:
+          type: number
+          format: double
+          nullable: true
+        dayRainMm:
+          type: number
+          format: double
+          nullable: true
+          description: Of the 24 h before lastReadingAt.
+        dayLeafWetnessMin:
+          type: number
+          format: double
+          nullable: true
+          description: Of the 24 h before lastReadingAt.
+      required:
+      - airTempC
+      - dayLeafWetnessMin
+      - dayRainMm
+      - relHumidityPct
+    StationReadingRequest:
+      type: object
+      properties:
+        time:
+          type: string
+          format: date-time
+          description: End of the interval, with a UTC offset.
+        airTempC:
+          type: number
+          format: double
+          nullable: true
+        relHumidityPct:
+          type: number
+          format: double
+          nullable: true
+        rainMm:
+          type: number
+          format: double
+          nullable: true
+        leafWetnessMin:
+          type: number
+          format: double
+          nullable: true
+      required:
+      - time
     SymptomForecast:
       type: object
       properties:
@@ -2019,6 +2795,68 @@ components:
       - entity
       - id
       - record
+    UnitCalibration:
+      type: object
+      properties:
+        unitId:
+          type: string
+          format: uuid
+        humidityBiasPct:
+          type: number
+          format: double
+          nullable: true
+          description: Null below 72 paired hours.
+        pairedHourCount:
+          type: integer
+      required:
+      - humidityBiasPct
+      - pairedHourCount
+      - unitId
+    UnitForecast:
+      type: object
+      properties:
+        fetchedAt:
+          type: string
+          format: date-time
+          nullable: true
+        ageMinutes:
+          type: integer
+          nullable: true
+        readings:
+          type: array
+          items:
+            $ref: '#/components/schemas/Reading'
+      required:
+      - ageMinutes
+      - fetchedAt
+      - readings
+    UnitReadings:
+      type: object
+      properties:
+        sourceKey:
+          type: string
+          description: Equal for units that share a station and a grid cell.
+        cursor:
+          type: string
+          description: Pass as `since` to receive only the hours that changed.
+        historyFrom:
+          type: string
+          format: date-time
+          description: Earlier hours are no longer served.
+        changedFrom:
+          type: string
+          format: date-time
+          description: '`readings` replaces every hour from this one on.'
+        readings:
+          type: array
+          items:
+            $ref: '#/components/schemas/Reading'
+      required:
+      - changedFrom
+      - cursor
+      - historyFrom
+      - readings
+      - sourceKey
     UnitRiskResponse:
       type: object
       properties:
