@@ -31,12 +31,14 @@ MAX_BACKOFF = timedelta(minutes=45)
 MAX_RETRY_AFTER_SECONDS = 24 * 60 * 60
 
 
-def refresh_forecasts(units: Iterable[VineyardUnit], now: datetime) -> None:
-    """Fetch the cells of `units` that were not yet fetched in this clock hour.
+def refresh_forecasts(units: Iterable[VineyardUnit], now: datetime, *, only_missing: bool = False) -> None:
+    """Fetch the cells of `units` that were not fetched in this clock hour, or with `only_missing` never.
 
     A service failure is logged and leaves the stored forecast as it is.
     """
     due_cells = [cell for cell in _get_or_create_cells(units, now) if cell.next_fetch_at <= now]
+    if only_missing:
+        due_cells = [cell for cell in due_cells if cell.fetched_at is None]
     if not due_cells:
         return
     backoff = ForecastBackoff.objects.filter(api_url=settings.FORECAST_API_URL).first()

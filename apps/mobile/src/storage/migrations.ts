@@ -81,14 +81,16 @@ const INITIAL_SCHEMA = `
 
   CREATE TABLE weather_sources (
     source_key TEXT PRIMARY KEY,
-    revision TEXT NOT NULL
+    snapshot_computed_at TEXT NOT NULL,
+    cursor TEXT NOT NULL,
+    forecast_fetched_at TEXT
   );
 
   CREATE TABLE weather_hours (
     source_key TEXT NOT NULL REFERENCES weather_sources ON DELETE CASCADE,
-    time TEXT NOT NULL,
+    time_s INTEGER NOT NULL,
     data TEXT NOT NULL,
-    PRIMARY KEY (source_key, time)
+    PRIMARY KEY (source_key, time_s)
   ) WITHOUT ROWID;
 `;
 
