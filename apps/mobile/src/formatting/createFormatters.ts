@@ -39,11 +39,7 @@ export interface Formatters extends DateFormatters {
   convertFromMetric: (quantity: Quantity, metricValue: number) => number;
   convertToMetric: (quantity: Quantity, displayValue: number) => number;
   formatFieldText: (quantity: Quantity, metricValue: number | null | undefined) => string;
-  parseFieldText: (
-    quantity: Quantity,
-    text: string,
-    storedMetricValue?: number | null,
-  ) => number | null;
+  parseFieldText: (quantity: Quantity, text: string, storedMetricValue?: number | null) => number | null;
 }
 
 export function createFormatters(unitSystem: UnitSystem): Formatters {
@@ -65,10 +61,8 @@ export function createFormatters(unitSystem: UnitSystem): Formatters {
     formatSpacing: createFormatter('spacing'),
     formatShootLength: createFormatter('shootLength'),
     formatDistance: createFormatter('distance'),
-    formatDose: (dose, doseUnit) =>
-      formatQuantity(DOSE_QUANTITIES[doseUnit].dose, dose, unitSystem),
-    formatAmount: (amount, doseUnit) =>
-      formatQuantity(DOSE_QUANTITIES[doseUnit].amount, amount, unitSystem),
+    formatDose: (dose, doseUnit) => formatQuantity(DOSE_QUANTITIES[doseUnit].dose, dose, unitSystem),
+    formatAmount: (amount, doseUnit) => formatQuantity(DOSE_QUANTITIES[doseUnit].amount, amount, unitSystem),
     getUnitSymbol: (quantity) => getUnitSymbol(quantity, unitSystem),
     convertFromMetric: (quantity, value) => convertFromMetric(quantity, value, unitSystem),
     convertToMetric: (quantity, value) => convertToMetric(quantity, value, unitSystem),

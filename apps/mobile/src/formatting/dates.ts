@@ -92,8 +92,7 @@ export interface DateFormatters {
 /** Times are in the device's time zone. The US system has a 12-hour clock and month-first dates. */
 export function createDateFormatters(unitSystem: UnitSystem): DateFormatters {
   const patterns = DATE_PATTERNS[unitSystem];
-  const createFormatter = (pattern: string) => (input: DateInput) =>
-    format(parseDate(input), pattern);
+  const createFormatter = (pattern: string) => (input: DateInput) => format(parseDate(input), pattern);
   const formatTime = createFormatter(patterns.time);
   const formatMonthDay = createFormatter(patterns.monthDay);
   const formatDate = createFormatter(patterns.date);
@@ -139,8 +138,7 @@ export function createDateFormatters(unitSystem: UnitSystem): DateFormatters {
     formatDay,
     formatDayTime: (input, now) => `${formatDay(input, now)}, ${formatTime(input)}`,
     formatDayName,
-    formatDayPhrase: (input, now) =>
-      findAdjacentDayName(input, now) ?? `on ${formatDayName(input, now)}`,
+    formatDayPhrase: (input, now) => findAdjacentDayName(input, now) ?? `on ${formatDayName(input, now)}`,
   };
 }
 

@@ -86,20 +86,12 @@ export function getUnitSymbol(quantity: Quantity, unitSystem: UnitSystem): strin
   return QUANTITY_DEFINITIONS[quantity][unitSystem].symbol;
 }
 
-export function convertFromMetric(
-  quantity: Quantity,
-  metricValue: number,
-  unitSystem: UnitSystem,
-): number {
+export function convertFromMetric(quantity: Quantity, metricValue: number, unitSystem: UnitSystem): number {
   const { usFactor, usOffset = 0 }: QuantityDefinition = QUANTITY_DEFINITIONS[quantity];
   return unitSystem === 'us' ? metricValue * usFactor + usOffset : metricValue;
 }
 
-export function convertToMetric(
-  quantity: Quantity,
-  displayValue: number,
-  unitSystem: UnitSystem,
-): number {
+export function convertToMetric(quantity: Quantity, displayValue: number, unitSystem: UnitSystem): number {
   const { usFactor, usOffset = 0 }: QuantityDefinition = QUANTITY_DEFINITIONS[quantity];
   return unitSystem === 'us' ? (displayValue - usOffset) / usFactor : displayValue;
 }
@@ -139,7 +131,6 @@ export function parseFieldText(
 ): number | null {
   const displayValue = parseDecimal(text);
   if (displayValue === null) return null;
-  const isUnchanged =
-    displayValue === parseDecimal(formatFieldText(quantity, storedMetricValue, unitSystem));
+  const isUnchanged = displayValue === parseDecimal(formatFieldText(quantity, storedMetricValue, unitSystem));
   return isUnchanged ? storedMetricValue : convertToMetric(quantity, displayValue, unitSystem);
 }

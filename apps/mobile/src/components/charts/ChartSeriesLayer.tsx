@@ -1,0 +1,102 @@
+import { memo, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { BarChart, LineChart } from 'react-native-gifted-charts';
+
+import { listBarShapes } from './barGeometry';
+import { getAxisFraction, getSeriesAxis, type ChartLayerProps, type ChartLayout } from './chartLayout';
+import { groupEdgeRuns, listLineVertices } from './lineGeometry';
+import type { BarSeries, LineSeries } from './types';
+
+// react-native-gifted-charts reserves this much space above its plot area.
+const LINE_CHART_TOP_INSET = 9;
+const BAR_CHART_TOP_INSET = 10;
+
+const SEGMENT_STYLES = { solid: {}, dashed: { strokeDashArray: [3, 5] }, gap: { color: 'transparent' } };
+
+/** Props of a chart without axes whose values are pixels, so that all layers share one layout. */
+function getPlotProps(layout: ChartLayout, height: number) {
+  return {
+    width: layout.plotRight - layout.plotLeft,
+    height,
+    maxValue: height,
+    hideAxesAndRules: true,
+    disableScroll: true,
+    xAxisThickness: 0,
+    yAxisThickness: 0,
+    yAxisLabelWidth: 0,
+    yAxisExtraHeight: 0,
+    endSpacing: 0,
+  };
+}
+
+function SeriesLine({ series, data, layout }: ChartLayerProps & { series: LineSeries }): ReactNode {
+  const { linePanel, plotLeft } = layout;
+  const axis = getSeriesAxis(series, data);
+  const vertices = listLineVertices(series, data.xAxis);
+  if (!axis || vertices.length < 2) return null;
+
+  return (
+    <View style={[styles.plot, { left: plotLeft, top: linePanel.top - LINE_CHART_TOP_INSET }]}>
+      <LineChart
+        {...getPlotProps(layout, linePanel.height)}
+        data={vertices.map(({ x, y }) => ({
+          x: layout.getPixelX(x) - plotLeft,
+          value: getAxisFraction(y, axis) * linePanel.height,
+        }))}
+        lineSegments={groupEdgeRuns(vertices).map(({ edgeStyle, ...range }) => ({
+          ...range,
+          ...SEGMENT_STYLES[edgeStyle],
+        }))}
+        xOffset={0}
+        xScale={1}
+        initialSpacing={0}
+        color={series.color}
+        thickness={2.5}
+        strokeLinecap="round"
+        hideDataPoints
+      />
+    </View>
+  );
+}
+
+function SeriesBars({ series, data, layout }: ChartLayerProps & { series: BarSeries }): ReactNode {
+  const { barPanel, plotLeft } = layout;
+  const bars = listBarShapes(series, data.xAxis, layout);
+  const [firstBar] = bars;
+  if (!firstBar) return null;
+
+  return (
+    <View style={[styles.plot, { left: plotLeft, top: barPanel.top - BAR_CHART_TOP_INSET }]}>
+      <BarChart
+        {...getPlotProps(layout, barPanel.height)}
+        data={bars.map(({ left, width, height }, index) => ({
+          value: height,
+          barWidth: width,
+          spacing: (bars[index + 1]?.left ?? layout.plotRight) - left - width,
+        }))}
+        initialSpacing={firstBar.left - plotLeft}
+        spacing={0}
+        frontColor={series.color}
+        barBorderRadius={1}
+        disablePress
+      />
+    </View>
+  );
+}
+
+/** Memoised, because a drag across the chart renders its parent on every frame. */
+export const ChartSeriesLayer = memo(function ChartSeriesLayer({ data, layout }: ChartLayerProps): ReactNode {
+  return (
+    <View style={styles.layer}>
+      {data.bars && <SeriesBars series={data.bars} data={data} layout={layout} />}
+      {data.lines?.map((series) => (
+        <SeriesLine key={series.label} series={series} data={data} layout={layout} />
+      ))}
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  layer: { position: 'absolute', inset: 0, overflow: 'hidden' },
+  plot: { position: 'absolute', right: 0 },
+});
