@@ -1,8 +1,10 @@
 """The one error body of the API: {code, message, fieldErrors?}."""
 
 import logging
-from typing import Any
+from typing import Any, Self
 
+from django.conf import settings
+from django.core.exceptions import RequestDataTooBig
 from django.db import OperationalError
 from django.http import Http404, HttpRequest, JsonResponse
 from rest_framework import status
@@ -10,6 +12,8 @@ from rest_framework.exceptions import APIException, NotFound, ValidationError
 from rest_framework.response import Response
 
 logger = logging.getLogger(__name__)
+
+BYTES_PER_MEGABYTE = 1024 * 1024
 
 
 class ApiError(APIException):
@@ -24,6 +28,10 @@ class ConflictError(ApiError):
 class PayloadTooLargeError(ApiError):
     status_code = status.HTTP_413_REQUEST_ENTITY_TOO_LARGE
     default_code = "payload_too_large"
+
+    @classmethod
+    def from_limit(cls, max_byte_count: int) -> Self:
+        return cls(f"The limit is {max_byte_count // BYTES_PER_MEGABYTE} MB.")
 
 
 class ServiceUnavailableError(ApiError):
@@ -55,6 +63,8 @@ def handle_api_exception(exception: Exception, context: dict[str, Any]) -> Respo
 
     if isinstance(exception, Http404):
         exception = NotFound()
+    if isinstance(exception, RequestDataTooBig):
+        exception = PayloadTooLargeError.from_limit(settings.DATA_UPLOAD_MAX_MEMORY_SIZE)
     if isinstance(exception, OperationalError):
         logger.error("A database operation failed", exc_info=exception)
         exception = ServiceUnavailableError()
