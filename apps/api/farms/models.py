@@ -39,7 +39,6 @@ class Membership(SyncedModel):
     role = models.CharField(max_length=16, choices=Role)
     status = models.CharField(max_length=8, choices=MembershipStatus, default=MembershipStatus.PENDING)
     invited_by = models.ForeignKey(User, null=True, on_delete=models.SET_NULL, related_name="+")
-    is_mail_due = models.BooleanField(default=False)
 
     class Meta:
         constraints = [
@@ -50,6 +49,12 @@ class Membership(SyncedModel):
                 name="only_active_membership_has_user",
             ),
         ]
+
+
+class InvitationMail(models.Model):
+    """An invitation whose mail has not been handed to the SMTP server yet."""
+
+    membership = models.OneToOneField(Membership, on_delete=models.CASCADE, related_name="+")
 
 
 class VineyardUnit(SyncedModel):

@@ -35,7 +35,7 @@ DENIAL_MESSAGES = {
 
 
 def require_permission(user: User, farm_id: UUID, permission: Permission) -> None:
-    """Raise NotFound unless `user` is an active member, and PermissionDenied if the role lacks `permission`."""
+    """Raise NotFound unless `user` is a member, and PermissionDenied if the role lacks `permission`."""
     role = Membership.objects.filter(farm_id=farm_id, user=user).values_list("role", flat=True).first()
     if role is None:
         raise NotFound
