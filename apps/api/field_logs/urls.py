@@ -1,3 +1,8 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from field_logs.views import PhotoUploadView, PhotoView
+
+urlpatterns = [
+    path("photos", PhotoUploadView.as_view()),
+    path("photos/<uuid:photo_id>", PhotoView.as_view()),
+]

@@ -1,0 +1,16 @@
+from datetime import timedelta
+
+from celery import shared_task
+from django.utils import timezone
+
+from common.tasks import PeriodicTask
+from field_logs.models import Photo
+from field_logs.photos import UNATTACHED_PHOTO_RETENTION, delete_photos
+
+
+@shared_task
+def delete_unattached_photos() -> None:
+    delete_photos(Photo.objects.filter(unattached_since__lt=timezone.now() - UNATTACHED_PHOTO_RETENTION))
+
+
+PERIODIC_TASKS = [PeriodicTask(delete_unattached_photos, timedelta(days=1))]
