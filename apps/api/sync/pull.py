@@ -1,0 +1,93 @@
+"""Reads one page of the change feed."""
+
+from collections import defaultdict
+from dataclasses import dataclass
+from uuid import UUID
+
+from accounts.models import User
+from sync.cursor import Cursor
+from sync.entities import Record
+from sync.models import Change, ScopeVersion
+from sync.registry import get_reference_entities, get_sync_entities
+from sync.scopes import get_followed_scope_ids
+
+PAGE_SIZE = 1000
+
+
+@dataclass(frozen=True)
+class ChangePage:
+    changes: list[Record]
+    cursor: Cursor
+    has_more: bool
+
+
+def pull_changes(user: User, cursor: Cursor, page_size: int = PAGE_SIZE) -> ChangePage:
+    latest_versions = get_latest_versions(user)
+    versions = {scope_id: cursor.scope_versions.get(scope_id, 0) for scope_id in latest_versions}
+    changes: list[Change] = []
+    for scope_id, latest_version in latest_versions.items():
+        if versions[scope_id] > latest_version:
+            # The database was restored from a backup that is older than the cursor.
+            versions[scope_id] = 0
+        limit = page_size - len(changes)
+        if versions[scope_id] == latest_version or limit == 0:
+            continue
+        scope_changes = list(
+            Change.objects.filter(
+                scope_id=scope_id, version__gt=versions[scope_id], version__lte=latest_version
+            ).order_by("version")[:limit]
+        )
+        versions[scope_id] = scope_changes[-1].version if len(scope_changes) == limit else latest_version
+        changes += scope_changes
+
+    references = get_reference_entities()
+    reference_changes = [
+        build_change(entity.name, entity.RECORD_ID, entity.record)
+        for entity in references
+        if cursor.reference_digests.get(entity.name) != entity.digest
+    ]
+    return ChangePage(
+        changes=reference_changes + attach_records(changes),
+        cursor=Cursor(versions, {entity.name: entity.digest for entity in references}),
+        has_more=versions != latest_versions,
+    )
+
+
+def get_latest_versions(user: User) -> dict[UUID, int]:
+    """Return the upper bound of this pull for each followed scope, the user's own scope first.
+
+    The user's counter is read before the memberships. A page that holds a farm's tombstone therefore
+    never holds that farm's records too.
+    """
+    user_versions = read_versions([user.id])
+    _user_scope_id, *farm_ids = get_followed_scope_ids(user)
+    return user_versions | read_versions(farm_ids)
+
+
+def read_versions(scope_ids: list[UUID]) -> dict[UUID, int]:
+    counters = ScopeVersion.objects.filter(scope_id__in=scope_ids).order_by("scope_id")
+    return dict(counters.values_list("scope_id", "version"))
+
+
+def attach_records(changes: list[Change]) -> list[Record]:
+    """Load the records with one query per entity. A record that a cascade removed counts as deleted."""
+    record_ids: dict[str, list[UUID]] = defaultdict(list)
+    for change in changes:
+        if not change.is_tombstone:
+            record_ids[change.entity].append(change.record_id)
+
+    records: dict[tuple[str, UUID], Record] = {}
+    for entity_name, ids in record_ids.items():
+        entity = get_sync_entities()[entity_name]
+        instances = list(entity.queryset.filter(pk__in=ids))
+        for instance, record in zip(instances, entity.serialize_records(instances), strict=True):
+            records[entity_name, instance.pk] = record
+
+    return [
+        build_change(change.entity, str(change.record_id), records.get((change.entity, change.record_id)))
+        for change in changes
+    ]
+
+
+def build_change(entity_name: str, record_id: str, record: Record | None) -> Record:
+    return {"entity": entity_name, "id": record_id, "deleted": record is None, "record": record}

@@ -1,0 +1,150 @@
+from datetime import timedelta
+from uuid import uuid4
+
+import pytest
+from django.utils import timezone
+
+from field_logs.models import Treatment
+from field_logs.tests.factories import TreatmentFactory
+from sync.models import AppliedMutation
+from sync.tasks import delete_old_mutation_receipts
+from sync.tests.helpers import (
+    build_mutation,
+    build_treatment_record,
+    push_delete,
+    push_mutations,
+    push_upsert,
+)
+
+
+@pytest.fixture
+def client(create_client, owner):
+    return create_client(owner)
+
+
+def test_upsert_returns_the_stored_record(client, owner, unit):
+    result = push_upsert(client, "treatment", build_treatment_record(unit))
+
+    assert result["status"] == 200
+    assert (result["record"]["authorId"], result["record"]["protectionDays"]) == (str(owner.id), 10)
+
+
+def test_retried_mutation_creates_no_duplicate(client, unit):
+    mutation = build_mutation("treatment", build_treatment_record(unit))
+
+    results = push_mutations(client, [mutation, mutation])
+
+    assert [result["status"] for result in results] == [200, 200]
+    assert Treatment.objects.count() == 1
+
+
+def test_later_edit_wins(client, unit):
+    treatment = TreatmentFactory(unit=unit, updated_at=timezone.now() - timedelta(hours=1))
+
+    result = push_upsert(client, "treatment", build_treatment_record(unit, id=treatment.id, product="Later"))
+
+    assert result["record"]["product"] == "Later"
+
+
+def test_earlier_edit_loses_and_returns_the_winner(client, unit):
+    treatment = TreatmentFactory(unit=unit, product="Winner")
+    record = build_treatment_record(unit, id=treatment.id, updatedAt=timezone.now() - timedelta(hours=1))
+
+    result = push_upsert(client, "treatment", record)
+
+    assert (result["status"], result["record"]["product"]) == (200, "Winner")
+
+
+def test_clock_in_the_future_does_not_beat_a_later_edit(client, unit):
+    record = build_treatment_record(unit, updatedAt=timezone.now() + timedelta(days=365))
+    push_upsert(client, "treatment", record)
+
+    result = push_upsert(client, "treatment", record | {"product": "Later", "updatedAt": timezone.now()})
+
+    assert result["record"]["product"] == "Later"
+
+
+def test_retry_from_a_clock_in_the_future_does_not_undo_a_later_edit(client, unit):
+    record = build_treatment_record(unit, updatedAt=timezone.now() + timedelta(days=365))
+    mutation = build_mutation("treatment", record)
+    push_mutations(client, [mutation])
+    push_upsert(client, "treatment", record | {"product": "Later", "updatedAt": timezone.now()})
+
+    [result] = push_mutations(client, [mutation])
+
+    assert result["record"]["product"] == "Later"
+
+
+def test_deleted_record_stays_deleted(client, unit):
+    treatment = TreatmentFactory(unit=unit)
+    push_delete(client, "treatment", treatment.id)
+
+    result = push_upsert(client, "treatment", build_treatment_record(unit, id=treatment.id))
+
+    assert (result["status"], result["error"]["code"], result["record"]) == (409, "deleted", None)
+
+
+def test_second_delete_of_a_record_succeeds(client, unit):
+    treatment = TreatmentFactory(unit=unit)
+    push_delete(client, "treatment", treatment.id)
+
+    assert push_delete(client, "treatment", treatment.id)["status"] == 200
+
+
+def test_rejected_mutation_does_not_block_the_next(client, unit):
+    records = [build_treatment_record(unit, dose=0), build_treatment_record(unit)]
+
+    results = push_mutations(client, [build_mutation("treatment", record) for record in records])
+
+    assert [result["status"] for result in results] == [400, 200]
+
+
+def test_rejection_names_the_field(client, unit):
+    result = push_upsert(client, "treatment", build_treatment_record(unit, areaHa=0))
+
+    assert result["error"]["fieldErrors"] == {"areaHa": ["Enter a number above 0."]}
+
+
+def test_rejected_edit_returns_the_stored_record(client, unit):
+    treatment = TreatmentFactory(unit=unit, dose=3)
+
+    result = push_upsert(client, "treatment", build_treatment_record(unit, id=treatment.id, dose=-1))
+
+    assert result["record"]["dose"] == 3
+
+
+@pytest.mark.parametrize(
+    ("entity", "record", "expected_status"),
+    [
+        ("vehicle", {"id": str(uuid4())}, 400),
+        ("treatment", {"id": "1"}, 400),
+        ("treatment", {}, 400),
+        ("treatment", {"id": str(uuid4())}, 400),
+        ("riskSnapshot", {"id": str(uuid4())}, 403),
+        ("station", {"id": str(uuid4())}, 403),
+        ("user", {"id": str(uuid4())}, 404),
+    ],
+)
+def test_unusable_mutation_is_rejected(client, entity, record, expected_status):
+    assert push_upsert(client, entity, record)["status"] == expected_status
+
+
+def test_batch_over_500_mutations_is_refused_whole(client, unit):
+    mutations = [build_mutation("treatment", build_treatment_record(unit)) for _ in range(501)]
+
+    response = client.post("/sync", {"mutations": mutations})
+
+    assert response.status_code == 400
+    assert "500" in response.json()["message"]
+    assert not Treatment.objects.exists()
+
+
+def test_only_old_receipts_are_deleted(owner):
+    AppliedMutation.objects.create(
+        user=owner, mutation_id="old", applied_at=timezone.now() - timedelta(days=61)
+    )
+    AppliedMutation.objects.create(user=owner, mutation_id="recent")
+
+    delete_old_mutation_receipts()
+
+    assert AppliedMutation.objects.get().mutation_id == "recent"
