@@ -3,6 +3,246 @@ info:
   title: RowRose API
   version: 1.0.0
 paths:
+  /account:
+    delete:
+      operationId: deleteAccount
+      description: Takes the JSON body `{password}`, which OpenAPI 3.0 cannot declare
+        on DELETE.
+      tags:
+      - account
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+  /account/deletion-preview:
+    get:
+      operationId: previewAccountDeletion
+      tags:
+      - account
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AccountDeletionPreview'
+          description: ''
+  /account/password:
+    post:
+      operationId: changePassword
+      tags:
+      - account
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PasswordChangeRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+  /assistant:
+    post:
+      operationId: assistantCreate
+      description: Stream `chunk` events ({text}), then `done` (the answer's ChatMessage)
+        or `error` (an Error).
+      tags:
+      - assistant
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/QuestionRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            text/event-stream:
+              schema:
+                type: string
+          description: ''
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '404':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '429':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /auth/forgot-password:
+    post:
+      operationId: startPasswordReset
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/EmailRequest'
+        required: true
+      responses:
+        '202':
+          description: No response body
+  /auth/login:
+    post:
+      operationId: signIn
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/LoginRequest'
+        required: true
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Session'
+          description: ''
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /auth/logout:
+    post:
+      operationId: signOut
+      tags:
+      - auth
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+  /auth/resend-code:
+    post:
+      operationId: resendCode
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/EmailRequest'
+        required: true
+      responses:
+        '202':
+          description: No response body
+  /auth/reset-password:
+    post:
+      operationId: completePasswordReset
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CodeConfirmationRequest'
+        required: true
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Session'
+          description: ''
+  /auth/signup:
+    post:
+      operationId: startSignUp
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SignUpRequest'
+        required: true
+      responses:
+        '202':
+          description: No response body
+  /auth/verify:
+    post:
+      operationId: completeSignUp
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CodeConfirmationRequest'
+        required: true
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Session'
+          description: ''
+  /farms/{farmId}/chat-messages:
+    delete:
+      operationId: farmsChatMessagesDestroy
+      description: Delete the user's own questions and answers about the farm and
+        its units.
+      parameters:
+      - in: path
+        name: farmId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - farms
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        '404':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /farms/{farmId}/deletion-counts:
+    get:
+      operationId: getFarmDeletionCounts
+      parameters:
+      - in: path
+        name: farmId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - farms
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DeletionCounts'
+          description: ''
   /health:
     get:
       operationId: healthRetrieve
@@ -25,6 +265,57 @@ paths:
               schema:
                 $ref: '#/components/schemas/Health'
           description: ''
+  /invitations/{invitationId}/accept:
+    post:
+      operationId: acceptInvitation
+      parameters:
+      - in: path
+        name: invitationId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - invitations
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+  /invitations/{invitationId}/decline:
+    post:
+      operationId: declineInvitation
+      parameters:
+      - in: path
+        name: invitationId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - invitations
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+  /memberships/{membershipId}/resend:
+    post:
+      operationId: resendInvitation
+      parameters:
+      - in: path
+        name: membershipId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - memberships
+      security:
+      - tokenAuth: []
+      responses:
+        '202':
+          description: No response body
   /photos:
     post:
       operationId: uploadPhoto
@@ -300,6 +591,27 @@ paths:
               schema:
                 $ref: '#/components/schemas/MutationResults'
           description: ''
+  /units/{unitId}/deletion-counts:
+    get:
+      operationId: getUnitDeletionCounts
+      parameters:
+      - in: path
+        name: unitId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - units
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DeletionCounts'
+          description: ''
   /units/{unitId}/forecast:
     get:
       operationId: unitsForecastRetrieve
@@ -377,6 +689,16 @@ paths:
           description: ''
 components:
   schemas:
+    AccountDeletionPreview:
+      type: object
+      properties:
+        farms:
+          type: array
+          items:
+            $ref: '#/components/schemas/FarmReference'
+          description: The farms that are deleted with the account.
+      required:
+      - farms
     ActiveIngredient:
       type: object
       properties:
@@ -682,10 +1004,66 @@ components:
       - entity
       - id
       - record
+    Article:
+      type: object
+      properties:
+        id:
+          type: string
+        title:
+          type: string
+        topic:
+          type: string
+        body:
+          type: string
+          description: Markdown.
+      required:
+      - body
+      - id
+      - title
+      - topic
+    ArticleLibrary:
+      type: object
+      properties:
+        id:
+          type: string
+        articles:
+          type: array
+          items:
+            $ref: '#/components/schemas/Article'
+      required:
+      - articles
+      - id
+    ArticleLibraryChange:
+      type: object
+      properties:
+        entity:
+          enum:
+          - articleLibrary
+          type: string
+          x-spec-enum-id: 587c3be3283ed31e
+        id:
+          type: string
+        deleted:
+          type: boolean
+        record:
+          allOf:
+          - $ref: '#/components/schemas/ArticleLibrary'
+          nullable: true
+      required:
+      - deleted
+      - entity
+      - id
+      - record
     Change:
       oneOf:
       - $ref: '#/components/schemas/UserChange'
       - $ref: '#/components/schemas/AlertChange'
+      - $ref: '#/components/schemas/ChatMessageChange'
+      - $ref: '#/components/schemas/ArticleLibraryChange'
+      - $ref: '#/components/schemas/FarmChange'
+      - $ref: '#/components/schemas/MembershipChange'
+      - $ref: '#/components/schemas/UnitChange'
+      - $ref: '#/components/schemas/InvitationChange'
       - $ref: '#/components/schemas/TreatmentChange'
       - $ref: '#/components/schemas/ScoutingChange'
       - $ref: '#/components/schemas/ScanChange'
@@ -699,6 +1077,12 @@ components:
         mapping:
           user: '#/components/schemas/UserChange'
           alert: '#/components/schemas/AlertChange'
+          chatMessage: '#/components/schemas/ChatMessageChange'
+          articleLibrary: '#/components/schemas/ArticleLibraryChange'
+          farm: '#/components/schemas/FarmChange'
+          membership: '#/components/schemas/MembershipChange'
+          unit: '#/components/schemas/UnitChange'
+          invitation: '#/components/schemas/InvitationChange'
           treatment: '#/components/schemas/TreatmentChange'
           scouting: '#/components/schemas/ScoutingChange'
           scan: '#/components/schemas/ScanChange'
@@ -722,6 +1106,96 @@ components:
       - changes
       - cursor
       - hasMore
+    ChatMessage:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        userId:
+          type: string
+          format: uuid
+        farmId:
+          type: string
+          format: uuid
+          nullable: true
+        unitId:
+          type: string
+          format: uuid
+          nullable: true
+        clientMessageId:
+          type: string
+          format: uuid
+        role:
+          enum:
+          - user
+          - assistant
+          type: string
+          x-spec-enum-id: 2e2e12641bb6632e
+        text:
+          type: string
+        sourceArticleIds:
+          type: array
+          items:
+            type: string
+            maxLength: 64
+        isTruncated:
+          type: boolean
+        createdAt:
+          type: string
+          format: date-time
+      required:
+      - clientMessageId
+      - createdAt
+      - farmId
+      - id
+      - isTruncated
+      - role
+      - sourceArticleIds
+      - text
+      - unitId
+      - userId
+    ChatMessageChange:
+      type: object
+      properties:
+        entity:
+          enum:
+          - chatMessage
+          type: string
+          x-spec-enum-id: 4972028d78906197
+        id:
+          type: string
+        deleted:
+          type: boolean
+        record:
+          allOf:
+          - $ref: '#/components/schemas/ChatMessage'
+          nullable: true
+      required:
+      - deleted
+      - entity
+      - id
+      - record
+    CodeConfirmationRequest:
+      type: object
+      properties:
+        email:
+          type: string
+          format: email
+          minLength: 1
+          maxLength: 254
+        code:
+          type: string
+          minLength: 1
+          pattern: ^[0-9]{6}$
+        password:
+          type: string
+          minLength: 1
+          maxLength: 200
+      required:
+      - code
+      - email
+      - password
     CreatedStation:
       type: object
       properties:
@@ -920,6 +1394,34 @@ components:
       - date
       - diseases
       - rainMm
+    DeletionCounts:
+      type: object
+      properties:
+        unitCount:
+          type: integer
+        readingCount:
+          type: integer
+        scanCount:
+          type: integer
+        assessmentCount:
+          type: integer
+        alertCount:
+          type: integer
+        treatmentCount:
+          type: integer
+        scoutingCount:
+          type: integer
+        photoCount:
+          type: integer
+      required:
+      - alertCount
+      - assessmentCount
+      - photoCount
+      - readingCount
+      - scanCount
+      - scoutingCount
+      - treatmentCount
+      - unitCount
     DepositLimits:
       type: object
       properties:
@@ -934,6 +1436,16 @@ components:
       required:
       - newLeafLimit
       - rainLimitMm
+    EmailRequest:
+      type: object
+      properties:
+        email:
+          type: string
+          format: email
+          minLength: 1
+          maxLength: 254
+      required:
+      - email
     Error:
       type: object
       properties:
@@ -950,6 +1462,83 @@ components:
       required:
       - code
       - message
+    Farm:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        ownerId:
+          type: string
+          format: uuid
+          readOnly: true
+        region:
+          type: string
+          default: ''
+          maxLength: 120
+        monitoredDiseases:
+          type: array
+          items:
+            enum:
+            - downy_mildew
+            - powdery_mildew
+            - botrytis
+            - black_rot
+            type: string
+            x-spec-enum-id: b2cc40764f7fcc13
+          minItems: 1
+        createdAt:
+          type: string
+          format: date-time
+          readOnly: true
+        updatedAt:
+          type: string
+          format: date-time
+          readOnly: true
+        name:
+          type: string
+          maxLength: 120
+      required:
+      - createdAt
+      - id
+      - monitoredDiseases
+      - name
+      - ownerId
+      - region
+      - updatedAt
+    FarmChange:
+      type: object
+      properties:
+        entity:
+          enum:
+          - farm
+          type: string
+          x-spec-enum-id: 69b62fe049ef5a39
+        id:
+          type: string
+        deleted:
+          type: boolean
+        record:
+          allOf:
+          - $ref: '#/components/schemas/Farm'
+          nullable: true
+      required:
+      - deleted
+      - entity
+      - id
+      - record
+    FarmReference:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+      required:
+      - id
+      - name
     GrowthStage:
       type: object
       properties:
@@ -1385,6 +1974,57 @@ components:
       - entity
       - id
       - record
+    Invitation:
+      type: object
+      description: A pending membership, as its invitee sees it.
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        farmName:
+          type: string
+        role:
+          enum:
+          - owner
+          - agronomist
+          - technician
+          type: string
+          x-spec-enum-id: e77d5d4a5c363fa3
+        invitedByName:
+          type: string
+          nullable: true
+        createdAt:
+          type: string
+          format: date-time
+          readOnly: true
+      required:
+      - createdAt
+      - farmName
+      - id
+      - invitedByName
+      - role
+    InvitationChange:
+      type: object
+      properties:
+        entity:
+          enum:
+          - invitation
+          type: string
+          x-spec-enum-id: 00f32a4432834e8e
+        id:
+          type: string
+        deleted:
+          type: boolean
+        record:
+          allOf:
+          - $ref: '#/components/schemas/Invitation'
+          nullable: true
+      required:
+      - deleted
+      - entity
+      - id
+      - record
     LineProblem:
       type: object
       properties:
@@ -1396,6 +2036,111 @@ components:
       required:
       - lineNumber
       - message
+    LoginRequest:
+      type: object
+      properties:
+        email:
+          type: string
+          format: email
+          minLength: 1
+          maxLength: 254
+        password:
+          type: string
+          minLength: 1
+          maxLength: 200
+      required:
+      - email
+      - password
+    Membership:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        farmId:
+          type: string
+          format: uuid
+        userId:
+          type: string
+          format: uuid
+          readOnly: true
+          nullable: true
+        inviteEmail:
+          type: string
+          format: email
+          maxLength: 254
+        displayName:
+          type: string
+          readOnly: true
+          nullable: true
+        permissions:
+          type: array
+          items:
+            enum:
+            - read_farm
+            - write_own_log_entries
+            - edit_any_treatment
+            - edit_any_scouting
+            - manage_data_sources
+            - manage_farm
+            type: string
+            x-spec-enum-id: aca72d940a35ad53
+          readOnly: true
+        createdAt:
+          type: string
+          format: date-time
+          readOnly: true
+        updatedAt:
+          type: string
+          format: date-time
+          readOnly: true
+        role:
+          enum:
+          - owner
+          - agronomist
+          - technician
+          type: string
+          x-spec-enum-id: e77d5d4a5c363fa3
+        status:
+          enum:
+          - pending
+          - active
+          type: string
+          x-spec-enum-id: 7c91d5e9e3993200
+          readOnly: true
+      required:
+      - createdAt
+      - displayName
+      - farmId
+      - id
+      - inviteEmail
+      - permissions
+      - role
+      - status
+      - updatedAt
+      - userId
+    MembershipChange:
+      type: object
+      properties:
+        entity:
+          enum:
+          - membership
+          type: string
+          x-spec-enum-id: 04c86aaf6530fdf8
+        id:
+          type: string
+        deleted:
+          type: boolean
+        record:
+          allOf:
+          - $ref: '#/components/schemas/Membership'
+          nullable: true
+      required:
+      - deleted
+      - entity
+      - id
+      - record
     MutationBatchRequest:
       type: object
       properties:
@@ -1478,6 +2223,20 @@ components:
       - maturedOn
       - maturityPct
       - pastDormancyPct
+    PasswordChangeRequest:
+      type: object
+      properties:
+        currentPassword:
+          type: string
+          minLength: 1
+          maxLength: 200
+        newPassword:
+          type: string
+          minLength: 1
+          maxLength: 200
+      required:
+      - currentPassword
+      - newPassword
     PatchedStationUpdateRequest:
       type: object
       properties:
@@ -1645,6 +2404,28 @@ components:
           pattern: ^Expo(nent)?PushToken\[[!-~]+\]$
       required:
       - token
+    QuestionRequest:
+      type: object
+      properties:
+        text:
+          type: string
+          minLength: 1
+          maxLength: 2000
+        unitId:
+          type: string
+          format: uuid
+          nullable: true
+        farmId:
+          type: string
+          format: uuid
+          nullable: true
+          description: The farm to summarise when there is no unitId.
+        clientMessageId:
+          type: string
+          format: uuid
+          description: 'Repeat it in a retry: a stored answer is replayed, not duplicated.'
+      required:
+      - text
     Reading:
       type: object
       description: One hour of a unit's weather.
@@ -2148,6 +2929,36 @@ components:
       - entity
       - id
       - record
+    Session:
+      type: object
+      properties:
+        token:
+          type: string
+        user:
+          $ref: '#/components/schemas/User'
+      required:
+      - token
+      - user
+    SignUpRequest:
+      type: object
+      properties:
+        email:
+          type: string
+          format: email
+          minLength: 1
+          maxLength: 254
+        password:
+          type: string
+          minLength: 1
+          description: Checked for strength, not stored.
+          maxLength: 200
+        displayName:
+          type: string
+          default: ''
+          maxLength: 80
+      required:
+      - email
+      - password
     SprayAdvice:
       type: object
       properties:
@@ -2812,6 +3623,27 @@ components:
       - humidityBiasPct
       - pairedHourCount
       - unitId
+    UnitChange:
+      type: object
+      properties:
+        entity:
+          enum:
+          - unit
+          type: string
+          x-spec-enum-id: d08f1b65cdf0e5f6
+        id:
+          type: string
+        deleted:
+          type: boolean
+        record:
+          allOf:
+          - $ref: '#/components/schemas/VineyardUnit'
+          nullable: true
+      required:
+      - deleted
+      - entity
+      - id
+      - record
     UnitForecast:
       type: object
       properties:
@@ -3063,6 +3895,116 @@ components:
       - entity
       - id
       - record
+    VineyardUnit:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        farmId:
+          type: string
+          format: uuid
+        stationId:
+          type: string
+          format: uuid
+          readOnly: true
+          nullable: true
+        lat:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+        lon:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+        areaHa:
+          type: number
+          format: double
+          maximum: 1000
+        variety:
+          type: string
+          default: ''
+          maxLength: 120
+        rowSpacingM:
+          type: number
+          format: double
+          maximum: 5
+          minimum: 0.3
+        vineSpacingM:
+          type: number
+          format: double
+          maximum: 5
+          minimum: 0.3
+        trainingSystem:
+          type: string
+          default: ''
+          maxLength: 120
+        soilTexture:
+          type: string
+          default: ''
+          maxLength: 120
+        soilPh:
+          type: number
+          format: double
+          maximum: 14
+          minimum: 0
+          nullable: true
+        organicMatterPct:
+          type: number
+          format: double
+          maximum: 100
+          minimum: 0
+          nullable: true
+        bbchStage:
+          type: integer
+          maximum: 97
+          minimum: 0
+        shootLengthCm:
+          type: number
+          format: double
+          maximum: 1000
+          minimum: 0
+        createdAt:
+          type: string
+          format: date-time
+          readOnly: true
+        updatedAt:
+          type: string
+          format: date-time
+          readOnly: true
+        name:
+          type: string
+          maxLength: 120
+        timeZone:
+          type: string
+          readOnly: true
+        stageObservedAt:
+          type: string
+          format: date-time
+      required:
+      - areaHa
+      - bbchStage
+      - createdAt
+      - farmId
+      - id
+      - lat
+      - lon
+      - name
+      - organicMatterPct
+      - rowSpacingM
+      - shootLengthCm
+      - soilPh
+      - soilTexture
+      - stageObservedAt
+      - stationId
+      - timeZone
+      - trainingSystem
+      - updatedAt
+      - variety
+      - vineSpacingM
     WeatherSource:
       type: object
       properties:
