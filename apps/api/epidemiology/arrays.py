@@ -1,4 +1,10 @@
-"""Array types and the array operations that several models share."""
+"""Array types and the array operations that several models share.
+
+An *index* names an hour of a series. An *offset* is a time in hours since the start of the series,
+so the hour with index `i` runs from offset `i` to offset `i + 1`.
+"""
+
+import math
 
 import numpy as np
 from numpy.typing import NDArray
@@ -6,3 +12,99 @@ from numpy.typing import NDArray
 FloatArray = NDArray[np.float64]
 IntArray = NDArray[np.int64]
 BoolArray = NDArray[np.bool_]
+
+# Sums are compared with thresholds at this precision, so that fifty tips of 0.2 mm reach 10 mm.
+SUM_DECIMALS = 7
+SUM_TOLERANCE = 10.0**-SUM_DECIMALS
+
+
+def compute_prefix_sums(values: FloatArray | BoolArray) -> FloatArray:
+    """Return the sum of `values` up to each offset from 0 to `len(values)`."""
+    sums = np.zeros(len(values) + 1)
+    np.cumsum(values, out=sums[1:])
+    return sums
+
+
+def replace_unknown(values: FloatArray, replacement: FloatArray | float) -> FloatArray:
+    """Return `values` with `replacement` instead of NaN."""
+    return np.where(np.isnan(values), replacement, values)
+
+
+def round_known(value: float) -> float | None:
+    """Return `value` to one decimal for a result, or None if it is NaN."""
+    return None if math.isnan(value) else round(value, 1)
+
+
+def compute_trailing_sums(values: FloatArray | BoolArray, window_size: int) -> FloatArray:
+    """Return the sum of the `window_size` elements that end at each index."""
+    prefix_sums = compute_prefix_sums(values)[1:]
+    sums = prefix_sums.copy()
+    sums[window_size:] -= prefix_sums[:-window_size]
+    return sums.round(SUM_DECIMALS)
+
+
+def compute_trailing_means(values: FloatArray, window_size: int) -> FloatArray:
+    """Return the mean of the known values among the `window_size` that end at each index."""
+    sums = compute_trailing_sums(replace_unknown(values, 0.0), window_size)
+    counts = compute_trailing_sums(~np.isnan(values), window_size)
+    return sums / np.where(counts > 0, counts, np.nan)
+
+
+def compute_trailing_maxima(values: IntArray, window_size: int) -> IntArray:
+    """Return the maximum of the `window_size` elements that end at each index."""
+    maxima = values.copy()
+    for lag in range(1, window_size):
+        np.maximum(maxima[lag:], values[:-lag], out=maxima[lag:])
+    return maxima
+
+
+def is_between(values: FloatArray | IntArray, bounds: tuple[float, float]) -> BoolArray:
+    """Return whether each value lies within the inclusive `bounds`; False for NaN."""
+    return (values >= bounds[0]) & (values <= bounds[1])
+
+
+def find_runs(mask: BoolArray) -> list[tuple[int, int]]:
+    """Return the start and end offsets of each run of True in `mask`."""
+    edges = np.flatnonzero(np.diff(mask, prepend=False, append=False)).tolist()
+    return list(zip(edges[::2], edges[1::2], strict=True))
+
+
+class CumulativeSeries:
+    """The running total of non-negative hourly amounts, such as rain or incubation progress.
+
+    Beyond the last hour the total grows by `extrapolated_rate` per hour.
+    """
+
+    def __init__(self, amounts: FloatArray | BoolArray, extrapolated_rate: float = 0.0) -> None:
+        self.totals = compute_prefix_sums(amounts)
+        self._hour_count = len(amounts)
+        self._extrapolated_rate = extrapolated_rate
+
+    def get_total(self, offset: float) -> float:
+        """Return the total at `offset`, interpolated within an hour."""
+        if offset <= 0:
+            return 0.0
+        if offset >= self._hour_count:
+            return self.totals.item(-1) + (offset - self._hour_count) * self._extrapolated_rate
+        index = int(offset)
+        total = self.totals.item(index)
+        if offset == index:
+            return total
+        return total + (offset - index) * (self.totals.item(index + 1) - total)
+
+    def get_amount(self, start_offset: float, end_offset: float) -> float:
+        """Return the amount between two offsets; 0 if `end_offset` is the earlier one."""
+        return max(0.0, self.get_total(end_offset) - self.get_total(start_offset))
+
+    def find_offset(self, start_offset: float, amount: float) -> float:
+        """Return the end of the hour in which `amount` has accrued since `start_offset`.
+
+        The result is infinity if that never happens.
+        """
+        target = self.get_total(start_offset) + amount - SUM_TOLERANCE
+        shortfall = target - self.totals.item(-1)
+        if shortfall <= 0:
+            return int(self.totals.searchsorted(target))
+        if self._extrapolated_rate <= 0:
+            return math.inf
+        return self._hour_count + math.ceil(shortfall / self._extrapolated_rate)

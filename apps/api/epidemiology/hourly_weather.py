@@ -4,11 +4,17 @@ import math
 from dataclasses import dataclass
 from datetime import datetime, timedelta
 from enum import IntEnum
+from typing import TypeVar
+
+import numpy as np
+from numpy.typing import NDArray
 
 from epidemiology.arrays import FloatArray, IntArray
 
 HOUR = timedelta(hours=1)
 HOURS_PER_DAY = 24
+
+ScalarT = TypeVar("ScalarT", np.float64, np.int64)
 
 
 class HourSource(IntEnum):
@@ -54,3 +60,29 @@ class HourlyWeather:
     def get_index(self, time: datetime) -> int:
         """Return the index of the hour that contains or ends at `time`; it may be out of range."""
         return math.ceil(self.get_offset_hours(time)) - 1
+
+    def select_hours(self, start: datetime, hour_count: int) -> "HourlyWeather":
+        """Return `hour_count` hours from the whole hour `start`, unknown outside this series."""
+        shift = round(self.get_offset_hours(start))
+        first_index = max(shift, 0)
+        end_index = min(shift + hour_count, self.hour_count)
+
+        def select_values(values: NDArray[ScalarT], unknown: ScalarT) -> NDArray[ScalarT]:
+            selected = np.full(hour_count, unknown)
+            if first_index < end_index:
+                selected[first_index - shift : end_index - shift] = values[first_index:end_index]
+            return selected
+
+        nan = np.float64(np.nan)
+        substitute = self.substitute_rain_mm
+        return HourlyWeather(
+            start=start,
+            air_temp_c=select_values(self.air_temp_c, nan),
+            rel_humidity_pct=select_values(self.rel_humidity_pct, nan),
+            rain_mm=select_values(self.rain_mm, nan),
+            leaf_wetness_min=select_values(self.leaf_wetness_min, nan),
+            wind_speed_kmh=select_values(self.wind_speed_kmh, nan),
+            source=select_values(self.source, np.int64(HourSource.NONE)),
+            humidity_bias_pct=self.humidity_bias_pct,
+            substitute_rain_mm=None if substitute is None else select_values(substitute, nan),
+        )

@@ -3,11 +3,12 @@
 from collections.abc import Collection, Sequence
 from dataclasses import dataclass
 from datetime import date, datetime
+from typing import Self
 from uuid import UUID
 
 from epidemiology.diseases import DEFAULT_MONITORED_DISEASES, Disease
 from epidemiology.ingredients.types import DepositLimits
-from epidemiology.results.infection import InfectionOutcome
+from epidemiology.results.infection import InfectionEvent, InfectionOutcome
 
 
 @dataclass(frozen=True, slots=True)
@@ -64,6 +65,12 @@ class PreviousEvent:
     ended_at: datetime
     first_warned_at: datetime | None
     outcome: InfectionOutcome | None
+
+    @classmethod
+    def from_event(cls, event: InfectionEvent) -> Self:
+        return cls(
+            event.id, event.disease, event.started_at, event.ended_at, event.first_warned_at, event.outcome
+        )
 
 
 @dataclass(frozen=True, slots=True, kw_only=True)

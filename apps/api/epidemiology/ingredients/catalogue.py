@@ -1,5 +1,8 @@
 """The ingredient catalogue. The product label and national law override it."""
 
+from functools import cache
+
+from epidemiology.diseases import Disease
 from epidemiology.ingredients.contact import CONTACT_INGREDIENTS
 from epidemiology.ingredients.deposit_limits import UNKNOWN_LIMITS
 from epidemiology.ingredients.penetrant import PENETRANT_INGREDIENTS
@@ -37,3 +40,15 @@ INGREDIENT_CATALOGUE = IngredientCatalogue(
     copper_period_limit_kg_ha=28.0,
     copper_period_years=7,
 )
+
+
+@cache
+def get_longest_curative_window_hours(disease: Disease) -> int | None:
+    """Return the window of the best curative ingredient, or None if nothing cures `disease`."""
+    windows_hours = [
+        action.window_hours
+        for ingredient in INGREDIENT_CATALOGUE.ingredients
+        for action in ingredient.curative_actions
+        if action.disease == disease
+    ]
+    return max(windows_hours, default=None)

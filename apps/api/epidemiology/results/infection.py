@@ -63,7 +63,8 @@ class InfectionEvent:
     actionability: Actionability  # Why it is not actionable.
     protected: bool  # Effective protection held, or will hold, at `started_at`.
     predates_unit: bool  # Ended over 48 h before the unit was created: a prompt, never an alert.
-    first_warned_at: datetime | None  # First seen before `infected_at`; None if only afterwards.
+    # First seen actionable, unprotected and within 48 h. None if that was not before `infected_at`.
+    first_warned_at: datetime | None
     started_at: datetime  # Start of the wet period.
     infected_at: datetime  # Completion of the infection; expected, while it is after now.
     ended_at: datetime  # End of the wet period.
@@ -74,7 +75,7 @@ class InfectionEvent:
     degree_hours: int  # Sum of the temperatures of the wet hours, °C·h.
     bbch_stage: int  # At `infected_at`.
     incubation_pct: int | None  # 100 at `symptoms_from`; None for Botrytis, which stays latent.
-    # Expected first symptoms, extrapolated beyond the forecast. None for Botrytis.
+    # Expected first symptoms, extrapolated beyond the forecast. None if blocked, cured or Botrytis.
     symptoms_from: datetime | None
     symptoms_to: datetime | None
     sporulation_at: datetime | None  # First sporulation night after `symptoms_from`, if any.

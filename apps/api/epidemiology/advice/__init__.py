@@ -1,0 +1,1 @@
+"""The spray advice of one unit, by the same rules for every disease."""

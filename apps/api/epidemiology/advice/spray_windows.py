@@ -1,0 +1,89 @@
+"""The forecast hours that are fit for spraying, and the best run of them before a deadline."""
+
+import math
+from datetime import datetime, timedelta
+
+import numpy as np
+
+from epidemiology.arrays import find_runs, round_known
+from epidemiology.microclimate.season_weather import SeasonWeather
+from epidemiology.results.advice import SprayHourCondition, SprayHourStrip, SprayWindow
+
+MAX_WIND_SPEED_KMH = 19.0  # Beaufort 3, the French legal limit.
+MAX_SPRAY_TEMP_C = 28.0
+DRYING_HOURS = 2  # Rain this soon after a spray removes much of any product.
+RAIN_TIMING_MARGIN = timedelta(hours=6)  # Forecasts mistime rain by about this much.
+MIN_USABLE_SHARE_OF_HOUR = 0.5  # A shorter remainder of the running hour is no spray window.
+
+STRIP_HOURS_RANGE = (24, 72)
+STRIP_HOURS_AFTER_DEADLINE = 8
+
+
+class SprayHours:
+    """The condition of each hour from the running one to the end of the forecast."""
+
+    def __init__(self, weather: SeasonWeather) -> None:
+        self._weather = weather
+        self._first_index = math.floor(weather.now_offset)
+        self._conditions = _classify_hours(weather, self._first_index)
+        is_good = np.array([condition is SprayHourCondition.GOOD for condition in self._conditions])
+        self._good_runs = [
+            (self._first_index + start, self._first_index + end) for start, end in find_runs(is_good)
+        ]
+
+    def find_spray_windows(self, deadline: datetime) -> list[SprayWindow]:
+        """Return each run of good hours between now and `deadline`, earliest first."""
+        deadline_offset = math.floor(self._weather.hourly.get_offset_hours(deadline))
+        clipped_runs = [(start, min(end, deadline_offset)) for start, end in self._good_runs]
+        return [
+            self._create_window(start, end)
+            for start, end in clipped_runs
+            if end - max(start, self._weather.now_offset) >= MIN_USABLE_SHARE_OF_HOUR
+        ]
+
+    def find_earliest_window(self, deadline: datetime) -> SprayWindow | None:
+        return next(iter(self.find_spray_windows(deadline)), None)
+
+    def find_preventive_window(self, deadline: datetime) -> SprayWindow | None:
+        """Return the last window at least 6 h before `deadline`, or else the earliest before it."""
+        safe_windows = self.find_spray_windows(deadline - RAIN_TIMING_MARGIN)
+        return safe_windows[-1] if safe_windows else self.find_earliest_window(deadline)
+
+    def create_strip(self, deadline: datetime) -> SprayHourStrip:
+        """Return the conditions from the running hour to a few hours after `deadline`."""
+        hourly = self._weather.hourly
+        hour_count = hourly.get_index(deadline) + 1 - self._first_index + STRIP_HOURS_AFTER_DEADLINE
+        min_hours, max_hours = STRIP_HOURS_RANGE
+        conditions = self._conditions[: min(max(hour_count, min_hours), max_hours)]
+        return SprayHourStrip(hourly.get_time(self._first_index), tuple(conditions))
+
+    def _create_window(self, start_offset: int, end_offset: int) -> SprayWindow:
+        hourly = self._weather.hourly
+        return SprayWindow(
+            starts_at=max(hourly.get_time(start_offset), self._weather.now),
+            ends_at=hourly.get_time(end_offset),
+            max_wind_speed_kmh=round_known(
+                float(np.fmax.reduce(hourly.wind_speed_kmh[start_offset:end_offset]))
+            ),
+            max_temp_c=round(float(hourly.air_temp_c[start_offset:end_offset].max()), 1),
+        )
+
+
+def _classify_hours(weather: SeasonWeather, first_index: int) -> list[SprayHourCondition]:
+    """Return the first cause that excludes each hour. Unknown wind excludes none."""
+    temp_c, rain_mm = weather.hourly.air_temp_c[first_index:], weather.rain_mm[first_index:]
+    is_raining = rain_mm > 0
+    is_rain_soon = np.zeros_like(is_raining)
+    for lead_hours in range(1, DRYING_HOURS + 1):
+        is_rain_soon[:-lead_hours] |= is_raining[lead_hours:]
+    exclusions = {
+        SprayHourCondition.UNKNOWN: np.isnan(temp_c) | np.isnan(rain_mm),
+        SprayHourCondition.RAIN: is_raining,
+        SprayHourCondition.DARK: ~weather.is_daylight[first_index:],
+        SprayHourCondition.RAIN_SOON: is_rain_soon,
+        SprayHourCondition.WINDY: weather.hourly.wind_speed_kmh[first_index:] > MAX_WIND_SPEED_KMH,
+        SprayHourCondition.HOT: temp_c > MAX_SPRAY_TEMP_C,
+    }
+    conditions = [*exclusions, SprayHourCondition.GOOD]
+    first_matches = np.argmax([*exclusions.values(), np.ones_like(is_raining)], axis=0)
+    return [conditions[match] for match in first_matches.tolist()]

@@ -1,0 +1,1 @@
+"""Infection events of one unit, by the same rules for every disease."""

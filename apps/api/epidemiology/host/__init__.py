@@ -1,0 +1,1 @@
+"""The vine: its growth, its observed symptoms and its protection."""

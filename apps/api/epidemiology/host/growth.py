@@ -1,0 +1,111 @@
+"""A unit's growth stage in every hour, from dated observations and degree-days."""
+
+from collections.abc import Sequence
+from dataclasses import dataclass
+from itertools import pairwise
+
+import numpy as np
+
+from epidemiology.arrays import CumulativeSeries, FloatArray, IntArray, round_known
+from epidemiology.host import phenology
+from epidemiology.hourly_weather import HOURS_PER_DAY
+from epidemiology.inputs import GrowthObservation
+from epidemiology.microclimate.season_weather import SeasonWeather
+from epidemiology.results.unit_risk import GrowthStage
+
+OBSERVATION_VALIDITY_HOURS = 7 * HOURS_PER_DAY  # Either side of the observation.
+
+# Design choices, in days since the season's start. Leaf fall follows day length and frost rather
+# than warmth, so ripening vines start it on 1 November (1 May in the south) and take a month.
+LEAF_FALL_SEASON_DAYS = {phenology.BBCH_LEAF_FALL: 304, phenology.BBCH_END_OF_LEAF_FALL: 334}
+# A stage after harvest that is entered before this day describes the winter before budburst.
+WINTER_END_SEASON_DAY = 120
+
+
+@dataclass(frozen=True, slots=True, eq=False)
+class GrowthTimeline:
+    bbch_stages: IntArray  # Per hour.
+    shoot_length_cm: FloatArray  # Per hour: as last entered this season, or NaN.
+    current: GrowthStage
+
+
+def estimate_growth_stages(
+    weather: SeasonWeather,
+    degree_days: CumulativeSeries,
+    observations: Sequence[GrowthObservation],
+) -> GrowthTimeline:
+    """Return the stage of every hour. Observations of earlier seasons are ignored.
+
+    An observation stands as entered for a week either side, and moves by `degree_days` beyond.
+    """
+    hourly = weather.hourly
+    season_observations = sorted(
+        (entry for entry in observations if entry.observed_at >= weather.season_start),
+        key=lambda entry: (entry.observed_at, entry.bbch_stage),
+    )
+    anchors = season_observations or [GrowthObservation(weather.season_start, phenology.BBCH_DORMANT)]
+    anchor_indices = [hourly.get_index(anchor.observed_at) for anchor in anchors]
+    bbch_stages = np.zeros(hourly.hour_count, dtype=np.int64)
+    is_observed = np.zeros(hourly.hour_count, dtype=np.bool_)
+    shoot_length_cm = np.full(hourly.hour_count, np.nan)
+
+    spans = _assign_spans(anchor_indices, hourly.hour_count)
+    for anchor, anchor_index, (start, end) in zip(anchors, anchor_indices, spans, strict=True):
+        indices = np.arange(start, end)
+        estimates = _extrapolate_stage(weather, degree_days, anchor, indices)
+        is_observed[start:end] = np.abs(indices - anchor_index) <= OBSERVATION_VALIDITY_HOURS
+        bbch_stages[start:end] = np.where(is_observed[start:end], anchor.bbch_stage, estimates)
+        if anchor.shoot_length_cm is not None:
+            first_index = max(start, anchor_index - OBSERVATION_VALIDITY_HOURS)
+            shoot_length_cm[first_index:] = anchor.shoot_length_cm
+
+    current_stage = bbch_stages.item(weather.now_index)
+    current = GrowthStage(
+        bbch_stage=current_stage,
+        estimated=not (season_observations and is_observed[weather.now_index]),
+        observed_at=season_observations[-1].observed_at if season_observations else None,
+        shoot_length_cm=round_known(shoot_length_cm.item(weather.now_index)),
+        susceptible=phenology.is_stage_within(current_stage, phenology.GREEN_TISSUE_STAGES),
+    )
+    return GrowthTimeline(bbch_stages, shoot_length_cm, current)
+
+
+def _assign_spans(anchor_indices: list[int], hour_count: int) -> list[tuple[int, int]]:
+    """Return the start and end offsets of the hours that each observation decides.
+
+    An observation takes over a week before its time, or halfway from a nearer predecessor.
+    """
+    boundaries = [
+        max(later - OBSERVATION_VALIDITY_HOURS, (earlier + later + 1) // 2)
+        for earlier, later in pairwise(anchor_indices)
+    ]
+    clipped = [min(max(boundary, 0), hour_count) for boundary in boundaries]
+    return list(pairwise([0, *clipped, hour_count]))
+
+
+def _extrapolate_stage(
+    weather: SeasonWeather,
+    degree_days: CumulativeSeries,
+    anchor: GrowthObservation,
+    indices: IntArray,
+) -> IntArray:
+    """Return the stage that `anchor` implies for each of the hours in `indices`."""
+    anchor_offset = weather.hourly.get_offset_hours(anchor.observed_at)
+    winter_end_offset = weather.season_start_offset + WINTER_END_SEASON_DAY * HOURS_PER_DAY
+    anchor_stage = anchor.bbch_stage
+    if anchor_stage >= phenology.BBCH_AFTER_HARVEST and anchor_offset < winter_end_offset:
+        anchor_stage = phenology.BBCH_DORMANT
+
+    anchor_degree_days = phenology.get_stage_degree_days(anchor_stage)
+    if anchor_stage < phenology.BBCH_BUDBURST:
+        # A closed bud does not show the warmth that it has already received.
+        received = degree_days.get_amount(weather.season_start_offset, anchor_offset)
+        by_warmth = min(received - phenology.BUDBURST_DEGREE_DAYS, 0.0)
+        anchor_degree_days = max(anchor_degree_days, by_warmth)
+
+    elapsed_degree_days = degree_days.totals[indices + 1] - degree_days.get_total(anchor_offset)
+    stages = phenology.get_bbch_stages(anchor_degree_days + elapsed_degree_days)
+    for leaf_fall_stage, season_day in LEAF_FALL_SEASON_DAYS.items():
+        is_due = indices >= weather.season_start_offset + season_day * HOURS_PER_DAY
+        stages[is_due & (stages >= phenology.BBCH_VERAISON)] = leaf_fall_stage
+    return np.where(indices >= anchor_offset, np.maximum(stages, anchor_stage), stages)

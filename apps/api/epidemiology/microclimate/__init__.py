@@ -1,0 +1,1 @@
+"""Quantities derived from the hourly weather that several models read."""

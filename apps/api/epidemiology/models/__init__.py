@@ -1,0 +1,1 @@
+"""The disease models, each behind the `DiseaseModel` interface."""

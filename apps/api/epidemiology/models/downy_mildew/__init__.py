@@ -1,0 +1,1 @@
+"""Downy mildew (Plasmopara viticola)."""

@@ -1,0 +1,131 @@
+"""The downy mildew score: five terms that describe conditions now and add up to at most 100."""
+
+from collections.abc import Sequence
+from dataclasses import dataclass
+from datetime import timedelta
+
+import numpy as np
+
+from epidemiology.arrays import (
+    SUM_DECIMALS,
+    BoolArray,
+    FloatArray,
+    IntArray,
+    compute_trailing_means,
+    compute_trailing_sums,
+    is_between,
+    replace_unknown,
+)
+from epidemiology.host.growth import GrowthTimeline
+from epidemiology.host.phenology import BBCH_LEAF_FALL
+from epidemiology.host.scouting_history import ScoutingHistory
+from epidemiology.inputs import CanopyScan
+from epidemiology.microclimate.season_weather import SeasonWeather
+from epidemiology.models.disease_model import RiskScores
+from epidemiology.results.assessment import DriverCode, RiskDriver
+
+TEMP_WINDOW_HOURS = 24
+RAIN_WINDOW_HOURS = 48
+WETNESS_WINDOW_HOURS = 24
+
+# The 3-10 rule (Baldacci 1947).
+PRIMARY_MIN_TEMP_C = 10.0
+PRIMARY_MIN_RAIN_MM = 10.0
+PRIMARY_MIN_SHOOT_LENGTH_CM = 10.0
+PRIMARY_MIN_BBCH_STAGE = 13
+PRIMARY_INFECTION_POINTS = 40
+
+MAX_COUNTED_WET_HOURS = 10
+POINTS_PER_WET_HOUR = 2
+MILD_TEMP_RANGE_C = (18.0, 25.0)
+MILD_TEMPERATURE_POINTS = 15
+CANOPY_STRESS_DURATION = timedelta(days=30)
+CANOPY_STRESS_POINTS = 15
+SYMPTOM_MAX_AGE_DAYS = 7
+SYMPTOM_POINTS = 10
+
+
+@dataclass(frozen=True, slots=True, eq=False)
+class ScoreWeather:
+    """The weather of the windows that end with each hour."""
+
+    mean_temp_c: FloatArray
+    rain_mm: FloatArray
+    wet_hours: IntArray
+
+
+def summarize_score_weather(weather: SeasonWeather) -> ScoreWeather:
+    """Unlike the infection models, the score counts humid hours beside a dry sensor, not rain."""
+    hourly = weather.hourly
+    is_wet = weather.is_humid | weather.is_sensor_wet
+    return ScoreWeather(
+        compute_trailing_means(hourly.air_temp_c, TEMP_WINDOW_HOURS).round(SUM_DECIMALS),
+        compute_trailing_sums(replace_unknown(hourly.rain_mm, 0.0), RAIN_WINDOW_HOURS),
+        compute_trailing_sums(is_wet, WETNESS_WINDOW_HOURS).astype(np.int64),
+    )
+
+
+def compute_risk_score(
+    weather: SeasonWeather,
+    windows: ScoreWeather,
+    growth: GrowthTimeline,
+    scoutings: ScoutingHistory,
+    scans: Sequence[CanopyScan],
+) -> RiskScores:
+    """Return the score of every hour, with the drivers of the current one."""
+    is_primary = _mark_primary_infection(windows, growth)
+    is_mild = is_between(windows.mean_temp_c, MILD_TEMP_RANGE_C)
+    counted_wet_hours = np.minimum(windows.wet_hours, MAX_COUNTED_WET_HOURS)
+    has_symptoms = scoutings.mark_symptom_hours(SYMPTOM_MAX_AGE_DAYS)
+    hourly_points = {
+        DriverCode.PRIMARY_INFECTION: PRIMARY_INFECTION_POINTS * is_primary,
+        DriverCode.WET_HOURS: POINTS_PER_WET_HOUR * counted_wet_hours,
+        DriverCode.MILD_TEMPERATURE: MILD_TEMPERATURE_POINTS * is_mild,
+        DriverCode.CANOPY_STRESS: CANOPY_STRESS_POINTS * _mark_canopy_stress(weather, scans),
+        DriverCode.SYMPTOMS_SEEN: SYMPTOM_POINTS * has_symptoms,
+    }
+
+    now_index = weather.now_index
+    mean_temp_c = round(windows.mean_temp_c.item(now_index), 1)
+    past_scan_times = [scan.taken_at for scan in scans if scan.taken_at <= weather.now]
+    symptom_date = scoutings.find_recent_symptom_date(SYMPTOM_MAX_AGE_DAYS) or weather.today
+    values = {
+        DriverCode.PRIMARY_INFECTION: round(windows.rain_mm.item(now_index), 1),
+        DriverCode.WET_HOURS: windows.wet_hours.item(now_index),
+        DriverCode.MILD_TEMPERATURE: mean_temp_c,
+        DriverCode.CANOPY_STRESS: (weather.now - max(past_scan_times, default=weather.now)).days,
+        DriverCode.SYMPTOMS_SEEN: (weather.today - symptom_date).days,
+    }
+    drivers = [
+        RiskDriver(
+            code=code,
+            points=int(points[now_index]),
+            value=float(values[code]),
+            mean_temp_c=mean_temp_c if code is DriverCode.PRIMARY_INFECTION else None,
+        )
+        for code, points in hourly_points.items()
+    ]
+    scores = np.sum(list(hourly_points.values()), axis=0)
+    return RiskScores(scores, drivers, primary_infection=is_primary.item(now_index))
+
+
+def _mark_primary_infection(windows: ScoreWeather, growth: GrowthTimeline) -> BoolArray:
+    has_shoots = growth.shoot_length_cm >= PRIMARY_MIN_SHOOT_LENGTH_CM
+    has_leaves = growth.bbch_stages >= PRIMARY_MIN_BBCH_STAGE
+    return (
+        (windows.mean_temp_c >= PRIMARY_MIN_TEMP_C)
+        & (windows.rain_mm >= PRIMARY_MIN_RAIN_MM)
+        & (has_shoots | has_leaves)
+        & (growth.bbch_stages < BBCH_LEAF_FALL)
+    )
+
+
+def _mark_canopy_stress(weather: SeasonWeather, scans: Sequence[CanopyScan]) -> BoolArray:
+    """Return the hours whose latest scan is flagged and at most 30 days old."""
+    hourly = weather.hourly
+    is_stressed = np.zeros(hourly.hour_count, dtype=np.bool_)
+    for scan in sorted(scans, key=lambda entry: (entry.taken_at, entry.stress_flag)):
+        first_index = max(hourly.get_index(scan.taken_at), 0)
+        end_index = max(hourly.get_index(scan.taken_at + CANOPY_STRESS_DURATION) + 1, 0)
+        is_stressed[first_index:end_index] = scan.stress_flag
+    return is_stressed
