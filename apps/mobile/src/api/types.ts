@@ -3,7 +3,9 @@ import type { components } from './generated/schema';
 export type Schemas = components['schemas'];
 
 /** Maps each entity name of the change feed to its record type. */
-export type EntityRecords = Schemas['EntityRecords'];
+export type EntityRecords = {
+  [Change in Schemas['Change'] as Change['entity']]: NonNullable<Change['record']>;
+};
 export type EntityName = keyof EntityRecords;
 
 export type User = EntityRecords['user'];
@@ -16,7 +18,4 @@ export type Treatment = EntityRecords['treatment'];
 export type Scouting = EntityRecords['scouting'];
 export type Scan = EntityRecords['scan'];
 
-export interface SessionCredentials {
-  token: string;
-  user: User;
-}
+export type SessionCredentials = Schemas['Session'];

@@ -1,12 +1,7 @@
-import type { EntityName } from '../api/types';
+import type { EntityName, Schemas } from '../api/types';
 import type { Transaction } from './LocalDatabase';
 
-export interface Change {
-  entity: EntityName;
-  id: string;
-  deleted: boolean;
-  record: object | null;
-}
+export type Change = Schemas['Change'];
 
 /** Returns whether deleting a record of `entity` also deletes the records that reference it. */
 export function isParentEntity(entity: EntityName): boolean {
@@ -34,11 +29,9 @@ export async function storeChanges(transaction: Transaction, changes: readonly C
     );
   }
   if (parentIds.length > 0) {
-    // A member who is removed and invited again receives the farm's tombstone with the invitation.
     await transaction.executeStatement(
       `WITH parents AS (SELECT value FROM json_each(?))
-       DELETE FROM server_records
-       WHERE (farm_id IN parents OR unit_id IN parents) AND entity <> 'invitation'`,
+       DELETE FROM server_records WHERE farm_id IN parents OR unit_id IN parents`,
       [JSON.stringify(parentIds)],
     );
   }

@@ -52,7 +52,7 @@ export interface PendingRecord {
 /** SQL expression for the name of the unit that a row of `outbox` belongs to. */
 export const OUTBOX_UNIT_NAME_SQL = `(
   SELECT records.data ->> 'name' FROM records
-  WHERE records.entity = 'unit' AND records.id = outbox.unit_id
+  WHERE records.entity = 'unit' AND records.id = outbox.unit_id AND outbox.entity <> 'unit'
 )`;
 
 /** Lists the latest pending mutation of each record, newest first. */

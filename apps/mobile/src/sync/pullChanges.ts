@@ -1,14 +1,11 @@
+import type { Schemas } from '../api/types';
 import type { ChangeTopic } from '../storage/ChangeTopic';
 import { type Change, isParentEntity, storeChanges } from '../storage/serverRecords';
 import { getSyncState, storeCursor, storeLastSyncedAt } from '../storage/syncState';
 import { deleteAcceptedMutations } from './outbox';
 import type { SyncContext } from './SyncContext';
 
-interface ChangePage {
-  changes: Change[];
-  cursor: string;
-  hasMore: boolean;
-}
+type ChangePage = Schemas['ChangePage'];
 
 function getChangeTopic({ entity, deleted }: Change): ChangeTopic {
   return deleted && isParentEntity(entity) ? 'all' : entity;

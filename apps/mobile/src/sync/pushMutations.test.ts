@@ -1,4 +1,3 @@
-import { buildErrorResponse } from '../../test/createFakeServer';
 import { createSyncFixture } from '../../test/createSyncFixture';
 import { buildTreatment } from '../../test/factories/treatment';
 import { buildUnit } from '../../test/factories/unit';

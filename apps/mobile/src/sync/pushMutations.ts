@@ -1,5 +1,6 @@
 import { ApiError } from '../api/ApiError';
 import { getErrorMessage } from '../api/getErrorMessage';
+import type { Schemas } from '../api/types';
 import { acceptMutations, deleteMutations, listPendingMutations, type Mutation } from './outbox';
 import { hasLocalPhotos, uploadPhotos } from './photoUploads';
 import { REJECTION_STATUSES, storeRejections } from './rejections';
@@ -7,12 +8,7 @@ import type { SyncContext } from './SyncContext';
 
 const MAX_BATCH_SIZE = 500;
 
-interface MutationResult {
-  mutationId: string;
-  status: number;
-  record: object | null;
-  error?: unknown;
-}
+type MutationResult = Schemas['MutationResult'];
 
 const isAccepted = ({ status }: MutationResult): boolean => status >= 200 && status < 300;
 const isRejected = ({ status }: MutationResult): boolean => REJECTION_STATUSES.includes(status);
@@ -39,7 +35,7 @@ async function sendBatch({ apiClient }: SyncContext, batch: Mutation[]): Promise
   const mutations = batch.map((mutation) =>
     mutation.operation === 'delete' ? { ...mutation, record: { id: mutation.record.id } } : mutation,
   );
-  const { data } = await apiClient.post<{ results: MutationResult[] }>('/sync', { mutations });
+  const { data } = await apiClient.post<Schemas['MutationResults']>('/sync', { mutations });
   if (data.results.length !== batch.length) {
     throw new Error(`POST /sync returned ${data.results.length} results, expected ${batch.length}`);
   }

@@ -1,5 +1,7 @@
 import type { Role } from '../../api/types';
 
+export const ROLES = ['agronomist', 'technician', 'owner'] as const satisfies readonly Role[];
+
 export const ROLE_LABELS: Record<Role, string> = {
   owner: 'Owner',
   agronomist: 'Agronomist',
@@ -12,3 +14,9 @@ export const ROLE_DESCRIPTIONS: Record<Role, string> = {
   technician:
     'Sees the whole farm, logs treatments and scoutings, can edit any treatment, links stations and imports scans.',
 };
+
+export const ROLE_OPTIONS = ROLES.map((role) => ({
+  value: role,
+  label: ROLE_LABELS[role],
+  description: ROLE_DESCRIPTIONS[role],
+}));

@@ -1,14 +1,20 @@
 import { useMemo } from 'react';
 
-import type { Role, Treatment } from '../../api/types';
-import { getRecord, listRecords } from '../../storage/recordQueries';
+import type { Membership, Role, Treatment } from '../../api/types';
 import type { DatabaseReader } from '../../storage/LocalDatabase';
+import { getRecord, listRecords } from '../../storage/recordQueries';
 import { useDatabaseQuery } from '../../storage/useDatabaseQuery';
 import { useSession } from '../../sync/DataContext';
 
 type AuthoredRecord = Pick<Treatment, 'authorId'>;
+type Permission = Membership['permissions'][number];
 
-/** Decides what a screen offers. The server enforces the same rules. */
+interface FarmAccess {
+  role: Role;
+  permissions: readonly Permission[] | 'all';
+}
+
+/** Decides what a screen offers. The server enforces the same permissions. */
 export interface FarmPermissions {
   role: Role | null;
   isLoading: boolean;
@@ -21,39 +27,42 @@ export interface FarmPermissions {
   canEditScouting: (scouting: AuthoredRecord) => boolean;
 }
 
-export async function getFarmRole(
+async function getFarmAccess(
   database: DatabaseReader,
   farmId: string,
   userId: string,
-): Promise<Role | null> {
+): Promise<FarmAccess | null> {
   const memberships = await listRecords(database, 'membership', { farmId });
-  const membership = memberships.find((item) => item.userId === userId && item.status === 'active');
-  if (membership) return membership.role;
+  const ownMembership = memberships.find((membership) => membership.userId === userId);
+  if (ownMembership) return ownMembership;
   // The server creates the owner's membership, so a farm that has not synced has none.
   const farm = await getRecord(database, 'farm', farmId);
-  return farm?.ownerId === userId ? 'owner' : null;
+  return farm?.ownerId === userId ? { role: 'owner', permissions: 'all' } : null;
 }
 
 /** Every permission is false while loading, and when `farmId` is absent. */
 export function useFarmPermissions(farmId: string | null | undefined): FarmPermissions {
   const userId = useSession().user.id;
-  const { data: role = null, isPending } = useDatabaseQuery({
-    queryKey: ['farmRole', farmId],
+  const { data: access, isPending } = useDatabaseQuery({
+    queryKey: ['farmAccess', farmId],
     topics: ['farm', 'membership'],
-    readData: async (database) => (farmId ? getFarmRole(database, farmId, userId) : null),
+    readData: async (database) => (farmId ? getFarmAccess(database, farmId, userId) : null),
   });
 
   return useMemo(() => {
-    const isOwner = role === 'owner';
-    const isAuthor = (record: AuthoredRecord): boolean => role !== null && record.authorId === userId;
+    const permissions = access?.permissions ?? [];
+    const hasPermission = (permission: Permission): boolean =>
+      permissions === 'all' || permissions.includes(permission);
+    const canLogEntries = hasPermission('write_own_log_entries');
+    const canEditOwnEntry = (entry: AuthoredRecord): boolean => canLogEntries && entry.authorId === userId;
     return {
-      role,
+      role: access?.role ?? null,
       isLoading: isPending,
-      canManageFarm: isOwner,
-      canManageDataSources: isOwner || role === 'technician',
-      canLogEntries: role !== null,
-      canEditTreatment: (treatment) => isOwner || role === 'technician' || isAuthor(treatment),
-      canEditScouting: (scouting) => isOwner || role === 'agronomist' || isAuthor(scouting),
+      canManageFarm: hasPermission('manage_farm'),
+      canManageDataSources: hasPermission('manage_data_sources'),
+      canLogEntries,
+      canEditTreatment: (treatment) => hasPermission('edit_any_treatment') || canEditOwnEntry(treatment),
+      canEditScouting: (scouting) => hasPermission('edit_any_scouting') || canEditOwnEntry(scouting),
     };
-  }, [role, isPending, userId]);
+  }, [access, isPending, userId]);
 }

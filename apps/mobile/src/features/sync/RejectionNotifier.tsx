@@ -1,0 +1,38 @@
+import { useEffect, useEffectEvent, useRef } from 'react';
+
+import { useSnackbar } from '../../components/useSnackbar';
+import { useFormatters } from '../../formatting/useFormatters';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
+import type { Rejection } from '../../sync/rejections';
+import { useRejections } from '../../sync/useRejections';
+import { describeRecord } from './describeRecord';
+import { getRejectionTitle } from './getRejectionTitle';
+
+/** Shows a message on any screen when the server rejects a change. */
+export function RejectionNotifier(): null {
+  const navigation = useAppNavigation();
+  const formatters = useFormatters();
+  const showSnackbar = useSnackbar();
+  const rejections = useRejections().data;
+  const announcedSequenceRef = useRef<number | null>(null);
+
+  const announceRejection = useEffectEvent(({ entity, data, kind, message }: Rejection) => {
+    const title = getRejectionTitle(kind, describeRecord(entity, data, formatters).subject);
+    showSnackbar(`${title}. ${message}`, {
+      label: 'Details',
+      onPress: () => navigation.navigate('SyncStatus'),
+    });
+  });
+
+  useEffect(() => {
+    if (!rejections) return;
+    const [latest] = rejections;
+    const latestSequence = latest?.sequence ?? 0;
+    // The rejections of the first read were announced before the app last closed.
+    const announcedSequence = announcedSequenceRef.current ?? latestSequence;
+    if (latest && latestSequence > announcedSequence) announceRejection(latest);
+    announcedSequenceRef.current = Math.max(announcedSequence, latestSequence);
+  }, [rejections]);
+
+  return null;
+}
