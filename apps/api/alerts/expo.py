@@ -70,7 +70,7 @@ def _post_json(operation: str, payload: object) -> Any:
     """POST `payload` and return the `data` member of the response."""
     access_token = settings.EXPO_ACCESS_TOKEN
     response = httpx.post(
-        f"{settings.PUSH_API_URL.rstrip('/')}/{operation}",
+        f"{settings.PUSH_API_URL.rstrip('/')}/--/api/v2/push/{operation}",
         json=payload,
         headers={"Authorization": f"Bearer {access_token}"} if access_token else {},
         timeout=REQUEST_TIMEOUT_SECONDS,

@@ -11,7 +11,7 @@ from kombu.exceptions import OperationalError
 from redis import RedisError
 
 from farms.models import VineyardUnit
-from risk.models import HourlyJobHeartbeat
+from risk.models import HourlyRun
 
 logger = logging.getLogger(__name__)
 
@@ -34,13 +34,9 @@ def check_health() -> Health:
         return Health(database=False, broker=is_broker_reachable, hourly_job=False)
 
 
-def record_hourly_job_heartbeat() -> None:
-    HourlyJobHeartbeat.objects.update_or_create(id=1, defaults={"completed_at": timezone.now()})
-
-
 def _is_hourly_job_stalled() -> bool:
     cutoff = timezone.now() - HOURLY_JOB_STALL_TIMEOUT
-    if HourlyJobHeartbeat.objects.filter(completed_at__gt=cutoff).exists():
+    if HourlyRun.objects.filter(completed_at__gt=cutoff).exists():
         return False
     return VineyardUnit.objects.filter(created_at__lte=cutoff).exists()
 

@@ -1,7 +1,7 @@
 from django.db import models
 from django.utils import timezone
 
-from farms.models import VineyardUnit
+from farms.models import Farm, VineyardUnit
 
 
 class RecomputationRequest(models.Model):
@@ -15,9 +15,10 @@ class RecomputationRequest(models.Model):
     changed_from = models.DateTimeField(null=True)
 
 
-class HourlyJobHeartbeat(models.Model):
-    """One row: when a worker last finished a batch of the hourly job."""
+class HourlyRun(models.Model):
+    """When the hourly job last finished a farm."""
 
+    farm = models.OneToOneField(Farm, primary_key=True, on_delete=models.CASCADE, related_name="hourly_run")
     completed_at = models.DateTimeField()
 
 

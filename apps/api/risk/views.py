@@ -13,7 +13,9 @@ from accounts.authentication import get_request_user
 from common.serializers import ErrorSerializer
 from farms.permissions import Permission, get_permitted_unit
 from risk.health import Health, check_health
+from risk.models import UnitRiskSnapshot
 from risk.queries import find_unit_risk
+from risk.recomputation import recompute_farm
 from risk.serializers import UnitRiskResponseSerializer
 
 HEALTH_SCHEMA = DataclassSerializer(dataclass=Health)
@@ -24,6 +26,9 @@ class UnitRiskView(APIView):
     def get(self, request: Request, unit_id: UUID) -> Response:
         """Return the unit's latest assessments and advice, with this season's infection events."""
         unit = get_permitted_unit(get_request_user(request), unit_id, Permission.READ_FARM)
+        if not UnitRiskSnapshot.objects.filter(unit=unit).exists():
+            # The unit is so new that no worker has reached it yet.
+            recompute_farm(unit.farm_id, wait=True)
         return Response(find_unit_risk(unit))
 
 

@@ -1,0 +1,84 @@
+"""Applies a farm's new results to its members' alerts, and queues their pushes."""
+
+from collections.abc import Mapping
+from datetime import datetime
+from uuid import UUID
+
+import msgspec
+
+from accounts.models import User
+from alerts.advice_pushes import AdviceHistory, decide_advice_push
+from alerts.changes import AlertChanges, read_alert_state
+from alerts.decision import decide_alert
+from alerts.messages import build_push_message
+from alerts.models import AdviceAnnouncement, Alert
+from alerts.notices import AlertTransition, UnitUpdate, collect_notices
+from alerts.pushes import enqueue_user_pushes
+from alerts.triggers import DiseaseRisk, split_by_disease
+from epidemiology.results.assessment import RiskLevel
+from epidemiology.results.unit_risk import UnitEvaluation
+from farms.models import Farm, VineyardUnit
+from risk.encoding import convert_to_json
+from sync.feed import lock_scopes
+
+
+def update_farm_alerts(farm: Farm, evaluations: Mapping[VineyardUnit, UnitEvaluation], now: datetime) -> None:
+    """Call this in the transaction that stores `evaluations`, with the farm's scope locked."""
+    members = list(User.objects.filter(memberships__farm=farm))
+    lock_scopes(member.id for member in members)
+    changes = AlertChanges(Alert.objects.filter(unit__in=evaluations, resolved_at=None), now)
+    advised_unit_ids = _announce_advice(evaluations, now)
+    risks_by_unit = {unit: split_by_disease(evaluation) for unit, evaluation in evaluations.items()}
+
+    messages_by_user_id = {}
+    for member in members:
+        updates = [
+            UnitUpdate(
+                unit,
+                evaluation.risk.advice,
+                is_advice_push_due=unit.id in advised_unit_ids,
+                transitions=_update_unit_alerts(changes, member, unit, risks_by_unit[unit]),
+            )
+            for unit, evaluation in evaluations.items()
+        ]
+        if notices := collect_notices(updates):
+            messages_by_user_id[member.id] = build_push_message(farm, notices, member.unit_system, now)
+    changes.save_alerts()
+    enqueue_user_pushes(messages_by_user_id)
+
+
+def _update_unit_alerts(
+    changes: AlertChanges, member: User, unit: VineyardUnit, risks: list[DiseaseRisk]
+) -> list[AlertTransition]:
+    transitions = []
+    for risk in risks:
+        alert = changes.find_alert(member.id, unit.id, risk.assessment.disease)
+        previous = read_alert_state(alert) if alert else None
+        if decision := decide_alert(previous, risk, RiskLevel(member.alert_threshold)):
+            alert = changes.apply_decision(member.id, unit.id, risk.assessment, decision)
+            transitions.append(AlertTransition(alert.id, previous, decision.state, decision))
+        elif alert and previous:
+            transitions.append(AlertTransition(alert.id, previous, previous, None))
+    return transitions
+
+
+def _announce_advice(evaluations: Mapping[VineyardUnit, UnitEvaluation], now: datetime) -> set[UUID]:
+    """Update each unit's advice history, and return the ids of the units whose advice is to be pushed."""
+    histories = {
+        announcement.unit_id: msgspec.convert(announcement.history, AdviceHistory)
+        for announcement in AdviceAnnouncement.objects.filter(unit__in=evaluations)
+    }
+    advised_unit_ids, changed_announcements = set(), []
+    for unit, evaluation in evaluations.items():
+        history = histories.get(unit.id, AdviceHistory())
+        decision = decide_advice_push(history, evaluation.risk.advice, now)
+        if decision.is_push_due:
+            advised_unit_ids.add(unit.id)
+        if decision.history != history:
+            changed_announcements.append(
+                AdviceAnnouncement(unit=unit, history=convert_to_json(decision.history))
+            )
+    AdviceAnnouncement.objects.bulk_create(
+        changed_announcements, update_conflicts=True, unique_fields=["unit"], update_fields=["history"]
+    )
+    return advised_unit_ids

@@ -1,0 +1,129 @@
+"""Loads the engine's inputs for a farm's units in a constant number of queries."""
+
+from collections import defaultdict
+from collections.abc import Sequence
+from datetime import datetime
+from uuid import UUID
+
+from django.db.models import Q
+
+from epidemiology.diseases import Disease
+from epidemiology.inputs import (
+    AppliedTreatment,
+    CanopyScan,
+    GrowthObservation,
+    PreviousEvent,
+    ScoutingVisit,
+    Site,
+    UnitInputs,
+)
+from epidemiology.results.infection import InfectionOutcome
+from epidemiology.season import get_local_midnight
+from farms.models import Farm, VineyardUnit
+from field_logs.models import OTHER_DISEASE, Scan, Scouting, Treatment
+from risk.models import StoredInfectionEvent
+
+
+def get_site(unit: VineyardUnit) -> Site:
+    return Site(unit.lat, unit.lon, unit.time_zone)
+
+
+def load_unit_inputs(farm: Farm, units: Sequence[VineyardUnit], start: datetime) -> dict[UUID, UnitInputs]:
+    """Return each unit's records from `start` onwards, by unit id."""
+    treatments = _load_treatments(units, start)
+    visits, observations = _load_scoutings(units, start)
+    scans = _load_scans(units, start)
+    previous_events = _load_previous_events(units, start)
+    return {
+        unit.id: UnitInputs(
+            unit_id=unit.id,
+            area_ha=unit.area_ha,
+            created_at=unit.created_at,
+            growth_observations=[
+                GrowthObservation(unit.stage_observed_at, unit.bbch_stage, unit.shoot_length_cm),
+                *observations[unit.id],
+            ],
+            treatments=treatments[unit.id],
+            scoutings=[visit for visit in visits if visit.unit_id == unit.id],
+            farm_scoutings=[visit for visit in visits if visit.unit_id != unit.id],
+            scans=scans[unit.id],
+            monitored_diseases=[Disease(name) for name in farm.monitored_diseases],
+            previous_events=previous_events[unit.id],
+        )
+        for unit in units
+    }
+
+
+def _parse_disease(name: str) -> Disease | None:
+    return None if name == OTHER_DISEASE else Disease(name)
+
+
+def _load_treatments(units: Sequence[VineyardUnit], start: datetime) -> dict[UUID, list[AppliedTreatment]]:
+    treatments = defaultdict(list)
+    for treatment in Treatment.objects.filter(unit__in=units, applied_at__gte=start).order_by("id"):
+        treatments[treatment.unit_id].append(
+            AppliedTreatment(
+                applied_at=treatment.applied_at,
+                active_ingredient=treatment.active_ingredient,
+                target_disease=_parse_disease(treatment.target_disease),
+                area_ha=treatment.area_ha,
+                protection_days=treatment.protection_days,
+                re_entry_hours=treatment.re_entry_hours,
+                id=treatment.id,
+            )
+        )
+    return treatments
+
+
+def _load_scoutings(
+    units: Sequence[VineyardUnit], start: datetime
+) -> tuple[list[ScoutingVisit], dict[UUID, list[GrowthObservation]]]:
+    sites = {unit.id: get_site(unit) for unit in units}
+    scoutings = Scouting.objects.filter(unit__in=units, date__gte=start.date()).order_by("date", "created_at")
+    visits, observations = [], defaultdict(list)
+    for unit_id, date, disease, symptoms, bbch_stage in scoutings.values_list(
+        "unit_id", "date", "disease", "symptoms", "bbch_stage"
+    ):
+        visits.append(ScoutingVisit(unit_id, date, _parse_disease(disease), symptoms))
+        if bbch_stage is not None:
+            observations[unit_id].append(
+                GrowthObservation(get_local_midnight(sites[unit_id], date), bbch_stage)
+            )
+    return visits, observations
+
+
+def _load_scans(units: Sequence[VineyardUnit], start: datetime) -> dict[UUID, list[CanopyScan]]:
+    scans = defaultdict(list)
+    stored_scans = Scan.objects.filter(unit__in=units, taken_at__gte=start).order_by("created_at")
+    for unit_id, taken_at, stress_flag in stored_scans.values_list("unit_id", "taken_at", "stress_flag"):
+        scans[unit_id].append(CanopyScan(taken_at, stress_flag))
+    return scans
+
+
+def _load_previous_events(units: Sequence[VineyardUnit], start: datetime) -> dict[UUID, list[PreviousEvent]]:
+    events = defaultdict(list)
+    stored_events = StoredInfectionEvent.objects.filter(
+        Q(ended_at__gte=start) | Q(outcome=""), unit__in=units
+    )
+    for (
+        unit_id,
+        event_id,
+        disease,
+        started_at,
+        ended_at,
+        first_warned_at,
+        outcome,
+    ) in stored_events.values_list(
+        "unit_id", "id", "disease", "started_at", "ended_at", "first_warned_at", "outcome"
+    ):
+        events[unit_id].append(
+            PreviousEvent(
+                event_id,
+                Disease(disease),
+                started_at,
+                ended_at,
+                first_warned_at,
+                InfectionOutcome(outcome) if outcome else None,
+            )
+        )
+    return events

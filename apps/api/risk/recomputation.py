@@ -1,0 +1,45 @@
+"""Recomputes one farm, consuming its pending requests."""
+
+from uuid import UUID
+
+from django.db import connection, transaction
+from django.utils import timezone
+
+from farms.models import VineyardUnit
+from risk.evaluation import evaluate_farm
+from risk.models import RecomputationRequest
+from risk.storage import store_farm_results
+from weather.forecasts import refresh_forecasts
+
+
+def recompute_farm(farm_id: UUID, *, wait: bool) -> bool:
+    """Recompute the farm and return True. Unless `wait`, return False if another worker is doing so.
+
+    One transaction holds the farm's advisory lock from before the inputs are read until the results
+    are committed, so an older computation can never overwrite a newer one. Only other recomputations
+    wait for that lock. The same transaction deletes the requests that were visible beforehand: a request
+    that arrives meanwhile, or whose worker is killed, stays pending.
+    """
+    requests = RecomputationRequest.objects.filter(farm_id=farm_id)
+    change_times_by_request_id = dict(requests.values_list("id", "changed_from"))
+    farm_units = VineyardUnit.objects.filter(farm_id=farm_id)
+    refresh_forecasts(farm_units.only("lat", "lon"), timezone.now())
+    with transaction.atomic():
+        if not _acquire_farm_lock(farm_id, wait=wait):
+            return False
+        if units := list(farm_units.select_related("farm").order_by("name", "id")):
+            farm, now = units[0].farm, timezone.now()
+            changed_from = min(filter(None, change_times_by_request_id.values()), default=now)
+            store_farm_results(farm, evaluate_farm(farm, units, now, changed_from), now)
+        requests.filter(id__in=change_times_by_request_id).delete()
+    return True
+
+
+def _acquire_farm_lock(farm_id: UUID, *, wait: bool) -> bool:
+    lock_key = int.from_bytes(farm_id.bytes[8:], signed=True)
+    with connection.cursor() as cursor:
+        if wait:
+            cursor.execute("SELECT pg_advisory_xact_lock(%s)", [lock_key])
+            return True
+        cursor.execute("SELECT pg_try_advisory_xact_lock(%s)", [lock_key])
+        return bool(cursor.fetchone()[0])
