@@ -11,8 +11,8 @@ from typing import Any, ClassVar
 
 logger = logging.getLogger(__name__)
 
-SEND_PATH = "/send"
-RECEIPTS_PATH = "/getReceipts"
+SEND_PATH = "/--/api/v2/push/send"
+RECEIPTS_PATH = "/--/api/v2/push/getReceipts"
 MAX_MESSAGE_COUNT = 100
 MAX_MESSAGE_BYTES = 4096
 DEFAULT_PROJECT = "@rowrose/rowrose"

@@ -1,0 +1,1 @@
+"""Sample accounts, farms and weather, dated relative to the time of seeding."""
