@@ -1,0 +1,1 @@
+"""The farm data that accompanies a question."""
