@@ -2462,6 +2462,9 @@ components:
           type: number
           format: double
           nullable: true
+        isWet:
+          type: boolean
+          description: Whether the infection models count the hour as wet.
         source:
           enum:
           - station
@@ -2477,6 +2480,7 @@ components:
       required:
       - airTempC
       - id
+      - isWet
       - leafWetnessMin
       - rainMm
       - rainSource
