@@ -1,4 +1,4 @@
-from typing import ClassVar
+from typing import ClassVar, Self
 
 from django.contrib.auth.base_user import AbstractBaseUser, BaseUserManager
 from django.db import models
@@ -30,7 +30,7 @@ class User(SyncedModel, AbstractBaseUser):
     alert_threshold = models.CharField(max_length=8, choices=AlertThreshold, default=AlertThreshold.HIGH)
     unit_system = models.CharField(max_length=8, choices=UnitSystem, default=UnitSystem.METRIC)
 
-    objects: ClassVar[BaseUserManager["User"]] = BaseUserManager()
+    objects: ClassVar[BaseUserManager[Self]] = BaseUserManager()
 
     USERNAME_FIELD = "email"
 

@@ -1,10 +1,9 @@
 """The Celery application. Beat's schedule is the PERIODIC_TASKS list of every app's tasks module."""
 
 import os
-from typing import Any
 
 from celery import Celery
-from celery.signals import beat_init
+from celery.beat import PersistentScheduler
 
 from common.discovery import collect_declarations
 from common.tasks import PeriodicTask
@@ -20,10 +19,11 @@ def get_periodic_tasks() -> list[PeriodicTask]:
     return collect_declarations("tasks", "PERIODIC_TASKS")
 
 
-@beat_init.connect
-def schedule_periodic_tasks(sender: Any, **_kwargs: Any) -> None:
-    sender.scheduler.update_from_dict(
-        {
+class PeriodicTaskScheduler(PersistentScheduler):
+    """Reads the schedule when beat starts, since task modules cannot be imported while settings load."""
+
+    def setup_schedule(self) -> None:
+        celery_app.conf.beat_schedule = {
             periodic_task.task.name: {
                 "task": periodic_task.task.name,
                 "schedule": periodic_task.interval,
@@ -32,4 +32,4 @@ def schedule_periodic_tasks(sender: Any, **_kwargs: Any) -> None:
             }
             for periodic_task in get_periodic_tasks()
         }
-    )
+        super().setup_schedule()

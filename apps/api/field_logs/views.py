@@ -38,7 +38,7 @@ class PhotoUploadView(APIView):
 
 
 class PhotoView(APIView):
-    content_negotiation_class = FirstRendererNegotiation  # type: ignore[assignment]
+    content_negotiation_class = FirstRendererNegotiation
 
     @extend_schema(operation_id="get_photo", responses={(200, "image/*"): OpenApiTypes.BINARY})
     def get(self, request: Request, photo_id: UUID) -> FileResponse:

@@ -1,0 +1,30 @@
+// Writes the OpenAPI file and the app's types. With --check, fails instead if either is out of date.
+import { execFileSync } from 'node:child_process';
+import { readFileSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+
+import openapiTypescript, { COMMENT_HEADER, astToString } from 'openapi-typescript';
+
+import { API_DIRECTORY, ROOT_DIRECTORY, requirePythonPath } from './paths.mjs';
+
+const schemaText = execFileSync(
+  requirePythonPath(),
+  ['manage.py', 'spectacular', '--validate', '--fail-on-warn', '--settings', 'dev.settings'],
+  { cwd: API_DIRECTORY, encoding: 'utf8' },
+);
+
+const generatedFiles = {
+  'apps/api/openapi.yaml': schemaText,
+  'apps/mobile/src/api/generated/schema.ts':
+    COMMENT_HEADER + astToString(await openapiTypescript(schemaText)),
+};
+
+for (const [relativePath, content] of Object.entries(generatedFiles)) {
+  const filePath = join(ROOT_DIRECTORY, relativePath);
+  if (!process.argv.includes('--check')) {
+    writeFileSync(filePath, content);
+  } else if (readFileSync(filePath, 'utf8') !== content) {
+    console.error(`${relativePath} is out of date. Run: npm run generate:api`);
+    process.exitCode = 1;
+  }
+}
