@@ -4,7 +4,7 @@ import os
 
 import environ
 
-from config.base_settings import BASE_DIR, INSTALLED_APPS, MIDDLEWARE
+from config.base_settings import BASE_DIR
 
 # The dev entry point replaces this address with that of a fake server. Nothing listens on port 9.
 UNSET_SERVICE_URL = "http://127.0.0.1:9"
@@ -14,7 +14,7 @@ ENVIRONMENT_DEFAULTS = {
     "ALLOWED_HOSTS": "*",
     "MEDIA_ROOT": str(BASE_DIR / "media"),
     "DATABASE_URL": "postgres:///rowrose",
-    "REDIS_URL": "memory://",
+    "REDIS_URL": "memory://localhost",
     "EMAIL_URL": "consolemail://",
     "EMAIL_FROM": "RowRose <no-reply@rowrose.test>",
     "FORECAST_API_URL": UNSET_SERVICE_URL,
@@ -30,12 +30,7 @@ for variable_name, default_value in ENVIRONMENT_DEFAULTS.items():
     os.environ.setdefault(variable_name, default_value)
 
 from config.settings import *  # noqa: E402, F403
+from dev.preview_settings import *  # noqa: E402, F403
 
-SECURE_SSL_REDIRECT = False
 CACHES = {"default": {"BACKEND": "django.core.cache.backends.locmem.LocMemCache"}}
 CELERY_TASK_ALWAYS_EAGER = True
-
-# The browser preview is served from another port.
-INSTALLED_APPS.append("corsheaders")
-MIDDLEWARE.insert(0, "corsheaders.middleware.CorsMiddleware")
-CORS_ALLOWED_ORIGIN_REGEXES = [r"^http://(localhost|127\.0\.0\.1):\d+$"]
