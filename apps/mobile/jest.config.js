@@ -3,7 +3,7 @@ const UNTRANSPILED_PACKAGE_PREFIXES = [
   '@expo',
   '@react-native',
   '@react-navigation',
-  '@sentry/react-native',
+  '@sentry',
   '@shopify/flash-list',
   'eventsource-parser',
   'expo',

@@ -1,0 +1,13 @@
+import '@expo/metro-runtime';
+
+import { registerRootComponent } from 'expo';
+
+import { App } from '../src/App';
+import './preview.css';
+import { createPreviewServices } from './services/createPreviewServices';
+
+const services = createPreviewServices({
+  apiUrl: process.env.EXPO_PUBLIC_API_URL || `http://${window.location.hostname}:8000`,
+});
+
+registerRootComponent(() => <App services={services} />);
