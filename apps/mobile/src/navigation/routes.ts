@@ -27,7 +27,9 @@ export type RootStackParamList = {
   Report: { farmId: string; unitId?: string };
   Assistant: { farmId: string; unitId?: string };
   Article: { articleId: string };
+  InviteMember: { farmId: string };
   Settings: undefined;
+  EditName: undefined;
   ChangePassword: undefined;
   DeleteAccount: undefined;
   Credits: undefined;

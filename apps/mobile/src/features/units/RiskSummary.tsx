@@ -1,0 +1,62 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+
+import { AppText } from '../../components/AppText';
+import { LevelBadge } from '../../components/LevelBadge';
+import { SPACING } from '../../constants/spacing';
+import type { RiskOverview } from '../risk/summarizeUnitRisk';
+import { PendingSyncBadge } from '../sync/PendingSyncBadge';
+
+interface RiskSummaryProps {
+  recordId: string;
+  name: string;
+  nameVariant: 'header' | 'heading';
+  details: string;
+  risk: RiskOverview | null;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** The text of a farm card or a unit card: name, level, details and advice. */
+export function RiskSummary({
+  recordId,
+  name,
+  nameVariant,
+  details,
+  risk,
+  style,
+}: RiskSummaryProps): ReactNode {
+  return (
+    <View style={[styles.summary, style]}>
+      <View style={styles.titleRow}>
+        <AppText
+          variant={nameVariant}
+          color={nameVariant === 'header' ? 'primary' : 'text'}
+          style={styles.name}
+        >
+          {name}
+        </AppText>
+        {risk && <LevelBadge level={risk.level} label={risk.levelLabel} tone={risk.levelTone} />}
+      </View>
+      <AppText variant="caption">{details}</AppText>
+      {risk && (
+        <AppText variant="label" color={risk.adviceTone}>
+          {risk.adviceLine}
+        </AppText>
+      )}
+      <PendingSyncBadge recordId={recordId} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { gap: 1 },
+  titleRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: SPACING.xs,
+    rowGap: SPACING.xxs,
+  },
+  name: { flexShrink: 1 },
+});

@@ -1,0 +1,47 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { ActionMenu } from '../../components/ActionMenu';
+import { AskButton } from '../../components/AskButton';
+import { QueryFallback } from '../../components/QueryFallback';
+import { Screen } from '../../components/Screen';
+import { SPACING } from '../../constants/spacing';
+import type { ScreenProps } from '../../navigation/routes';
+import { SwipeTabs } from '../../navigation/SwipeTabs';
+import { useRecord } from '../../storage/useRecord';
+import { OfflineBanner } from '../sync/OfflineBanner';
+import { InfoTab } from './InfoTab';
+
+export function UnitDetailScreen({ route }: ScreenProps<'UnitDetail'>): ReactNode {
+  const { unitId } = route.params;
+  const unitQuery = useRecord('unit', unitId);
+  const unit = unitQuery.data;
+
+  if (!unit) {
+    return (
+      <Screen title="Unit">
+        <QueryFallback query={unitQuery} subject="unit" />
+      </Screen>
+    );
+  }
+
+  const { farmId } = unit;
+  return (
+    <>
+      <Screen title={unit.name} headerRight={<AskButton farmId={farmId} unitId={unitId} />}>
+        <OfflineBanner style={styles.banner} />
+        <SwipeTabs
+          routeParams={route.params}
+          tabs={[
+            { name: 'Info', content: <InfoTab unit={unit} /> },
+          ]}
+        />
+      </Screen>
+      <ActionMenu farmId={farmId} unitId={unitId} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: { marginHorizontal: SPACING.gutter, marginBottom: SPACING.sm },
+});
