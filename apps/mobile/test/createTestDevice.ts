@@ -1,7 +1,7 @@
 import { notifyManager, timeoutManager } from '@tanstack/react-query';
 import { act } from '@testing-library/react-native';
 
-import type { User } from '../src/api/types';
+import type { EntityName, EntityRecords, User } from '../src/api/types';
 import { SESSION_TOKEN_KEY } from '../src/stores/createSessionManager';
 import { useSessionStore } from '../src/stores/useSessionStore';
 import { createFakeServer, type FakeServer, type RecordSet } from './createFakeServer';
@@ -19,6 +19,8 @@ timeoutManager.setTimeoutProvider({
   setInterval: (callback, delayMs) => setInterval(callback, delayMs).unref(),
   clearInterval: (interval) => clearInterval(interval),
 });
+
+const getSyncEngine = () => useSessionStore.getState().session?.syncEngine;
 
 export interface TestDeviceOptions {
   /** Stored on the server and, when signed in, already synced to the device. */
@@ -62,7 +64,10 @@ export async function createTestDevice({
     services,
     user,
     connection,
-    syncNow: () => act(async () => useSessionStore.getState().session?.syncEngine.requestSync()),
+    /** Queues the records as a screen would, without starting a sync. */
+    saveRecords: <Entity extends EntityName>(entity: Entity, entityRecords: EntityRecords[Entity][]) =>
+      act(async () => getSyncEngine()?.saveRecords(entity, entityRecords)),
+    syncNow: () => act(async () => getSyncEngine()?.requestSync()),
     setOnline: (isConnected: boolean) => act(async () => applyConnectivity(isConnected)),
   };
 }

@@ -17,6 +17,7 @@ import { EmailField } from '../auth/EmailField';
 import { ROLE_DESCRIPTIONS, ROLE_OPTIONS, ROLES } from './roleLabels';
 
 const invitationSchema = z.object({ inviteEmail: emailSchema, role: z.enum(ROLES) });
+type InvitationValues = z.output<typeof invitationSchema>;
 
 export function InviteMemberScreen({ route }: ScreenProps<'InviteMember'>): ReactNode {
   const { farmId } = route.params;
@@ -24,13 +25,13 @@ export function InviteMemberScreen({ route }: ScreenProps<'InviteMember'>): Reac
   const database = useDatabase();
   const saveRecords = useSaveRecords();
   const isOnline = useIsOnline();
-  const form = useForm({
+  const form = useForm<InvitationValues>({
     resolver: zodResolver(invitationSchema),
     defaultValues: { inviteEmail: '', role: 'agronomist' },
   });
   const selectedRole = useWatch({ control: form.control, name: 'role' });
 
-  async function inviteMember({ inviteEmail, role }: z.output<typeof invitationSchema>): Promise<boolean> {
+  async function inviteMember({ inviteEmail, role }: InvitationValues): Promise<boolean> {
     const memberships = await listRecords(database, 'membership', { farmId });
     if (memberships.some((membership) => membership.inviteEmail === inviteEmail)) {
       form.setError('inviteEmail', { message: 'This person is already a member or invited.' });
