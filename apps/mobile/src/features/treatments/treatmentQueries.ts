@@ -17,14 +17,14 @@ function useTreatmentQuery(sql: string, parameters: SqlValue[]): readonly Treatm
   return data ?? NO_TREATMENTS;
 }
 
-/** Returns the last saved treatment of each of the farm's products, most recently applied first. */
+/** Returns the last entered treatment of each of the farm's products, most recent first. */
 export function useRecentProducts(farmId: string): readonly Treatment[] {
   // With max(), SQLite takes the other columns from the row that holds the maximum.
   return useTreatmentQuery(
-    `SELECT data, max((data ->> 'updatedAt') || sort_time) FROM records
+    `SELECT data, max((data ->> 'createdAt') || sort_time) AS recency FROM records
      WHERE entity = 'treatment' AND farm_id = ?
      GROUP BY lower(data ->> 'product')
-     ORDER BY sort_time DESC`,
+     ORDER BY recency DESC`,
     [farmId],
   );
 }
