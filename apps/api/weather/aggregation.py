@@ -33,16 +33,8 @@ def aggregate_hours(readings: ReadingSeries, hours: range) -> HourRecords:
     records["rain_mm"] = intervals.compute_totals(rain_mm)
     records["leaf_wetness_min"] = np.minimum(intervals.compute_totals(leaf_wetness_min), 60)
     records["covered_seconds"] = intervals.distribute_amounts(intervals.durations)
-    records["reading_count"] = count_hourly_readings(readings, hours)
+    records["reading_count"] = intervals.count_readings()
     return records
-
-
-def count_hourly_readings(readings: ReadingSeries, hours: range) -> NDArray[np.intp]:
-    return np.diff(np.searchsorted(readings.timestamps, _get_hour_boundaries(hours), side="right"))
-
-
-def _get_hour_boundaries(hours: range) -> NDArray[np.int64]:
-    return np.arange(hours.start - 1, hours.stop, dtype=np.int64) * SECONDS_PER_HOUR
 
 
 def _infer_durations(timestamps: NDArray[np.int64]) -> FloatArray:
@@ -63,13 +55,16 @@ class _ReadingIntervals:
 
     def __init__(self, timestamps: NDArray[np.int64], hours: range) -> None:
         self.durations = _infer_durations(timestamps)
-        boundaries = _get_hour_boundaries(hours)
+        boundaries = np.arange(hours.start - 1, hours.stop) * SECONDS_PER_HOUR
         # For each boundary: the number of readings that ended by then, and the elapsed fraction
         # of the following reading's interval.
         self._ended_counts = np.searchsorted(timestamps, boundaries, side="right")
         following_starts = np.append(timestamps - self.durations, np.inf)[self._ended_counts]
         following_durations = np.append(self.durations, 1)[self._ended_counts]
         self._fractions = np.clip((boundaries - following_starts) / following_durations, 0, 1)
+
+    def count_readings(self) -> NDArray[np.intp]:
+        return np.diff(self._ended_counts)
 
     def distribute_amounts(self, amounts: FloatArray) -> FloatArray:
         """Sum `amounts` per hour, spreading each evenly over its interval."""
@@ -93,7 +88,8 @@ class _ReadingIntervals:
             return np.where(counts > 0, sums / counts, overlapping_means)
 
     def _accumulate_values(self, values: FloatArray) -> FloatArray:
-        return np.append(0.0, np.cumsum(values))[self._ended_counts]
+        running_totals: FloatArray = np.append(0.0, np.cumsum(values))
+        return running_totals[self._ended_counts]
 
     def _count_known_seconds(self, values: FloatArray) -> FloatArray:
         return self.distribute_amounts(np.where(np.isnan(values), 0, self.durations))

@@ -37,7 +37,7 @@ def create_unknown_hours(hour_count: int, record_type: np.dtype[np.void]) -> Hou
 
 def get_field_values(records: HourRecords, field_name: str) -> NDArray[np.float64]:
     """Return one field as float64, without float32's representation error."""
-    return np.round(records[field_name].astype(np.float64), STORED_DECIMALS)
+    return np.asarray(records[field_name], dtype=np.float64).round(STORED_DECIMALS)
 
 
 def get_hour_number(timestamp: float) -> int:

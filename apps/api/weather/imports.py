@@ -27,10 +27,10 @@ IMPORT_RETENTION = timedelta(days=1)
 
 def create_import(station: Station, content: bytes, options: dict[str, str]) -> StationImport:
     """Store an upload for `process_import`. Its local times are those of the station's first unit."""
-    units = station.list_units()
-    if not units:
+    unit = station.get_first_unit()
+    if unit is None:
         raise ConflictError("Link a unit to this station before you import its history.", "no_linked_unit")
-    return station.imports.create(content=content, options=options | {"time_zone": units[0].time_zone})
+    return station.imports.create(content=content, options=options | {"time_zone": unit.time_zone})
 
 
 def process_import(import_id: UUID, now: datetime) -> None:
@@ -51,7 +51,7 @@ def process_import(import_id: UUID, now: datetime) -> None:
         return
     with transaction.atomic():
         station = lock_farm_and_station(station_import.station_id)
-        store_history(station, station_file.readings)
+        store_history(station, station_file.readings, now)
         station.save()
         publish_station(station.id, now)
         request_recomputation(station.farm_id, changed_from=station_file.readings.get_time(0))

@@ -23,12 +23,17 @@ def ingest_json_readings(station_id: UUID, items: Sequence[Any], now: datetime) 
     rejections: list[Rejection] = []
     for index, item in enumerate(items):
         time = _parse_time(item)
+        # A rejected reading stays as a row without values, so that indices match the request.
+        values = [math.nan] * len(READING_VARIABLES)
         if time is None:
             message = "The time must be ISO 8601 with a UTC offset, such as 2025-05-31T14:30:00Z."
             rejections.append(Rejection(index, "time", message))
-        # A rejected reading stays as a row without values, so that indices match the request.
+        elif all(item.get(variable.name) is None for variable in READING_VARIABLES):
+            rejections.append(Rejection(index, "time", "The reading has no measured value."))
+        else:
+            values = _parse_values(item, index, rejections)
         timestamps.append((time or now).timestamp())
-        rows.append(_parse_values(item if time else {}, index, rejections))
+        rows.append(values)
     result = ingest_readings(lock_station(station_id), ReadingSeries.from_rows(timestamps, rows), now)
     all_rejections = sorted(rejections + result.rejections, key=lambda rejection: rejection.index)
     return IngestResult(result.accepted_count, all_rejections)

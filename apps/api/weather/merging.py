@@ -144,4 +144,5 @@ def _find_blocked_hours(station_rain_mm: FloatArray, saturated_rain_mm: FloatArr
         window_starts = indices[window_totals_mm >= BLOCKED_GAUGE_RAIN_MM]
         if len(window_starts):
             is_blocked[window_starts[0] : np.searchsorted(run_ids, run_id, side="right")] = True
-    return np.logical_and(is_blocked, is_zero)
+    is_blocked &= is_zero
+    return is_blocked

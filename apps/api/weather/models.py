@@ -88,6 +88,11 @@ class Station(models.Model):
         """Return the linked units, in the order in which they were linked."""
         return list(VineyardUnit.objects.filter(station_link__station=self).order_by("station_link__id"))
 
+    def get_first_unit(self) -> VineyardUnit | None:
+        """Return the unit whose position and time zone stand for the station's."""
+        link = self.links.select_related("unit").first()
+        return link.unit if link else None
+
 
 class StationLink(models.Model):
     unit = models.OneToOneField(VineyardUnit, on_delete=models.CASCADE, related_name="station_link")

@@ -67,7 +67,9 @@ def _sum_known_values(records: HourRecords, field_name: str) -> float | None:
 
 
 def _summarize_latest_values(station: Station, last_day: HourRecords) -> dict[str, float | None] | None:
-    reading = station.readings.order_by("-time").first()
+    reading = (
+        station.readings.filter(time=station.last_reading_at).first() if station.last_reading_at else None
+    )
     if reading is None:
         return None
     return {

@@ -6,9 +6,9 @@ from datetime import UTC, datetime, timedelta
 import numpy as np
 
 from epidemiology.arrays import BoolArray
-from weather.aggregation import MAX_INTERVAL_SECONDS, aggregate_hours, count_hourly_readings
+from weather.aggregation import MAX_INTERVAL_SECONDS, aggregate_hours
 from weather.hour_store import STATION_HOURS
-from weather.hours import HourRecords, get_hour_end, get_hour_range
+from weather.hours import SECONDS_PER_HOUR, HourRecords, get_hour_end, get_hour_range
 from weather.models import Reading, Station
 from weather.readings import READING_VARIABLES, ReadingSeries, combine_readings
 
@@ -32,19 +32,20 @@ def store_readings(station: Station, readings: ReadingSeries, now: datetime) -> 
     stored_records = STATION_HOURS.load_hours([station.id], hours)[station.id]
     new_records = aggregate_hours(all_readings, hours)
     # An imported or pruned hour has no readings to aggregate again, so it is replaced only as a whole.
-    has_all_readings = (stored_records["reading_count"] > 0) & (
-        stored_records["reading_count"] == count_hourly_readings(stored_readings, hours)
-    )
+    extent_fields = ["reading_count", "covered_seconds"]
+    has_all_readings = aggregate_hours(stored_readings, hours)[extent_fields] == stored_records[extent_fields]
     is_replaced = has_all_readings | _covers_as_much(new_records, stored_records)
     _replace_hours(station, hours, stored_records, np.where(is_replaced, new_records, stored_records))
 
 
-def store_history(station: Station, readings: ReadingSeries) -> None:
+def store_history(station: Station, readings: ReadingSeries, now: datetime) -> None:
     """Store the hours of a file's sorted, non-empty `readings`, except those already covered better.
 
-    A file and a live upload sample the same rain at different times, so their readings are never mixed.
+    A file and a live upload sample the same rain at different times, so overlapping data is not added.
     """
     hours = get_hour_range(int(readings.timestamps[0]), int(readings.timestamps[-1]))
+    for hour in {hours[0], hours[-1]}:
+        _store_boundary_readings(station, readings, hour, now)
     stored_records = STATION_HOURS.load_hours([station.id], hours)[station.id]
     new_records = aggregate_hours(readings, hours)
     is_replaced = _covers_as_much(new_records, stored_records)
@@ -65,8 +66,23 @@ def prune_readings(now: datetime) -> None:
             ).delete()
 
 
+def _store_boundary_readings(station: Station, readings: ReadingSeries, hour: int, now: datetime) -> None:
+    """Keep a file's readings of a partial `hour`, which the adjacent file or live uploads complete."""
+    is_kept = np.ceil(readings.timestamps / SECONDS_PER_HOUR) == hour
+    stored_timestamps = _load_readings(station, range(hour, hour + 1)).timestamps
+    if len(stored_timestamps):
+        is_kept &= (readings.timestamps < stored_timestamps[0]) | (
+            readings.timestamps > stored_timestamps[-1]
+        )
+    if is_kept.any():
+        store_readings(station, readings.select_rows(is_kept), now)
+
+
 def _covers_as_much(new_records: HourRecords, stored_records: HourRecords) -> BoolArray:
-    return np.asarray(new_records["covered_seconds"] >= np.nan_to_num(stored_records["covered_seconds"]))
+    # The interval of a single reading is only assumed.
+    is_assumed = (new_records["reading_count"] <= 1) & (stored_records["reading_count"] > 1)
+    covers_as_much = new_records["covered_seconds"] >= np.nan_to_num(stored_records["covered_seconds"])
+    return np.asarray(covers_as_much & ~is_assumed)
 
 
 def _replace_hours(

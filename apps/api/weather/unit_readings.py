@@ -2,18 +2,20 @@
 
 import math
 import re
+from dataclasses import replace
 from datetime import datetime, timedelta
 from typing import Any
 from uuid import UUID
 
 from epidemiology.hourly_weather import HourSource
+from epidemiology.microclimate.season_weather import SeasonWeather
 from farms.models import VineyardUnit
-from weather.grid import locate_grid_cell
+from risk.inputs import get_site
 from weather.hour_store import FORECAST_HOURS, STATION_HOURS
 from weather.hours import STATION_HOUR, create_unknown_hours, get_hour_end, get_hour_number
 from weather.loading import UnitWeather, load_unit_weather
-from weather.merging import MergedWeather, merge_weather_sources
-from weather.models import GridCell, WeatherSource
+from weather.merging import CALIBRATION_DAY_COUNT, MergedWeather, merge_weather_sources
+from weather.models import WeatherSource
 
 FORECAST_ROW_COUNT = 48
 READING_HISTORY = timedelta(days=31)
@@ -24,16 +26,17 @@ _VALUE_FIELDS = ("air_temp_c", "rel_humidity_pct", "rain_mm", "leaf_wetness_min"
 
 def get_unit_forecast(unit: VineyardUnit, now: datetime) -> dict[str, Any]:
     """Return the stored forecast of the 48 hours that end after `now`, however old it is."""
-    cell_id = locate_grid_cell(unit.lat, unit.lon).cell_id
-    fetched_at = GridCell.objects.filter(id=cell_id).values_list("fetched_at", flat=True).first()
+    weather = load_unit_weather([unit], now - timedelta(days=CALIBRATION_DAY_COUNT), now)[unit.id]
+    cell_id, fetched_at = weather.cell_id, weather.forecast_fetched_at
     first_hour = get_hour_number(math.floor(now.timestamp()) + 1)
     hours = range(first_hour, first_hour + FORECAST_ROW_COUNT)
     records = FORECAST_HOURS.load_hours([cell_id], hours)[cell_id]
     forecast = merge_weather_sources(create_unknown_hours(len(hours), STATION_HOUR), records, hours, now)
+    calibrated_hourly = replace(forecast.hourly, humidity_bias_pct=weather.hourly.humidity_bias_pct)
     return {
         "fetched_at": fetched_at,
         "age_minutes": (now - fetched_at) // timedelta(minutes=1) if fetched_at else None,
-        "readings": _build_rows(unit.id, None, forecast, hours),
+        "readings": _build_rows(unit, None, replace(forecast, hourly=calibrated_hourly), hours, now),
     }
 
 
@@ -47,7 +50,7 @@ def get_unit_readings(unit: VineyardUnit, cursor: str, now: datetime) -> dict[st
         "cursor": f"{weather.source_key}_{weather.station_revision}_{weather.cell_revision}_{hours[-1]}",
         "history_from": get_hour_end(past_hours.start),
         "changed_from": get_hour_end(hours.start),
-        "readings": _build_rows(unit.id, weather.station_id, weather, hours),
+        "readings": _build_rows(unit, weather.station_id, weather, hours, now),
     }
 
 
@@ -65,10 +68,11 @@ def _find_first_changed_hour(weather: UnitWeather, cursor: str, hours: range) ->
 
 
 def _build_rows(
-    unit_id: UUID, station_id: UUID | None, weather: MergedWeather, hours: range
+    unit: VineyardUnit, station_id: UUID | None, weather: MergedWeather, hours: range, now: datetime
 ) -> list[dict[str, Any]]:
     """Return a row for each of `hours` of which anything is known."""
     columns = {name: getattr(weather.hourly, name).round(3).tolist() for name in _VALUE_FIELDS}
+    season = SeasonWeather(weather.hourly, get_site(unit), now)
     rows = []
     for hour in hours:
         index = hour - weather.hours.start
@@ -78,14 +82,15 @@ def _build_rows(
         source_id = str(station_id if is_measured else WeatherSource.FORECAST)
         rows.append(
             {
-                "id": f"{unit_id}:{hour}",
+                "id": f"{unit.id}:{hour}",
                 "station_id": source_id,
-                "unit_id": unit_id,
+                "unit_id": unit.id,
                 "time": get_hour_end(hour),
                 **{
                     name: None if math.isnan(values[index]) else values[index]
                     for name, values in columns.items()
                 },
+                "is_wet": season.is_wet[season.hourly.get_index(get_hour_end(hour))],
                 "source": _get_source(is_measured),
                 "rain_source": _get_source(weather.is_station_rain[index]),
             }

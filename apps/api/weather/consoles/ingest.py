@@ -1,12 +1,14 @@
 """Adapter from console uploads (instantaneous values and counters) to interval readings."""
 
 import math
-from datetime import datetime
+from datetime import UTC, datetime
 from uuid import UUID
+from zoneinfo import ZoneInfo
 
 import numpy as np
 from django.db import transaction
 
+from farms.models import VineyardUnit
 from weather.aggregation import MAX_INTERVAL_SECONDS
 from weather.consoles.rain_counters import (
     BUCKET_COUNTERS,
@@ -77,22 +79,24 @@ def _consume_rain_counters(station: Station, upload: ConsoleUpload) -> ReadingSe
     baseline = CounterState(station.rain_counters_at or upload.time, station.rain_counters_mm)
     station.rain_counters_at = upload.time
     station.rain_counters_mm = advance_baseline(baseline, current).counters_mm
-    rain_mm = compute_interval_rain(baseline, current, _select_gauge(station, upload))
+    unit = station.get_first_unit()
+    time_zone = ZoneInfo(unit.time_zone) if unit else UTC
+    rain_mm = compute_interval_rain(baseline, current, _select_gauge(station, upload), time_zone)
     # An unchanged counter does not prove that an outage was dry: the gauge may have had no power.
     if rain_mm and (upload.time - baseline.time).total_seconds() > MAX_INTERVAL_SECONDS:
-        return _distribute_outage_rain(station, rain_mm, baseline.time, upload.time)
+        return _distribute_outage_rain(unit, rain_mm, baseline.time, upload.time)
     return _build_rain_readings([upload.time.timestamp()], [math.nan if rain_mm is None else rain_mm])
 
 
 def _distribute_outage_rain(
-    station: Station, rain_mm: float, start: datetime, end: datetime
+    unit: VineyardUnit | None, rain_mm: float, start: datetime, end: datetime
 ) -> ReadingSeries:
     """Divide `rain_mm` between the hours of an outage as the forecast's rain fell, else evenly."""
     hours = get_hour_range(start.timestamp() + 1, end.timestamp())
     timestamps = np.minimum(np.array(hours) * SECONDS_PER_HOUR, end.timestamp())
     weights = np.diff(timestamps, prepend=start.timestamp())
-    if units := station.list_units():
-        cell_id = locate_grid_cell(units[0].lat, units[0].lon).cell_id
+    if unit:
+        cell_id = locate_grid_cell(unit.lat, unit.lon).cell_id
         forecast = FORECAST_HOURS.load_hours([cell_id], hours)[cell_id]
         forecast_weights = weights * np.nan_to_num(get_field_values(forecast, "rain_mm"))
         weights = forecast_weights if forecast_weights.any() else weights

@@ -1,9 +1,10 @@
 """Conversion of a console's accumulating rain counters to the rain of one interval."""
 
 from dataclasses import dataclass
-from datetime import datetime, timedelta
+from datetime import datetime, timedelta, tzinfo
 from typing import NamedTuple
 
+from epidemiology.hourly_weather import HOUR
 from weather.aggregation import MAX_INTERVAL_SECONDS
 from weather.readings import RAIN
 
@@ -41,7 +42,7 @@ class CounterState:
 
 
 def compute_interval_rain(
-    baseline: CounterState, current: CounterState, gauge: GaugeCounters
+    baseline: CounterState, current: CounterState, gauge: GaugeCounters, time_zone: tzinfo
 ) -> float | None:
     """Return the millimetres that fell between both states, or None if that is unknown."""
     changes_mm = {
@@ -54,8 +55,12 @@ def compute_interval_rain(
         return None
     name, change_mm = next(iter(changes_mm.items()))
     is_outage = elapsed.total_seconds() > MAX_INTERVAL_SECONDS
-    if is_outage and (change_mm < 0 or name not in gauge.long_term_names):
-        # The counter was, or may have been, reset at an unknown time during the outage.
+    # A console's midnight is an hour off if it ignores daylight saving.
+    first_date, last_date = (
+        time.astimezone(time_zone).date() for time in (baseline.time - HOUR, current.time + HOUR)
+    )
+    may_have_reset = change_mm < 0 or (name in gauge.periodic_names and first_date != last_date)
+    if is_outage and may_have_reset:
         return None
     elapsed_minutes = elapsed / timedelta(minutes=1)
     limit_mm = min(_MAX_BURST_MM + _MAX_RATE_MM_PER_MINUTE * elapsed_minutes, RAIN.maximum)

@@ -68,6 +68,7 @@ class ReadingSerializer(serializers.Serializer[Any]):
     rain_mm = serializers.FloatField(allow_null=True)
     leaf_wetness_min = serializers.FloatField(allow_null=True)
     wind_speed_kmh = serializers.FloatField(allow_null=True)
+    is_wet = serializers.BooleanField(help_text="Whether the infection models count the hour as wet.")
     source = serializers.ChoiceField(WeatherSource.choices)  # type: ignore[assignment]
     rain_source = serializers.ChoiceField(WeatherSource.choices)
 

@@ -39,7 +39,7 @@ _HEADER_RULES = (
     _HeaderRule(
         HUMIDITY,
         f"{_OUTDOOR}(?:rh|(?:rel|relative)?hum(?:idity)?){_OUTDOOR}",
-        {"": IDENTITY, "pct": IDENTITY, "percent": IDENTITY, "rh": IDENTITY},
+        {"": IDENTITY, "%": IDENTITY, "pct": IDENTITY, "percent": IDENTITY, "rh": IDENTITY},
     ),
     _HeaderRule(
         RAIN,
@@ -55,7 +55,8 @@ _HEADER_RULES = (
 class ValueColumn:
     index: int
     header: str
-    conversion: Conversion
+    # By the unit that follows a cell's number; "" maps to the header's unit.
+    conversions: dict[str, Conversion]
 
 
 @dataclass(frozen=True)
@@ -100,7 +101,9 @@ def resolve_columns(cells: Sequence[str], line_number: int, units: FileUnits | N
             conversion = rule.conversions.get(unit) or _select_default_conversion(
                 rule, cell, line_number, units
             )
-            value_columns[rule.variable] = ValueColumn(index, cell.strip(), conversion)
+            value_columns[rule.variable] = ValueColumn(
+                index, cell.strip(), rule.conversions | {"": conversion}
+            )
     time_indices = _select_time_indices(time_columns)
     is_utc = any(re.search("utc|gmt", cells[index], re.IGNORECASE) for index in time_indices)
     return ColumnLayout(time_indices, is_utc, value_columns)

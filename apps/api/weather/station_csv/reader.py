@@ -2,6 +2,7 @@
 
 import math
 import re
+import unicodedata
 from array import array
 from collections.abc import Callable, Sequence
 from dataclasses import dataclass, replace
@@ -29,8 +30,8 @@ FILE_TOO_LARGE_MESSAGE = "The file is larger than 50 MB. Split it into several f
 MAX_PROBLEM_COUNT = 100
 _PROGRESS_LINE_COUNT = 20_000
 _MAX_CELL_LENGTH = 60
-_NUMBER_PATTERN = re.compile(r"[+-]?(?:\d+\.?\d*|\.\d+)(?:e[+-]?\d+)?")
-_MISSING_PATTERN = re.compile(r"[-\N{EN DASH}\N{EM DASH}.]*|#?n/?a|nan|null|none")
+_QUANTITY_PATTERN = re.compile(r"([+-]?(?:\d+\.?\d*|\.\d+)(?:e[+-]?\d+)?)[\s°]*(.*)")
+_MISSING_PATTERN = re.compile(r"[-–—.]*|#?n/?a|nan|null|none")
 
 ProgressCallback = Callable[[float], None]
 
@@ -64,7 +65,7 @@ def read_station_csv(
         has_impossible_time = find_impossible_times(valid_rows, options.now)
         dropped_values += [
             LineProblem(line_numbers[index], IMPOSSIBLE_TIME_MESSAGE)
-            for index in np.flatnonzero(has_impossible_time)
+            for index in np.flatnonzero(has_impossible_time).tolist()
         ]
         valid_rows = valid_rows.select_rows(~has_impossible_time)
     readings = combine_readings(valid_rows)
@@ -135,22 +136,22 @@ class _RowParser:
 def _parse_cell(cells: list[str], column: ValueColumn) -> float:
     # Spreadsheets omit trailing empty cells.
     text = cells[column.index][:_MAX_CELL_LENGTH] if column.index < len(cells) else ""
-    number = _parse_number(text)
-    if number is None:
+    number, unit = _parse_quantity(text)
+    if unit not in column.conversions:
         raise _RowError(f'"{text}" in the column "{column.header}" is not a number.')
-    return column.conversion.to_metric(number)
+    return column.conversions[unit].to_metric(number)
 
 
 @lru_cache(maxsize=4096)
-def _parse_number(text: str) -> float | None:
-    """Return the number, NaN for a missing-value marker, or None for any other text.
+def _parse_quantity(text: str) -> tuple[float, str]:
+    """Return the leading number, or NaN, and the text that follows it. A missing value is (NaN, "").
 
     No variable reaches 1,000, so a comma is always a decimal separator.
     """
-    normalized_text = text.strip().lower().replace(",", ".").replace("\N{MINUS SIGN}", "-")
-    if _NUMBER_PATTERN.fullmatch(normalized_text):
-        return float(normalized_text)
-    return math.nan if _MISSING_PATTERN.fullmatch(normalized_text) else None
+    text = unicodedata.normalize("NFKC", text).strip().lower().replace(",", ".").replace("−", "-")
+    if match := _QUANTITY_PATTERN.fullmatch(text):
+        return float(match[1]), match[2]
+    return math.nan, "" if _MISSING_PATTERN.fullmatch(text) else text
 
 
 def _reject_conflicting_rows(rows: ReadingSeries, line_numbers: Sequence[int]) -> None:
