@@ -34,7 +34,7 @@ FORECAST_API_KEY = env.str("FORECAST_API_KEY", default="")
 ASSISTANT_API_URL = env.str("ASSISTANT_API_URL")
 ASSISTANT_MODEL = env.str("ASSISTANT_MODEL")
 ASSISTANT_API_KEY = env.str("ASSISTANT_API_KEY", default="")
-PUSH_API_URL = env.str("PUSH_API_URL", default="https://exp.host/--/api/v2/push")
+PUSH_API_URL = env.str("PUSH_API_URL", default="https://exp.host")
 EXPO_ACCESS_TOKEN = env.str("EXPO_ACCESS_TOKEN", default="")
 
 AUTH_RATE_LIMIT = env.str("AUTH_RATE_LIMIT", default="30/min")

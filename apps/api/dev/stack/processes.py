@@ -15,7 +15,9 @@ POLL_INTERVAL_S = 0.05
 class ServiceProcess:
     """A child process with its descendants, which can be killed and started again."""
 
-    def __init__(self, command: Sequence[str], environment: Mapping[str, str], port: int | None = None):
+    def __init__(
+        self, command: Sequence[str], environment: Mapping[str, str], port: int | None = None
+    ) -> None:
         self.command = command
         self.environment = environment
         self.port = port
