@@ -23,7 +23,7 @@ function SeriesMarkers({
   const axis = getSeriesAxis(series, data);
   if (!axis) return null;
   return listLineVertices(series, data.xAxis).map(({ x, y }, index, vertices) => {
-    const isHighlighted = x === selectedX || x === data.xAxis.nowX;
+    const isHighlighted = x === selectedX || x === series.highlightedX;
     if (!isHighlighted && !series.showsPoints && !isVertexIsolated(vertices, index)) return null;
     return (
       <Circle

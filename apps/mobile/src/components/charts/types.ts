@@ -38,6 +38,8 @@ export interface LineSeries extends ChartSeries {
   axis?: 'left' | 'right';
   /** Neighbouring points further apart than this are not connected. */
   maxGapX?: number;
+  /** The point at this position has a large marker. */
+  highlightedX?: number;
   /** Marks every point, for a sparse series. */
   showsPoints?: boolean;
 }

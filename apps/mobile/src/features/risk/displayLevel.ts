@@ -18,6 +18,10 @@ export function getDisplayLevel({ level, enoughData }: RiskAssessment): DisplayL
   return level === 'low' && !enoughData ? 'unknown' : level;
 }
 
+export function getLevelTone(assessment: RiskAssessment, now: Date): DisplayLevel {
+  return isOutdated(assessment, now) ? 'unknown' : getDisplayLevel(assessment);
+}
+
 /** Returns the monitored assessment that sets the unit's colour: highest level, then highest score. */
 export function findLeadingAssessment(assessments: readonly RiskAssessment[]): RiskAssessment | undefined {
   return assessments

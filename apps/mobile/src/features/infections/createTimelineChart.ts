@@ -1,0 +1,107 @@
+import { addDays, max, min, subDays } from 'date-fns';
+
+import type { EntityRecords } from '../../api/types';
+import { createTimeAxis } from '../../components/charts/axes';
+import { createRainSeries } from '../../components/charts/createRainSeries';
+import type { ChartData, LaneSpan } from '../../components/charts/types';
+import { TONES } from '../../constants/colors';
+import { getEpochMs, parseDate } from '../../formatting/dates';
+import type { Disease } from '../../formatting/diseases';
+import { capitalizeFirstLetter } from '../../formatting/text';
+import { createProtectionLane } from '../risk/createScoreChart';
+import type { SnapshotProps } from '../risk/types';
+import type { InfectionEvent } from './types';
+
+const HOURS_PER_DAY = 24;
+/** Covers the forecast and most incubations that are running. */
+const FUTURE_DAYS = 10;
+
+export interface TimelinePeriod {
+  start: Date;
+  end: Date;
+}
+
+/** `pastDays` of null selects the whole season. */
+export function getTimelinePeriod(
+  pastDays: number | null,
+  seasonStartsOn: string,
+  now: Date,
+): TimelinePeriod {
+  const seasonStart = parseDate(seasonStartsOn);
+  return {
+    start: pastDays === null ? seasonStart : max([seasonStart, subDays(now, pastDays)]),
+    end: addDays(now, FUTURE_DAYS),
+  };
+}
+
+/** Returns the events of `disease` that are open, or whose wet period or incubation ended after `start`. */
+export function selectTimelineEvents(
+  events: readonly InfectionEvent[],
+  disease: Disease,
+  start: Date,
+): InfectionEvent[] {
+  return events.filter(
+    (event) =>
+      event.disease === disease &&
+      (!event.outcome || parseDate(event.symptomsFrom ?? event.endedAt) >= start),
+  );
+}
+
+/** Returns the elapsed part of the interval and its expected part, where each is not empty. */
+function splitAtNow(from: string, to: string, now: Date, description: string): LaneSpan[] {
+  return [
+    { fromX: getEpochMs(from), toX: min([parseDate(to), now]).getTime(), description },
+    { fromX: max([parseDate(from), now]).getTime(), toX: getEpochMs(to), description, isForecast: true },
+  ].filter(({ fromX, toX }) => fromX < toX);
+}
+
+interface TimelineInputs extends SnapshotProps {
+  disease: Disease;
+  period: TimelinePeriod;
+  events: readonly InfectionEvent[];
+  monthlySummaries: readonly EntityRecords['riskSummary'][];
+}
+
+export function createTimelineChart({
+  snapshot,
+  context,
+  disease,
+  period,
+  events,
+  monthlySummaries,
+}: TimelineInputs): ChartData {
+  const { formatters, now } = context;
+  const dailyRain = monthlySummaries
+    .flatMap((summary) => summary.days)
+    .sort((first, second) => first.date.localeCompare(second.date))
+    .map(({ date, rainMm }) => ({ time: addDays(parseDate(date), 1), rainMm }));
+  const occurredEvents = events.filter((event) => event.outcome !== 'cancelled');
+  const isStopped = (event: InfectionEvent): boolean => event.protected || event.outcome === 'cured';
+  const infectingEvents = occurredEvents.filter((event) => !isStopped(event));
+  const createWetSpans = (event: InfectionEvent): LaneSpan[] =>
+    splitAtNow(event.startedAt, event.endedAt, now, capitalizeFirstLetter(event.strength));
+
+  return {
+    xAxis: { ...createTimeAxis({ ...period, ...context }), formatValue: (x) => formatters.formatDay(x, now) },
+    bars: createRainSeries(dailyRain, HOURS_PER_DAY, formatters),
+    hasLaneTitles: true,
+    lanes: [
+      { label: 'Infection', color: TONES.high.graphic, spans: infectingEvents.flatMap(createWetSpans) },
+      {
+        label: 'Incubation',
+        color: TONES.medium.graphic,
+        spans: infectingEvents.flatMap(({ infectedAt, symptomsFrom }) =>
+          symptomsFrom
+            ? splitAtNow(infectedAt, symptomsFrom, now, `Until ${formatters.formatMonthDay(symptomsFrom)}`)
+            : [],
+        ),
+      },
+      createProtectionLane(snapshot, disease),
+      {
+        label: 'Stopped by a spray',
+        color: TONES.info.solid,
+        spans: occurredEvents.filter(isStopped).flatMap(createWetSpans),
+      },
+    ],
+  };
+}

@@ -1,0 +1,40 @@
+import { useQuery } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { AppState } from 'react-native';
+
+import type { NotificationPermission } from '../../services/NotificationService';
+import { useServices } from '../../services/useServices';
+import { useErrorSnackbar } from '../sync/useErrorSnackbar';
+
+interface NotificationPermissionState {
+  /** Undefined until the system has answered. */
+  permission: NotificationPermission | undefined;
+  /** Shows the system prompt while that is possible, and the system settings afterwards. */
+  changePermission: () => Promise<void>;
+}
+
+/** The permission is read again on each return to the app, because the system settings can change it. */
+export function useNotificationPermission(): NotificationPermissionState {
+  const { notifications, linking } = useServices();
+  const showError = useErrorSnackbar();
+  const { data: permission, refetch } = useQuery({
+    queryKey: ['notificationPermission'],
+    queryFn: () => notifications.getPermission(),
+  });
+
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', (appState) => {
+      if (appState === 'active') void refetch();
+    });
+    return () => subscription.remove();
+  }, [refetch]);
+
+  async function changePermission(): Promise<void> {
+    await (permission === 'undetermined' ? notifications.requestPermission() : linking.openSettings()).catch(
+      showError,
+    );
+    await refetch();
+  }
+
+  return { permission, changePermission };
+}

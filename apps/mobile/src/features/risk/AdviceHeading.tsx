@@ -1,0 +1,40 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '../../components/AppText';
+import { Sprite } from '../../components/Sprite';
+import { SPACING } from '../../constants/spacing';
+import { formatAge } from '../../formatting/dates';
+import { ADVICE_STYLES, getAdviceTone } from './adviceStyles';
+import { isOutdated } from './displayLevel';
+import type { SnapshotProps } from './types';
+import { formatAdviceHeadline } from './wording/adviceHeadline';
+
+export function AdviceHeading({ snapshot, context }: SnapshotProps): ReactNode {
+  return (
+    <View style={styles.row}>
+      <Sprite name={ADVICE_STYLES[snapshot.advice.state].sprite} size={40} />
+      <View style={styles.text}>
+        <AppText
+          role="heading"
+          variant="title"
+          color={getAdviceTone(snapshot, context.now)}
+          style={styles.headline}
+        >
+          {formatAdviceHeadline(snapshot.advice, context)}
+        </AppText>
+        {isOutdated(snapshot, context.now) && (
+          <AppText variant="captionStrong" color="medium">
+            {`Out of date: this advice is from ${formatAge(snapshot.computedAt, context.now)}`}
+          </AppText>
+        )}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  text: { flex: 1 },
+  headline: { fontSize: 28, lineHeight: 28 },
+});
