@@ -5,6 +5,7 @@ from collections.abc import Iterator, Mapping
 from contextlib import closing, contextmanager
 from threading import BoundedSemaphore
 
+import sentry_sdk
 from djangorestframework_camel_case.render import CamelCaseJSONRenderer
 
 from assistant.chat_client import ChatServiceError, stream_completion
@@ -18,7 +19,7 @@ logger = logging.getLogger(__name__)
 
 # Each stream occupies a thread of its process. The limit leaves threads for sync and station uploads
 # while the chat server is slow.
-MAX_STREAMS_PER_PROCESS = 8
+MAX_STREAMS_PER_PROCESS = 4
 KEEP_ALIVE_COMMENT = b": keep-alive\n\n"
 UNAVAILABLE_ERROR = {"code": "assistant_unavailable", "message": "Assistant unavailable, try again"}
 
@@ -38,9 +39,11 @@ def stream_answer_events(question: Question) -> Iterator[bytes]:
         return
     except ChatServiceError as error:
         logger.error("The chat server gave no answer: %s", error)
-    except Exception:
+        sentry_sdk.capture_exception(error)
+    except Exception as error:
         # The status is already sent, so Django's error handling no longer applies.
         logger.exception("The assistant stream failed")
+        sentry_sdk.capture_exception(error)
     yield _encode_event("error", UNAVAILABLE_ERROR)
 
 

@@ -1,0 +1,134 @@
+from threading import BoundedSemaphore
+from uuid import uuid4
+
+import pytest
+
+from assistant import answers
+from assistant.models import ChatMessage
+from assistant.tests.helpers import ask_question, build_answer_chunks, post_question, read_events
+from dev.fake_chat import CANNED_ANSWER, FakeChatMode
+from sync.tests.helpers import pull_records
+
+pytestmark = pytest.mark.usefixtures("chat_service")
+
+UNAVAILABLE_EVENT = (
+    "error",
+    {"code": "assistant_unavailable", "message": "Assistant unavailable, try again"},
+)
+
+
+def read_first_chunk(response):
+    return next(part for part in response.streaming_content if part.startswith(b"event:"))
+
+
+def test_answer_streams_as_chunks_and_ends_with_done(client, unit, chat_service):
+    chat_service.scripted_chunks = build_answer_chunks("Above ", "10 °C")
+
+    response = post_question(client, unitId=unit.id)
+
+    *chunks, (last_name, answer) = read_events(response)
+    assert response["Content-Type"] == "text/event-stream; charset=utf-8"
+    assert chunks == [("chunk", {"text": "Above "}), ("chunk", {"text": "10 °C"})]
+    assert (last_name, answer["text"], answer["isTruncated"]) == ("done", "Above 10 °C", False)
+
+
+def test_question_and_answer_sync_with_their_sources(client, unit):
+    ask_question(client, "What is NDVI?", unitId=unit.id)
+
+    records = pull_records(client, "chatMessage")
+    assert [(record["role"], record["text"], record["sourceArticleIds"]) for record in records] == [
+        ("user", "What is NDVI?", []),
+        ("assistant", CANNED_ANSWER, ["ndvi-and-pri"]),
+    ]
+    assert {(record["farmId"], record["unitId"]) for record in records} == {(str(unit.farm_id), str(unit.id))}
+
+
+def test_answer_at_the_token_limit_is_marked_truncated(client, chat_service):
+    chat_service.scripted_chunks = build_answer_chunks("Spray unless", finish_reason="length")
+
+    assert ask_question(client)[-1][1]["isTruncated"] is True
+
+
+@pytest.mark.parametrize("mode", [FakeChatMode.FAIL, FakeChatMode.BREAK, FakeChatMode.ERROR])
+def test_acceptance_10_service_failure_ends_with_error_and_stores_no_answer(client, chat_service, mode):
+    chat_service.mode = mode
+
+    assert ask_question(client)[-1] == UNAVAILABLE_EVENT
+    assert not ChatMessage.objects.exists()
+
+
+@pytest.mark.django_db(transaction=True)
+def test_first_chunk_arrives_while_the_service_stalls_and_a_disconnect_stores_nothing(client, chat_service):
+    chat_service.mode = FakeChatMode.STALL
+    response = post_question(client)
+
+    first_chunk = read_first_chunk(response)
+    response.close()
+
+    assert first_chunk == b'event: chunk\ndata: {"text":"Downy "}\n\n'
+    assert not ChatMessage.objects.exists()
+
+
+def test_retry_after_a_failure_stores_the_question_once(client, chat_service):
+    message_id = uuid4()
+    chat_service.mode = FakeChatMode.BREAK
+    ask_question(client, clientMessageId=message_id)
+    chat_service.mode = FakeChatMode.ANSWER
+
+    ask_question(client, clientMessageId=message_id)
+
+    assert [record["role"] for record in pull_records(client, "chatMessage")] == ["user", "assistant"]
+
+
+def test_retry_after_a_lost_response_replays_the_stored_answer(client, chat_service):
+    message_id = uuid4()
+    done_event = ask_question(client, clientMessageId=message_id)[-1]
+
+    assert ask_question(client, clientMessageId=message_id) == [
+        ("chunk", {"text": CANNED_ANSWER}),
+        done_event,
+    ]
+    assert chat_service.request_count == 1
+
+
+def test_overlapping_retries_store_one_exchange(client):
+    message_id = uuid4()
+    first_response = post_question(client, clientMessageId=message_id)
+    read_first_chunk(first_response)
+
+    done_event = ask_question(client, clientMessageId=message_id)[-1]
+
+    assert read_events(first_response)[-1] == done_event
+    assert ChatMessage.objects.count() == 2
+
+
+def test_stream_limit_refuses_a_question_until_a_stream_ends(client, monkeypatch):
+    monkeypatch.setattr(answers, "_stream_semaphore", BoundedSemaphore(1))
+    open_response = post_question(client)
+    read_first_chunk(open_response)
+
+    assert ask_question(client) == [UNAVAILABLE_EVENT]
+    read_events(open_response)
+    assert ask_question(client)[-1][0] == "done"
+
+
+@pytest.mark.parametrize(
+    ("fields", "expected_message"),
+    [
+        ({"text": "  "}, "Type a question."),
+        ({"text": "x" * 2001}, "Keep the question to 2,000 characters."),
+        ({"text": "a\0b"}, "Null characters are not allowed."),
+        ({"unitId": "north"}, "Must be a valid UUID."),
+    ],
+)
+def test_invalid_question_is_refused(client, fields, expected_message):
+    response = post_question(client, **fields)
+
+    assert (response.status_code, response.json()["message"]) == (400, expected_message)
+
+
+def test_questions_are_rate_limited_per_user(client, create_client, agronomist):
+    statuses = [post_question(client).status_code for _ in range(21)]
+
+    assert statuses == [200] * 20 + [429]
+    assert post_question(create_client(agronomist)).status_code == 200
