@@ -1,0 +1,40 @@
+import type { ReactNode } from 'react';
+
+import { EmptyState } from '../../components/EmptyState';
+import { QueryFallback } from '../../components/QueryFallback';
+import { Screen } from '../../components/Screen';
+import type { ScreenProps } from '../../navigation/routes';
+import { useRecords } from '../../storage/useRecords';
+import { useFarmPermissions } from '../members/useFarmPermissions';
+import { ScanImportForm } from './ScanImportForm';
+
+export function ScanImportScreen({ route }: ScreenProps<'ScanImport'>): ReactNode {
+  const { farmId, unitId } = route.params;
+  const unitsQuery = useRecords('unit', { farmId });
+  const { canManageDataSources, isLoading } = useFarmPermissions(farmId);
+  const units = unitsQuery.data;
+
+  if (units?.length && canManageDataSources) {
+    const onlyUnitId = units.length === 1 ? units[0]?.id : undefined;
+    return <ScanImportForm farmId={farmId} units={units} initialUnitId={unitId ?? onlyUnitId ?? ''} />;
+  }
+  return (
+    <Screen title="Import scan" isModal>
+      {!units && <QueryFallback query={unitsQuery} />}
+      {units && canManageDataSources && (
+        <EmptyState
+          sprite="location"
+          title="No units yet"
+          message="A scan belongs to a unit. Map one first."
+        />
+      )}
+      {units && !canManageDataSources && !isLoading && (
+        <EmptyState
+          sprite="scan"
+          title="Not for your role"
+          message="Only an owner or a technician can import scans."
+        />
+      )}
+    </Screen>
+  );
+}
