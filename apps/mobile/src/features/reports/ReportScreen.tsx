@@ -1,0 +1,85 @@
+import { subMonths } from 'date-fns';
+import { useMemo, useRef, type ComponentRef, type ReactNode } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+import type { View } from 'react-native';
+
+import { EmptyState } from '../../components/EmptyState';
+import { QueryFallback } from '../../components/QueryFallback';
+import { Screen } from '../../components/Screen';
+import { ScrollContent } from '../../components/ScrollContent';
+import { useFormatters } from '../../formatting/useFormatters';
+import { useNow } from '../../formatting/useNow';
+import type { ScreenProps } from '../../navigation/routes';
+import { useDatabaseQuery } from '../../storage/useDatabaseQuery';
+import { useRecords } from '../../storage/useRecords';
+import { OfflineBanner } from '../sync/OfflineBanner';
+import { buildReport } from './buildReport';
+import { createDateRange, getPresetRange } from './dateRanges';
+import { describeReport } from './describeReport';
+import { REPORT_ENTITIES, loadReportRecords } from './loadReportRecords';
+import { ReportFilters, WHOLE_FARM, type ReportFilterValues } from './ReportFilters';
+import { ReportView } from './ReportView';
+import { ShareReportButton } from './ShareReportButton';
+
+export function ReportScreen({ route }: ScreenProps<'Report'>): ReactNode {
+  const { farmId } = route.params;
+  const now = useNow();
+  const formatters = useFormatters();
+  const captureRef = useRef<ComponentRef<typeof View>>(null);
+  const { control } = useForm<ReportFilterValues>({
+    defaultValues: {
+      unitId: route.params.unitId ?? WHOLE_FARM,
+      period: 'last30Days',
+      customFrom: subMonths(now, 1),
+      customTo: now,
+    },
+  });
+  const [unitId, period, customFrom, customTo] = useWatch({
+    control,
+    name: ['unitId', 'period', 'customFrom', 'customTo'],
+  });
+
+  const { data: farmUnits = [] } = useRecords('unit', { farmId });
+  const recordsQuery = useDatabaseQuery({
+    queryKey: ['report', farmId, unitId],
+    topics: REPORT_ENTITIES,
+    readData: (database) =>
+      loadReportRecords(database, { farmId, unitId: unitId === WHOLE_FARM ? undefined : unitId }),
+    keepsPreviousData: true,
+  });
+  const records = recordsQuery.data;
+  const { from, to } =
+    period === 'custom'
+      ? createDateRange(customFrom, customTo)
+      : getPresetRange(period, now, records?.units[0]?.lat ?? 0);
+  const report = useMemo(() => records && buildReport(records, { from, to }), [records, from, to]);
+  const text = useMemo(() => report && describeReport(report, formatters), [report, formatters]);
+
+  if (!report || !text) {
+    return (
+      <Screen title="Report">
+        <QueryFallback query={recordsQuery} subject="farm" />
+      </Screen>
+    );
+  }
+  if (report.units.length === 0) {
+    return (
+      <Screen title="Report">
+        <EmptyState
+          sprite="report"
+          title="Nothing to report yet"
+          message="Reports start once the farm has a unit."
+        />
+      </Screen>
+    );
+  }
+  return (
+    <Screen title="Report" footer={<ShareReportButton report={report} text={text} captureRef={captureRef} />}>
+      <ScrollContent>
+        <OfflineBanner />
+        <ReportFilters control={control} units={farmUnits} now={now} />
+        <ReportView report={report} text={text} captureRef={captureRef} />
+      </ScrollContent>
+    </Screen>
+  );
+}
