@@ -44,6 +44,7 @@ export default withGoogleMapsKeyCheck({
     googleServicesFile: process.env.GOOGLE_SERVICES_FILE || undefined,
     // A backup would restore the database and its outbox without the session token.
     allowBackup: false,
+    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
   },
   plugins: [
     'expo-font',
@@ -59,6 +60,7 @@ export default withGoogleMapsKeyCheck({
       'expo-location',
       {
         locationWhenInUsePermission: 'RowRose uses your location to place a vineyard unit on the map.',
+        locationFullAccuracyPermission: 'RowRose needs your precise location to pin the right block.',
         locationAlwaysPermission: false,
         locationAlwaysAndWhenInUsePermission: false,
         motionUsagePermission: false,

@@ -15,7 +15,7 @@ export interface ScreenHeaderProps {
   title: string;
   /** Shows a close button instead of the back button. */
   isModal?: boolean;
-  /** Replaces the back button. */
+  /** Replaces the back button. The title follows it instead of being centred. */
   headerLeft?: ReactNode;
   headerRight?: ReactNode;
 }
@@ -29,6 +29,7 @@ export function ScreenHeader({
   const navigation = useNavigation();
   const { width: leftWidth, onLayout: onLeftLayout } = useLayoutSize();
   const { width: rightWidth, onLayout: onRightLayout } = useLayoutSize();
+  const titleOffset = headerLeft ? 0 : rightWidth - leftWidth;
 
   return (
     <View style={styles.header}>
@@ -44,19 +45,19 @@ export function ScreenHeader({
         )}
       </View>
       {/* The spacers centre the title on the screen, and collapse before the title wraps. */}
-      <View style={[styles.spacer, { maxWidth: Math.max(0, rightWidth - leftWidth) }]} />
+      <View style={[styles.spacer, { maxWidth: Math.max(0, titleOffset) }]} />
       <AppText
         role="heading"
         variant={title.length > MAX_LARGE_TITLE_LENGTH ? 'title' : 'header'}
         color="text"
-        align="center"
+        align={headerLeft ? 'left' : 'center'}
         numberOfLines={2}
         maxFontSizeMultiplier={LAYOUT.maxCompactFontScale}
         style={styles.title}
       >
         {title}
       </AppText>
-      <View style={[styles.spacer, { maxWidth: Math.max(0, leftWidth - rightWidth) }]} />
+      <View style={[styles.spacer, { maxWidth: Math.max(0, -titleOffset) }]} />
       <View onLayout={onRightLayout} style={styles.right}>
         {headerRight}
       </View>

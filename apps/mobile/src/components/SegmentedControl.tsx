@@ -77,7 +77,7 @@ const styles = StyleSheet.create({
     left: SPACING.xs,
     borderRadius: RADIUS.control,
     backgroundColor: COLORS.surface,
-    boxShadow: SHADOWS.raised,
+    boxShadow: SHADOWS.indicator,
   },
   segment: {
     flex: 1,

@@ -13,6 +13,7 @@ export const LAYOUT = {
 
 export const SHADOWS = {
   card: '0 2px 8px rgba(31, 93, 1, 0.05)',
+  indicator: '0 1px 3px rgba(23, 31, 20, 0.12)',
   raised: '0 2px 6px rgba(23, 31, 20, 0.14)',
   floating: '0 6px 14px rgba(31, 93, 1, 0.32)',
 } as const;

@@ -3,17 +3,28 @@ import type { ReactNode } from 'react';
 import { Portal } from 'react-native-paper';
 import { useReducedMotion } from 'react-native-reanimated';
 
+import { AlertsScreen } from '../features/alerts/AlertsScreen';
+import { ArticleScreen } from '../features/assistant/ArticleScreen';
+import { AssistantScreen } from '../features/assistant/AssistantScreen';
 import { FarmFormScreen } from '../features/farms/FarmFormScreen';
 import { FarmHomeScreen } from '../features/farms/FarmHomeScreen';
 import { FarmListScreen } from '../features/farms/FarmListScreen';
+import { InfectionScreen } from '../features/infections/InfectionScreen';
+import { SeasonTimelineScreen } from '../features/infections/SeasonTimelineScreen';
 import { InviteMemberScreen } from '../features/members/InviteMemberScreen';
+import { ReportScreen } from '../features/reports/ReportScreen';
 import { AdviceExplanationScreen } from '../features/risk/AdviceExplanationScreen';
+import { ScanImportScreen } from '../features/scans/ScanImportScreen';
+import { ScoutingDetailScreen } from '../features/scoutings/ScoutingDetailScreen';
+import { ScoutingFormScreen } from '../features/scoutings/ScoutingFormScreen';
 import { ChangePasswordScreen } from '../features/settings/ChangePasswordScreen';
 import { CreditsScreen } from '../features/settings/CreditsScreen';
 import { DeleteAccountScreen } from '../features/settings/DeleteAccountScreen';
 import { EditNameScreen } from '../features/settings/EditNameScreen';
 import { SettingsScreen } from '../features/settings/SettingsScreen';
 import { SyncStatusScreen } from '../features/sync/SyncStatusScreen';
+import { TreatmentDetailScreen } from '../features/treatments/TreatmentDetailScreen';
+import { TreatmentFormScreen } from '../features/treatments/TreatmentFormScreen';
 import { UnitDetailScreen } from '../features/units/UnitDetailScreen';
 import { UnitFormScreen } from '../features/units/UnitFormScreen';
 import type { RootStackParamList } from './routes';
@@ -26,22 +37,42 @@ export function AppNavigator(): ReactNode {
 
   return (
     <Stack.Navigator
-      screenOptions={{ headerShown: false, animation: isMotionReduced ? 'fade' : 'default' }}
+      screenOptions={{
+        headerShown: false,
+        animation: isMotionReduced ? 'fade' : 'default',
+        // Horizontal drags away from the screen's edge belong to the pager, the charts and the map.
+        fullScreenGestureEnabled: false,
+      }}
       // A host per screen gives dialogs that screen's contexts, and hides them with the screen.
       screenLayout={({ children }) => <Portal.Host>{children}</Portal.Host>}
     >
       <Stack.Screen name="FarmList" component={FarmListScreen} />
       <Stack.Screen name="FarmHome" component={FarmHomeScreen} />
       <Stack.Screen name="UnitDetail" component={UnitDetailScreen} />
+      <Stack.Screen name="TreatmentDetail" component={TreatmentDetailScreen} />
+      <Stack.Screen name="ScoutingDetail" component={ScoutingDetailScreen} />
+      <Stack.Screen name="Infection" component={InfectionScreen} />
+      <Stack.Screen name="SeasonTimeline" component={SeasonTimelineScreen} />
       <Stack.Screen name="AdviceExplanation" component={AdviceExplanationScreen} />
+      <Stack.Screen name="Alerts" component={AlertsScreen} />
+      <Stack.Screen name="Report" component={ReportScreen} />
+      <Stack.Screen name="Assistant" component={AssistantScreen} />
+      <Stack.Screen name="Article" component={ArticleScreen} />
       <Stack.Screen name="Settings" component={SettingsScreen} />
       <Stack.Screen name="Credits" component={CreditsScreen} />
       <Stack.Screen name="SyncStatus" component={SyncStatusScreen} />
       <Stack.Group
-        screenOptions={{ animation: isMotionReduced ? 'fade' : 'slide_from_bottom', animationDuration: 300 }}
+        screenOptions={{
+          animation: isMotionReduced ? 'fade' : 'slide_from_bottom',
+          animationDuration: 300,
+          gestureEnabled: false,
+        }}
       >
         <Stack.Screen name="FarmForm" component={FarmFormScreen} />
         <Stack.Screen name="UnitForm" component={UnitFormScreen} />
+        <Stack.Screen name="TreatmentForm" component={TreatmentFormScreen} />
+        <Stack.Screen name="ScoutingForm" component={ScoutingFormScreen} />
+        <Stack.Screen name="ScanImport" component={ScanImportScreen} />
         <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} />
         <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
         <Stack.Screen name="InviteMember" component={InviteMemberScreen} />

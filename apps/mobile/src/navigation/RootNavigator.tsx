@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 
 import { COLORS } from '../constants/colors';
 import { AuthNavigator } from '../features/auth/AuthNavigator';
+import { NotificationCoordinator } from '../features/notifications/NotificationCoordinator';
 import { RejectionNotifier } from '../features/sync/RejectionNotifier';
 import { useIsSignedIn } from '../stores/useSessionStore';
 import { AppNavigator } from './AppNavigator';
@@ -21,6 +22,7 @@ export function RootNavigator(): ReactNode {
       {isSignedIn ? (
         <>
           <AppNavigator />
+          <NotificationCoordinator />
           <RejectionNotifier />
         </>
       ) : (

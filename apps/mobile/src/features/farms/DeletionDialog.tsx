@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { getErrorMessage } from '../../api/getErrorMessage';
+import { AppButton } from '../../components/AppButton';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
@@ -12,6 +13,8 @@ import { useSnackbar } from '../../components/useSnackbar';
 import { SPACING } from '../../constants/spacing';
 import { formatNumber } from '../../formatting/numbers';
 import { useDeleteRecord } from '../../sync/useDeleteRecord';
+import { useShareSprayRegister } from '../reports/useShareSprayRegister';
+import { useErrorSnackbar } from '../sync/useErrorSnackbar';
 import type { DeletionCounts, DeletionScope } from './deletionCounts';
 import { useDeletionCounts } from './useDeletionCounts';
 
@@ -35,18 +38,16 @@ interface DeletionDialogProps {
 /** Confirms and performs the deletion of a unit or a farm. It is open while it is mounted. */
 export function DeletionDialog({ scope, name, onDeleted, onDismiss }: DeletionDialogProps): ReactNode {
   const deleteRecord = useDeleteRecord();
+  const shareSprayRegister = useShareSprayRegister();
+  const showError = useErrorSnackbar();
   const showSnackbar = useSnackbar();
   const { data: counts, isPending, error: countError, refetch } = useDeletionCounts(scope);
   const entity = scope.unitId ? 'unit' : 'farm';
 
   async function confirmDeletion(): Promise<void> {
-    try {
-      await deleteRecord(entity, scope.unitId ?? scope.farmId);
-      showSnackbar(`${name} was deleted`);
-      onDeleted?.();
-    } catch (error) {
-      showSnackbar(getErrorMessage(error));
-    }
+    await deleteRecord(entity, scope.unitId ?? scope.farmId);
+    showSnackbar(`${name} was deleted`);
+    onDeleted?.();
   }
 
   return (
@@ -57,9 +58,17 @@ export function DeletionDialog({ scope, name, onDeleted, onDismiss }: DeletionDi
       message={`The ${entity} and these records are removed for every member. This cannot be undone.`}
       confirmLabel={`Delete ${entity}`}
       isConfirmDisabled={!counts}
-      onConfirm={confirmDeletion}
+      onConfirm={() => confirmDeletion().catch(showError)}
       onDismiss={onDismiss}
     >
+      {counts && counts.treatmentCount > 0 && (
+        <AppButton
+          label="Export spray register first"
+          variant="secondary"
+          isCompact
+          onPress={() => shareSprayRegister(scope).catch(showError)}
+        />
+      )}
       {isPending && <Skeleton heights={[200]} />}
       {countError && (
         <Notice

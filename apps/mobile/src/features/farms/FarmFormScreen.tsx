@@ -23,7 +23,7 @@ export function FarmFormScreen({ route, navigation }: ScreenProps<'FarmForm'>): 
 
   // The user deleted or left the farm, so its screens below this one are obsolete too.
   useEffect(() => {
-    if (isFarmRemoved) navigation.popToTop();
+    if (isFarmRemoved) navigation.popTo('FarmList');
   }, [isFarmRemoved, navigation]);
 
   if (farmId === undefined) return <FarmForm farm={null} />;

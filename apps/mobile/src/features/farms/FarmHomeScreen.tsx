@@ -8,6 +8,9 @@ import { SPACING } from '../../constants/spacing';
 import type { ScreenProps } from '../../navigation/routes';
 import { SwipeTabs } from '../../navigation/SwipeTabs';
 import { useRecord } from '../../storage/useRecord';
+import { AlertsTab } from '../alerts/AlertsTab';
+import { useOpenAlertCount } from '../alerts/useOpenAlertCount';
+import { LogTab } from '../log/LogTab';
 import { OfflineBanner } from '../sync/OfflineBanner';
 import { UnitsTab } from '../units/UnitsTab';
 import { FarmHeader } from './FarmHeader';
@@ -15,7 +18,7 @@ import { FarmHeader } from './FarmHeader';
 export function FarmHomeScreen({ route }: ScreenProps<'FarmHome'>): ReactNode {
   const { farmId } = route.params;
   const farmQuery = useRecord('farm', farmId);
-  const openAlertCount = 0;
+  const openAlertCount = useOpenAlertCount(farmId);
 
   if (!farmQuery.data) {
     return (
@@ -30,9 +33,12 @@ export function FarmHomeScreen({ route }: ScreenProps<'FarmHome'>): ReactNode {
       <FarmHeader farm={farmQuery.data} />
       <OfflineBanner style={styles.banner} />
       <SwipeTabs
+        key={farmId}
         routeParams={route.params}
         tabs={[
           { name: 'Units', content: <UnitsTab farmId={farmId} /> },
+          { name: 'Alerts', count: openAlertCount, content: <AlertsTab farmId={farmId} /> },
+          { name: 'Log', content: <LogTab farmId={farmId} /> },
         ]}
       />
       <ActionMenu farmId={farmId} />

@@ -21,6 +21,7 @@ import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { useRecords } from '../../storage/useRecords';
 import { useRequestSync } from '../../sync/useRequestSync';
 import { useSyncStatus } from '../../sync/useSyncStatus';
+import { useOpenAlertCount } from '../alerts/useOpenAlertCount';
 import { InvitationCards } from '../members/InvitationCards';
 import { OfflineBanner } from '../sync/OfflineBanner';
 import { usePullToRefresh } from '../sync/usePullToRefresh';
@@ -92,7 +93,7 @@ function FarmList(): ReactNode {
 }
 
 export function FarmListScreen({ navigation }: ScreenProps<'FarmList'>): ReactNode {
-  const openAlertCount = 0;
+  const openAlertCount = useOpenAlertCount();
   const headerButtons = (
     <>
       <GlassButton
@@ -109,7 +110,11 @@ export function FarmListScreen({ navigation }: ScreenProps<'FarmList'>): ReactNo
   );
 
   return (
-    <Screen title="Your farms" headerLeft={<Sprite name="logo" size={40} />} headerRight={headerButtons}>
+    <Screen
+      title="Your farms"
+      headerLeft={<Sprite name="logo" size={40} style={styles.logo} />}
+      headerRight={headerButtons}
+    >
       <OfflineBanner style={styles.banner} />
       <FarmList />
     </Screen>
@@ -118,5 +123,6 @@ export function FarmListScreen({ navigation }: ScreenProps<'FarmList'>): ReactNo
 
 const styles = StyleSheet.create({
   banner: { marginHorizontal: SPACING.gutter, marginBottom: SPACING.sm },
+  logo: { marginRight: SPACING.xs },
   invitations: { gap: SPACING.md, marginBottom: SPACING.md },
 });

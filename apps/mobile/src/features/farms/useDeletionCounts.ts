@@ -2,8 +2,8 @@ import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import { useApiClient } from '../../api/useApiClient';
 import { useDatabase } from '../../storage/useDatabase';
+import { useIsOnline } from '../../sync/DataContext';
 import { useRequestSync } from '../../sync/useRequestSync';
-import { useSyncStatus } from '../../sync/useSyncStatus';
 import { countLocalRecords, type DeletionCounts, type DeletionScope } from './deletionCounts';
 
 /** Counts what a deletion removes: on the server if it answers, otherwise on the device. */
@@ -11,7 +11,7 @@ export function useDeletionCounts(scope: DeletionScope): UseQueryResult<Deletion
   const apiClient = useApiClient();
   const database = useDatabase();
   const requestSync = useRequestSync();
-  const { isOnline } = useSyncStatus();
+  const isOnline = useIsOnline();
 
   async function fetchServerCounts(): Promise<DeletionCounts> {
     // Unsent entries must reach the server before it counts.

@@ -1,23 +1,46 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { VineyardUnit } from '../../api/types';
+import { AppButton } from '../../components/AppButton';
 import { AppText } from '../../components/AppText';
 import { Badge } from '../../components/Badge';
 import { Card } from '../../components/Card';
 import { DetailRow } from '../../components/DetailRow';
+import { createGrowthStageOptions } from '../../components/forms/createGrowthStageOptions';
+import { OptionSheet } from '../../components/OptionSheet';
 import { Sprite } from '../../components/Sprite';
 import { describeBbchStage, getGrowthPhase } from '../../constants/growthStages';
 import { SPACING } from '../../constants/spacing';
 import { useFormatters } from '../../formatting/useFormatters';
 import { useRecord } from '../../storage/useRecord';
+import { useSaveRecords } from '../../sync/useSaveRecords';
+import { useErrorSnackbar } from '../sync/useErrorSnackbar';
 import { getCurrentGrowthStage } from './getCurrentGrowthStage';
 
-export function GrowthStageCard({ unit }: { unit: VineyardUnit }): ReactNode {
+interface GrowthStageCardProps {
+  unit: VineyardUnit;
+  isEditable: boolean;
+}
+
+export function GrowthStageCard({ unit, isEditable }: GrowthStageCardProps): ReactNode {
+  const saveRecords = useSaveRecords();
+  const showError = useErrorSnackbar();
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
   const { formatShootLength, formatDate } = useFormatters();
   const { data: snapshot } = useRecord('riskSnapshot', unit.id);
   const { bbchStage, estimated, observedAt, shootLengthCm } = getCurrentGrowthStage(unit, snapshot);
   const phase = getGrowthPhase(bbchStage);
+
+  /** Dates the observation even if it repeats the stored stage, because it then corrects an estimate. */
+  function saveObservation(observedStage: number): void {
+    const observation = {
+      bbchStage: observedStage,
+      shootLengthCm: shootLengthCm ?? 0,
+      stageObservedAt: new Date().toISOString(),
+    };
+    saveRecords('unit', [{ ...unit, ...observation }]).catch(showError);
+  }
 
   return (
     <Card>
@@ -33,6 +56,22 @@ export function GrowthStageCard({ unit }: { unit: VineyardUnit }): ReactNode {
       </View>
       <DetailRow label="Last observed" value={observedAt && formatDate(observedAt)} />
       <DetailRow label="Shoot length" value={shootLengthCm ? formatShootLength(shootLengthCm) : null} />
+      {isEditable && (
+        <AppButton
+          label="Record today's stage"
+          variant="secondary"
+          isCompact
+          onPress={() => setIsPickerOpen(true)}
+        />
+      )}
+      <OptionSheet
+        isVisible={isPickerOpen}
+        title="Today's stage"
+        options={createGrowthStageOptions(bbchStage)}
+        selectedValues={[bbchStage]}
+        onSelect={saveObservation}
+        onDismiss={() => setIsPickerOpen(false)}
+      />
     </Card>
   );
 }

@@ -46,7 +46,7 @@ export function InfoTab({ unit }: { unit: VineyardUnit }): ReactNode {
   return (
     <ScrollContent hasActionButton pullToRefresh={pullToRefresh}>
       <PendingSyncBadge recordId={unit.id} />
-      <GrowthStageCard unit={unit} />
+      <GrowthStageCard unit={unit} isEditable={canManageFarm} />
       <Card title="Planting">
         <DetailRow label="Variety" value={unit.variety} />
         <DetailRow label="Area" value={formatArea(unit.areaHa)} />

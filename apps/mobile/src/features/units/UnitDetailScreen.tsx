@@ -9,6 +9,8 @@ import { SPACING } from '../../constants/spacing';
 import type { ScreenProps } from '../../navigation/routes';
 import { SwipeTabs } from '../../navigation/SwipeTabs';
 import { useRecord } from '../../storage/useRecord';
+import { LogTab } from '../log/LogTab';
+import { RiskTab } from '../risk/RiskTab';
 import { OfflineBanner } from '../sync/OfflineBanner';
 import { InfoTab } from './InfoTab';
 
@@ -31,8 +33,11 @@ export function UnitDetailScreen({ route }: ScreenProps<'UnitDetail'>): ReactNod
       <Screen title={unit.name} headerRight={<AskButton farmId={farmId} unitId={unitId} />}>
         <OfflineBanner style={styles.banner} />
         <SwipeTabs
+          key={unitId}
           routeParams={route.params}
           tabs={[
+            { name: 'Risk', content: <RiskTab unitId={unitId} /> },
+            { name: 'Log', content: <LogTab farmId={farmId} unitId={unitId} /> },
             { name: 'Info', content: <InfoTab unit={unit} /> },
           ]}
         />

@@ -5,11 +5,11 @@ import { useForm, useWatch } from 'react-hook-form';
 import type { VineyardUnit } from '../../api/types';
 import { FieldRow } from '../../components/forms/FieldRow';
 import { FormScreen } from '../../components/forms/FormScreen';
+import { FormSection } from '../../components/forms/FormSection';
 import { GrowthStageField } from '../../components/forms/GrowthStageField';
 import { NumberField } from '../../components/forms/NumberField';
 import { SelectField } from '../../components/forms/SelectField';
 import { TextField } from '../../components/forms/TextField';
-import { SectionHeader } from '../../components/SectionHeader';
 import { useFormatters } from '../../formatting/useFormatters';
 import { useServices } from '../../services/useServices';
 import { useSaveRecords } from '../../sync/useSaveRecords';
@@ -67,69 +67,72 @@ export function UnitForm({ farmId, initialUnit, siblingUnits }: UnitFormProps): 
       <TextField control={control} name="name" label="Name" maxLength={MAX_NAME_LENGTH} />
       <UnitLocationFields form={form} coordinates={coordinates} siblingUnits={siblingUnits} />
 
-      <SectionHeader title="Planting" />
-      <FieldRow>
-        <NumberField control={control} name="areaHa" label="Area" suffix={getUnitSymbol('area')} />
-        <TextField
+      <FormSection title="Planting">
+        <FieldRow>
+          <NumberField control={control} name="areaHa" label="Area" suffix={getUnitSymbol('area')} />
+          <TextField
+            control={control}
+            name="variety"
+            label="Variety"
+            placeholder="Optional"
+            autoCapitalize="words"
+            autoCorrect={false}
+            maxLength={MAX_NAME_LENGTH}
+          />
+        </FieldRow>
+        <FieldRow>
+          <NumberField
+            control={control}
+            name="rowSpacingM"
+            label="Row spacing"
+            suffix={getUnitSymbol('spacing')}
+          />
+          <NumberField
+            control={control}
+            name="vineSpacingM"
+            label="Vine spacing"
+            suffix={getUnitSymbol('spacing')}
+          />
+        </FieldRow>
+        <SelectField
           control={control}
-          name="variety"
-          label="Variety"
-          placeholder="Optional"
-          autoCapitalize="words"
-          autoCorrect={false}
-          maxLength={MAX_NAME_LENGTH}
+          name="trainingSystem"
+          label="Training system"
+          options={createTextOptions(TRAINING_SYSTEMS, defaultValues.trainingSystem)}
         />
-      </FieldRow>
-      <FieldRow>
-        <NumberField
-          control={control}
-          name="rowSpacingM"
-          label="Row spacing"
-          suffix={getUnitSymbol('spacing')}
-        />
-        <NumberField
-          control={control}
-          name="vineSpacingM"
-          label="Vine spacing"
-          suffix={getUnitSymbol('spacing')}
-        />
-      </FieldRow>
-      <SelectField
-        control={control}
-        name="trainingSystem"
-        label="Training system"
-        options={createTextOptions(TRAINING_SYSTEMS, defaultValues.trainingSystem)}
-      />
+      </FormSection>
 
-      <SectionHeader
+      <FormSection
         title="Growth"
-        accessory={unit ? `Recorded ${formatDate(unit.stageObservedAt)}` : 'As the vines are today'}
-      />
-      <GrowthStageField
-        control={control}
-        name="bbchStage"
-        label="Growth stage"
-        hint="Between your visits, the stage is estimated from the weather."
-      />
-      <NumberField
-        control={control}
-        name="shootLengthCm"
-        label="Shoot length"
-        placeholder="Optional"
-        suffix={getUnitSymbol('shootLength')}
-      />
+        caption={unit ? `Recorded ${formatDate(unit.stageObservedAt)}` : 'As the vines are today'}
+      >
+        <GrowthStageField
+          control={control}
+          name="bbchStage"
+          label="Growth stage"
+          hint="Between your visits, the stage is estimated from the weather."
+        />
+        <NumberField
+          control={control}
+          name="shootLengthCm"
+          label="Shoot length"
+          placeholder="Optional"
+          suffix={getUnitSymbol('shootLength')}
+        />
+      </FormSection>
 
-      <SectionHeader title="Soil" accessory="Optional" />
-      <SelectField
-        control={control}
-        name="soilTexture"
-        label="Soil texture"
-        options={createTextOptions(SOIL_TEXTURES, defaultValues.soilTexture)}
-      />
-      <FieldRow>
-        <NumberField control={control} name="soilPh" label="Soil pH" />
-        <NumberField control={control} name="organicMatterPct" label="Organic matter" suffix="%" />
-      </FieldRow>
+      <FormSection title="Soil" caption="Optional">
+        <SelectField
+          control={control}
+          name="soilTexture"
+          label="Soil texture"
+          options={createTextOptions(SOIL_TEXTURES, defaultValues.soilTexture)}
+        />
+        <FieldRow>
+          <NumberField control={control} name="soilPh" label="Soil pH" />
+          <NumberField control={control} name="organicMatterPct" label="Organic matter" suffix="%" />
+        </FieldRow>
+      </FormSection>
     </FormScreen>
   );
 }

@@ -5,9 +5,9 @@ import { StyleSheet } from 'react-native';
 import type { VineyardUnit } from '../../api/types';
 import { AppButton } from '../../components/AppButton';
 import { FieldRow } from '../../components/forms/FieldRow';
+import { FormSection } from '../../components/forms/FormSection';
 import { NumberField } from '../../components/forms/NumberField';
 import { Notice } from '../../components/Notice';
-import { SectionHeader } from '../../components/SectionHeader';
 import { RADIUS } from '../../constants/spacing';
 import type { Coordinates, LocationResult } from '../../services/LocationService';
 import { useServices } from '../../services/useServices';
@@ -42,11 +42,10 @@ export function UnitLocationFields({ form, coordinates, siblingUnits }: UnitLoca
   }
 
   return (
-    <>
-      <SectionHeader
-        title="Location"
-        accessory={coordinates ? 'Tap the map to move the pin' : 'Tap the map to place the pin'}
-      />
+    <FormSection
+      title="Location"
+      caption={coordinates ? 'Tap the map to move the pin' : 'Tap the map to place the pin'}
+    >
       <MapView
         accessibilityLabel="Map for the unit's location"
         pins={siblingUnits.map(createLocationPin)}
@@ -82,7 +81,7 @@ export function UnitLocationFields({ form, coordinates, siblingUnits }: UnitLoca
         <NumberField control={form.control} name="lat" label="Latitude" keypad="signed" suffix="°" />
         <NumberField control={form.control} name="lon" label="Longitude" keypad="signed" suffix="°" />
       </FieldRow>
-    </>
+    </FormSection>
   );
 }
 
