@@ -404,7 +404,7 @@ paths:
           content:
             application/json:
               schema:
-                $ref: '#/components/schemas/CreatedStation'
+                $ref: '#/components/schemas/KeyedStation'
           description: ''
   /stations/{externalId}/readings:
     post:
@@ -550,7 +550,7 @@ paths:
           content:
             application/json:
               schema:
-                $ref: '#/components/schemas/StationKey'
+                $ref: '#/components/schemas/KeyedStation'
           description: ''
   /sync:
     get:
@@ -1196,113 +1196,6 @@ components:
       - code
       - email
       - password
-    CreatedStation:
-      type: object
-      properties:
-        id:
-          type: string
-          format: uuid
-          readOnly: true
-        farmId:
-          type: string
-          format: uuid
-        externalId:
-          type: string
-          maxLength: 64
-        name:
-          type: string
-          maxLength: 120
-        unitId:
-          type: string
-          format: uuid
-          nullable: true
-          readOnly: true
-          description: The first of unitIds.
-        unitIds:
-          type: array
-          items:
-            type: string
-            format: uuid
-          readOnly: true
-        createdAt:
-          type: string
-          format: date-time
-          readOnly: true
-        lastReadingAt:
-          type: string
-          format: date-time
-          nullable: true
-        status:
-          enum:
-          - online
-          - stale
-          - offline
-          type: string
-          x-spec-enum-id: bf992f9c51924c34
-        readingCount:
-          type: integer
-          maximum: 9223372036854775807
-          minimum: -9223372036854775808
-          format: int64
-        latestValues:
-          allOf:
-          - $ref: '#/components/schemas/StationLatestValues'
-          nullable: true
-        warnings:
-          type: array
-          items:
-            enum:
-            - outdoor_sensor_lost
-            - wrong_clock
-            - gauge_blocked
-            - rain_missing
-            - impossible_temperature
-            - impossible_humidity
-            - impossible_rain
-            - impossible_leaf_wetness
-            type: string
-            x-spec-enum-id: 263b32a10e35f9e9
-        calibrations:
-          type: array
-          items:
-            $ref: '#/components/schemas/UnitCalibration'
-        preferredRainGauge:
-          enum:
-          - bucket
-          - piezo
-          type: string
-          x-spec-enum-id: 630a62c0e3fe2be9
-        leafWetnessScale:
-          enum:
-          - percent
-          - davis
-          type: string
-          x-spec-enum-id: d3840a1296a78697
-        leafWetThresholdPct:
-          type: integer
-          maximum: 32767
-          minimum: 0
-        key:
-          type: string
-          description: Returned once; the server keeps only its digest.
-      required:
-      - calibrations
-      - createdAt
-      - externalId
-      - farmId
-      - id
-      - key
-      - lastReadingAt
-      - latestValues
-      - leafWetThresholdPct
-      - leafWetnessScale
-      - name
-      - preferredRainGauge
-      - readingCount
-      - status
-      - unitId
-      - unitIds
-      - warnings
     CurativeAction:
       type: object
       properties:
@@ -2025,6 +1918,113 @@ components:
       - entity
       - id
       - record
+    KeyedStation:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        farmId:
+          type: string
+          format: uuid
+        externalId:
+          type: string
+          maxLength: 64
+        name:
+          type: string
+          maxLength: 120
+        unitId:
+          type: string
+          format: uuid
+          nullable: true
+          readOnly: true
+          description: The first of unitIds.
+        unitIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          readOnly: true
+        createdAt:
+          type: string
+          format: date-time
+          readOnly: true
+        lastReadingAt:
+          type: string
+          format: date-time
+          nullable: true
+        status:
+          enum:
+          - online
+          - stale
+          - offline
+          type: string
+          x-spec-enum-id: bf992f9c51924c34
+        readingCount:
+          type: integer
+          maximum: 9223372036854775807
+          minimum: -9223372036854775808
+          format: int64
+        latestValues:
+          allOf:
+          - $ref: '#/components/schemas/StationLatestValues'
+          nullable: true
+        warnings:
+          type: array
+          items:
+            enum:
+            - outdoor_sensor_lost
+            - wrong_clock
+            - gauge_blocked
+            - rain_missing
+            - impossible_temperature
+            - impossible_humidity
+            - impossible_rain
+            - impossible_leaf_wetness
+            type: string
+            x-spec-enum-id: 263b32a10e35f9e9
+        calibrations:
+          type: array
+          items:
+            $ref: '#/components/schemas/UnitCalibration'
+        preferredRainGauge:
+          enum:
+          - bucket
+          - piezo
+          type: string
+          x-spec-enum-id: 630a62c0e3fe2be9
+        leafWetnessScale:
+          enum:
+          - percent
+          - davis
+          type: string
+          x-spec-enum-id: d3840a1296a78697
+        leafWetThresholdPct:
+          type: integer
+          maximum: 32767
+          minimum: 0
+        key:
+          type: string
+          description: Returned once; the server keeps only its digest.
+      required:
+      - calibrations
+      - createdAt
+      - externalId
+      - farmId
+      - id
+      - key
+      - lastReadingAt
+      - latestValues
+      - leafWetThresholdPct
+      - leafWetnessScale
+      - name
+      - preferredRainGauge
+      - readingCount
+      - status
+      - unitId
+      - unitIds
+      - warnings
     LineProblem:
       type: object
       properties:
@@ -3356,14 +3356,6 @@ components:
       - rainMm
       - readingCount
       - variables
-    StationKey:
-      type: object
-      properties:
-        key:
-          type: string
-          description: Returned once; the server keeps only its digest.
-      required:
-      - key
     StationLatestValues:
       type: object
       properties:
