@@ -5,6 +5,7 @@ so the hour with index `i` runs from offset `i` to offset `i + 1`.
 """
 
 import math
+from bisect import bisect_left
 
 import numpy as np
 from numpy.typing import NDArray
@@ -69,6 +70,15 @@ def find_runs(mask: BoolArray) -> list[tuple[int, int]]:
     return list(zip(edges[::2], edges[1::2], strict=True))
 
 
+def extend_runs(mask: BoolArray, continues: BoolArray) -> BoolArray:
+    """Return `mask` with each run of True extended for as long as `continues` is True."""
+    positions = np.arange(1, len(mask) + 1)
+    last_start = np.maximum.accumulate(positions * mask)
+    last_interruption = np.maximum.accumulate(positions * ~(mask | continues))
+    is_extended: BoolArray = last_start > last_interruption
+    return is_extended
+
+
 class CumulativeSeries:
     """The running total of non-negative hourly amounts, such as rain or incubation progress.
 
@@ -77,7 +87,10 @@ class CumulativeSeries:
 
     def __init__(self, amounts: FloatArray | BoolArray, extrapolated_rate: float = 0.0) -> None:
         self.totals = compute_prefix_sums(amounts)
+        # Scalar reads and bisection are several times faster on a memoryview than on an array.
+        self._view = self.totals.data
         self._hour_count = len(amounts)
+        self._final_total = self.totals.item(-1)
         self._extrapolated_rate = extrapolated_rate
 
     def get_total(self, offset: float) -> float:
@@ -85,16 +98,16 @@ class CumulativeSeries:
         if offset <= 0:
             return 0.0
         if offset >= self._hour_count:
-            return self.totals.item(-1) + (offset - self._hour_count) * self._extrapolated_rate
+            return self._final_total + (offset - self._hour_count) * self._extrapolated_rate
         index = int(offset)
-        total = self.totals.item(index)
-        if offset == index:
-            return total
-        return total + (offset - index) * (self.totals.item(index + 1) - total)
+        total = self._view[index]
+        return total if offset == index else total + (offset - index) * (self._view[index + 1] - total)
 
     def get_amount(self, start_offset: float, end_offset: float) -> float:
         """Return the amount between two offsets; 0 if `end_offset` is the earlier one."""
-        return max(0.0, self.get_total(end_offset) - self.get_total(start_offset))
+        if end_offset <= start_offset:
+            return 0.0
+        return self.get_total(end_offset) - self.get_total(start_offset)
 
     def find_offset(self, start_offset: float, amount: float) -> float:
         """Return the end of the hour in which `amount` has accrued since `start_offset`.
@@ -102,9 +115,8 @@ class CumulativeSeries:
         The result is infinity if that never happens.
         """
         target = self.get_total(start_offset) + amount - SUM_TOLERANCE
-        shortfall = target - self.totals.item(-1)
-        if shortfall <= 0:
-            return int(self.totals.searchsorted(target))
+        if target <= self._final_total:
+            return bisect_left(self._view, target)
         if self._extrapolated_rate <= 0:
             return math.inf
-        return self._hour_count + math.ceil(shortfall / self._extrapolated_rate)
+        return self._hour_count + math.ceil((target - self._final_total) / self._extrapolated_rate)

@@ -1,7 +1,10 @@
 """One disease on one unit: the shared model joined with the unit's own records."""
 
+from datetime import datetime
 from functools import cached_property
+from uuid import UUID, uuid5
 
+from epidemiology.arrays import BoolArray
 from epidemiology.diseases import Disease
 from epidemiology.host.growth import GrowthTimeline, estimate_growth_stages
 from epidemiology.host.protection import Deposit, compute_deposits
@@ -25,10 +28,19 @@ class UnitDisease:
         self.is_monitored = disease in unit.monitored_diseases
         self.scoutings = ScoutingHistory(analysis.weather, unit.scoutings, disease)
         self._analysis = analysis
+        self._base_event_id = uuid5(unit.unit_id, disease)
+
+    def derive_event_id(self, started_at: datetime) -> UUID:
+        """Return the id of a new event, the same for two workers that find it at once."""
+        return UUID(int=self._base_event_id.int ^ int(started_at.timestamp()))
 
     @cached_property
     def scores(self) -> RiskScores:
         return self.model.compute_risk_scores(self.growth, self.scoutings, self.unit.scans)
+
+    @cached_property
+    def has_pressure(self) -> BoolArray:
+        return self.model.mark_pressure_hours(self.growth.bbch_stages)
 
     @cached_property
     def deposits(self) -> list[Deposit]:

@@ -55,13 +55,9 @@ def find_exposures(situation: UnitSituation) -> list[Exposure]:
 def _find_pressure_exposure(situation: UnitSituation, unit_disease: UnitDisease) -> Exposure | None:
     """Return the first unprotected time at which the disease spreads without a wet period."""
     weather, scores = situation.weather, unit_disease.scores.hourly_scores
-    upcoming = slice(weather.now_index, None)
-    has_pressure = unit_disease.model.mark_pressure_hours(
-        unit_disease.growth.bbch_stages[upcoming], scores[upcoming]
-    )
     deposit = find_effective_deposit(unit_disease.deposits, weather.now)
     unprotected_from = deposit.window.ends_at if deposit else weather.now
-    pressure_indices = weather.now_index + np.flatnonzero(has_pressure)
+    pressure_indices = np.flatnonzero(unit_disease.has_pressure)
     exposed_indices = pressure_indices[pressure_indices >= weather.hourly.get_index(unprotected_from)]
     if len(exposed_indices) == 0:
         return None

@@ -13,10 +13,12 @@ from epidemiology.advice.reasons import (
     describe_protection,
     select_first_per_disease,
 )
+from epidemiology.advice.scouting import SCOUTING_INTERVAL
 from epidemiology.advice.situation import UnitSituation, sort_diseases
 from epidemiology.results.advice import AdviceReason, AdviceReasonCode, AdviceState, SprayAdvice
 from epidemiology.results.infection import InfectionStage
 from epidemiology.results.protection import ProtectionState
+from epidemiology.season import get_local_midnight
 
 # The forecast changes daily, so an open question about it is worth another look after this time.
 FORECAST_REVIEW_INTERVAL = timedelta(hours=24)
@@ -105,6 +107,15 @@ def _find_concerns(situation: UnitSituation, exposures: Sequence[Exposure]) -> I
     for event in select_first_per_disease(sorted(incubating_events, key=lambda entry: not entry.actionable)):
         reason = describe_event(AdviceReasonCode.INFECTION_INCUBATING, event)
         yield Concern(reason, event.symptoms_from or review_at, event.actionable)
+
+    # The last scouting came before these symptoms were due, and the next is not due yet.
+    due_events = situation.select_actionable_events(InfectionStage.SYMPTOMS_DUE, InfectionStage.SPORULATING)
+    for event in select_first_per_disease(due_events):
+        last_date = situation.diseases[event.disease].scoutings.last_date or weather.today
+        next_scouting_at = get_local_midnight(weather.site, last_date + SCOUTING_INTERVAL)
+        yield Concern(
+            describe_event(AdviceReasonCode.SYMPTOMS_DUE, event), next_scouting_at, is_actionable=True
+        )
 
     # Those of a disease that has a curative ingredient have already led to a spray advice.
     for event in situation.select_actionable_events(InfectionStage.IN_PROGRESS):

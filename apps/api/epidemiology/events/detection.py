@@ -2,7 +2,6 @@
 
 from collections.abc import Sequence
 from typing import NamedTuple
-from uuid import uuid5
 
 from epidemiology.arrays import SUM_TOLERANCE
 from epidemiology.events.course import InfectionCourse, trace_infection_course
@@ -67,7 +66,7 @@ def detect_infection_events(unit_disease: UnitDisease) -> list[InfectionEvent]:
             strength=infection.strength,
             rain_mm=period.rain_mm,
             bbch_stage=unit_disease.growth.bbch_stages.item(infected_index),
-            score=unit_disease.scores.hourly_scores.item(infected_index),
+            has_pressure=unit_disease.has_pressure.item(infected_index),
             has_recent_symptoms=has_recent_symptoms.item(infected_index),
         )
         events.append(_create_event(unit_disease, infection, context, course))
@@ -103,8 +102,7 @@ def _create_event(
         course.curative_end_offset,
     )
     return InfectionEvent(
-        # Deterministic, so that two workers that find the same new event store one row.
-        id=uuid5(unit.unit_id, f"{unit_disease.disease} {started_at.timestamp():.0f}"),
+        id=unit_disease.derive_event_id(started_at),
         disease=unit_disease.disease,
         stage=course.get_stage(now_offset),
         outcome=course.outcome if is_closed else None,

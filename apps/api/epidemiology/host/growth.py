@@ -15,11 +15,15 @@ from epidemiology.results.unit_risk import GrowthStage
 
 OBSERVATION_VALIDITY_HOURS = 7 * HOURS_PER_DAY  # Either side of the observation.
 
-# Design choices, in days since the season's start. Leaf fall follows day length and frost rather
-# than warmth, so ripening vines start it on 1 November (1 May in the south) and take a month.
-LEAF_FALL_SEASON_DAYS = {phenology.BBCH_LEAF_FALL: 304, phenology.BBCH_END_OF_LEAF_FALL: 334}
-# A stage after harvest that is entered before this day describes the winter before budburst.
+# Design choices, in days since the season's start; the dates are those of the northern hemisphere.
+# Buds need chilling first, so a mild winter does not burst dormant ones before 1 March.
+EARLIEST_BUDBURST_SEASON_DAY = 59
+# A stage after harvest that is entered before 1 May describes the winter before budburst.
 WINTER_END_SEASON_DAY = 120
+# Dormancy that is entered from 1 October describes the winter after leaf fall.
+AUTUMN_START_SEASON_DAY = 273
+# Leaf fall follows day length and frost rather than warmth, so ripening vines pass it in November.
+LEAF_FALL_SEASON_DAYS = {phenology.BBCH_LEAF_FALL: 304, phenology.BBCH_END_OF_LEAF_FALL: 334}
 
 
 @dataclass(frozen=True, slots=True, eq=False)
@@ -91,21 +95,43 @@ def _extrapolate_stage(
 ) -> IntArray:
     """Return the stage that `anchor` implies for each of the hours in `indices`."""
     anchor_offset = weather.hourly.get_offset_hours(anchor.observed_at)
-    winter_end_offset = weather.season_start_offset + WINTER_END_SEASON_DAY * HOURS_PER_DAY
-    anchor_stage = anchor.bbch_stage
-    if anchor_stage >= phenology.BBCH_AFTER_HARVEST and anchor_offset < winter_end_offset:
-        anchor_stage = phenology.BBCH_DORMANT
-
-    anchor_degree_days = phenology.get_stage_degree_days(anchor_stage)
-    if anchor_stage < phenology.BBCH_BUDBURST:
-        # A closed bud does not show the warmth that it has already received.
-        received = degree_days.get_amount(weather.season_start_offset, anchor_offset)
-        by_warmth = min(received - phenology.BUDBURST_DEGREE_DAYS, 0.0)
-        anchor_degree_days = max(anchor_degree_days, by_warmth)
+    anchor_stage = _resolve_winter_stage(weather, anchor.bbch_stage, anchor_offset)
+    if anchor_stage == phenology.BBCH_DORMANT:
+        anchor_degree_days = -_estimate_degree_days_to_budburst(weather, degree_days, anchor_offset)
+    else:
+        anchor_degree_days = phenology.get_stage_degree_days(anchor_stage)
 
     elapsed_degree_days = degree_days.totals[indices + 1] - degree_days.get_total(anchor_offset)
     stages = phenology.get_bbch_stages(anchor_degree_days + elapsed_degree_days)
     for leaf_fall_stage, season_day in LEAF_FALL_SEASON_DAYS.items():
-        is_due = indices >= weather.season_start_offset + season_day * HOURS_PER_DAY
+        is_due = indices >= _get_season_day_offset(weather, season_day)
         stages[is_due & (stages >= phenology.BBCH_VERAISON)] = leaf_fall_stage
     return np.where(indices >= anchor_offset, np.maximum(stages, anchor_stage), stages)
+
+
+def _resolve_winter_stage(weather: SeasonWeather, bbch_stage: int, offset: float) -> int:
+    """Map a leafless vine, which BBCH 0 and 97 both describe, to the nearer end of the season."""
+    is_before_summer = offset < _get_season_day_offset(weather, WINTER_END_SEASON_DAY)
+    is_after_summer = offset >= _get_season_day_offset(weather, AUTUMN_START_SEASON_DAY)
+    if is_before_summer and bbch_stage >= phenology.BBCH_AFTER_HARVEST:
+        return phenology.BBCH_DORMANT
+    if is_after_summer and bbch_stage == phenology.BBCH_DORMANT:
+        return phenology.BBCH_END_OF_LEAF_FALL
+    return bbch_stage
+
+
+def _estimate_degree_days_to_budburst(
+    weather: SeasonWeather, degree_days: CumulativeSeries, offset: float
+) -> float:
+    """Return what a bud that is dormant at `offset` still needs, given the warmth it has received."""
+    received = degree_days.get_amount(weather.season_start_offset, offset)
+    earliest_offset = _get_season_day_offset(weather, EARLIEST_BUDBURST_SEASON_DAY)
+    return max(
+        phenology.BUDBURST_DEGREE_DAYS - received,
+        degree_days.get_amount(offset, earliest_offset),
+        -phenology.get_stage_degree_days(phenology.BBCH_WOOL),
+    )
+
+
+def _get_season_day_offset(weather: SeasonWeather, season_day: int) -> int:
+    return weather.season_start_offset + season_day * HOURS_PER_DAY

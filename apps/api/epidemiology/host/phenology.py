@@ -5,6 +5,7 @@ import numpy as np
 from epidemiology.arrays import FloatArray, IntArray
 
 BBCH_DORMANT = 0
+BBCH_WOOL = 5
 BBCH_BUDBURST = 9
 BBCH_FRUIT_SET = 71
 BBCH_VERAISON = 81

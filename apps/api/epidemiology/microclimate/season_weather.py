@@ -11,6 +11,7 @@ from epidemiology.arrays import (
     CumulativeSeries,
     FloatArray,
     compute_trailing_sums,
+    extend_runs,
     replace_unknown,
 )
 from epidemiology.hourly_weather import HOURS_PER_DAY, HourlyWeather, HourSource
@@ -28,6 +29,9 @@ from epidemiology.season import (
 FORECAST_HORIZON_HOURS = 5 * HOURS_PER_DAY
 
 WET_HUMIDITY_PCT = 90.0  # Sentelhas et al. 2008.
+# Without a sensor, leaves that rain has wetted stay wet while the humidity holds at this level,
+# the moisture threshold of Caffi et al. 2013. Design choice.
+SLOW_DRYING_HUMIDITY_PCT = 80.0
 WET_SENSOR_MINUTES = 30.0
 RAINY_HOUR_MM = 0.2  # One tip of a common gauge.
 
@@ -109,8 +113,10 @@ class SeasonWeather:
 
     @cached_property
     def is_wetness_estimated(self) -> BoolArray:
-        """Hours that count as wet by their humidity alone."""
-        return self.is_humid & ~self.is_rainy & np.isnan(self.hourly.leaf_wetness_min)
+        """Hours without rain or a sensor that count as wet by their humidity."""
+        is_drying_slowly = self.calibrated_humidity_pct >= SLOW_DRYING_HUMIDITY_PCT
+        is_wet_from_rain = extend_runs(self.is_rainy, is_drying_slowly)
+        return (self.is_humid | is_wet_from_rain) & ~self.is_rainy & np.isnan(self.hourly.leaf_wetness_min)
 
     @cached_property
     def daily_mean_temp_c(self) -> FloatArray:

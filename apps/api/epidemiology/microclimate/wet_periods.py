@@ -1,5 +1,7 @@
 """Wet periods: wet hours joined across short interruptions."""
 
+from bisect import bisect_left, bisect_right
+from collections.abc import Iterator
 from dataclasses import dataclass
 from functools import cached_property
 
@@ -15,6 +17,8 @@ from epidemiology.arrays import (
 
 # An unknown hour is not dry, so a short outage does not split a period. Design choice.
 MAX_UNKNOWN_GAP_HOURS = 6
+
+WetHour = tuple[int, float]  # Index and temperature in °C.
 
 
 @dataclass(frozen=True, eq=False)
@@ -52,6 +56,17 @@ class WetPeriods:
         sums = compute_prefix_sums(values)
         sums_before_period = np.repeat(sums[self.first_positions], self.wet_hour_counts)
         return (sums[1:] - sums_before_period).round(SUM_DECIMALS)
+
+    def iterate_remaining_hours(self, offset: float) -> Iterator[tuple[int, list[WetHour]]]:
+        """Yield the start of each period that ends after `offset`, with its wet hours from then on."""
+        first_remaining = bisect_left(self.hour_indices.data, offset)
+        for period_index in range(bisect_right(self.end_offsets.data, offset), len(self.end_offsets)):
+            first = self.first_positions.item(period_index)
+            positions = slice(max(first, first_remaining), first + self.wet_hour_counts.item(period_index))
+            wet_hours = zip(
+                self.hour_indices[positions].tolist(), self.temp_c[positions].tolist(), strict=True
+            )
+            yield self.start_offsets.item(period_index), list(wet_hours)
 
 
 def find_wet_periods(

@@ -71,7 +71,7 @@ class DiseaseModel(ABC):
         """Return the hours in which a candidate becomes an infection event."""
         return self.mark_susceptible_hours(bbch_stages)
 
-    def mark_pressure_hours(self, bbch_stages: IntArray, hourly_scores: IntArray) -> BoolArray:
+    def mark_pressure_hours(self, bbch_stages: IntArray) -> BoolArray:
         """Return the hours that need protection even without a wet period."""
         return np.zeros(len(bbch_stages), dtype=np.bool_)
 

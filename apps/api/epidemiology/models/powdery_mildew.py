@@ -132,16 +132,9 @@ class PowderyMildewModel(DiseaseModel):
     def compute_risk_scores(
         self, growth: GrowthTimeline, scoutings: ScoutingHistory, scans: Sequence[CanopyScan]
     ) -> RiskScores:
-        """Score each hour with the index at the end of the previous local day."""
-        days = self.weather.days
-        is_susceptible = self.mark_susceptible_hours(growth.bbch_stages)
-        budburst_day = days.day_indices.item(is_susceptible.argmax())
-        daily_scores = np.zeros(days.day_count, dtype=np.int64)
-        daily_scores[budburst_day + 1 :] = compute_conidial_indices(self._days[budburst_day:-1])
-        scores = daily_scores[days.day_indices] * is_susceptible
-
-        today = days.day_indices.item(self.weather.now_index)
-        recent_days = self._days[max(budburst_day, today - DRIVER_WINDOW_DAYS) : today]
+        scores = self._compute_hourly_indices(growth.bbch_stages)
+        today = self.weather.days.day_indices.item(self.weather.now_index)
+        recent_days = self._days[today - DRIVER_WINDOW_DAYS : today]
         driver = RiskDriver(
             code=DriverCode.FAVOURABLE_DAYS,
             points=scores.item(self.weather.now_index),
@@ -152,17 +145,27 @@ class PowderyMildewModel(DiseaseModel):
     def mark_event_hours(self, bbch_stages: IntArray) -> BoolArray:
         return is_between(bbch_stages, ASCOSPORE_STAGES)
 
-    def mark_pressure_hours(self, bbch_stages: IntArray, hourly_scores: IntArray) -> BoolArray:
+    def mark_pressure_hours(self, bbch_stages: IntArray) -> BoolArray:
         """Flowers need protection at any index, because a cool spring keeps the index at 0."""
-        has_high_index = is_between(bbch_stages, BUNCH_RISK_STAGES) & (hourly_scores >= HIGH_INDEX)
-        return has_high_index | is_between(bbch_stages, FLOWERING_STAGES)
+        is_high = self._compute_hourly_indices(bbch_stages) >= HIGH_INDEX
+        has_bunches = is_between(bbch_stages, BUNCH_RISK_STAGES)
+        return (is_high & has_bunches) | is_between(bbch_stages, FLOWERING_STAGES)
 
     def judge_actionability(self, context: InfectionContext) -> Actionability:
-        if self.mark_pressure_hours(np.array(context.bbch_stage), np.array(context.score)):
+        if context.has_pressure:
             return Actionability.ACTIONABLE
         if is_stage_within(context.bbch_stage, BUNCH_RISK_STAGES):
             return Actionability.LOW_INDEX
         return Actionability.GROWTH_STAGE
+
+    def _compute_hourly_indices(self, bbch_stages: IntArray) -> IntArray:
+        """Give each susceptible hour the index at the end of the previous local day."""
+        days = self.weather.days
+        is_susceptible = self.mark_susceptible_hours(bbch_stages)
+        budburst_day = days.day_indices.item(is_susceptible.argmax())
+        daily_indices = np.zeros(days.day_count, dtype=np.int64)
+        daily_indices[budburst_day + 1 :] = compute_conidial_indices(self._days[budburst_day:-1])
+        return np.where(is_susceptible, daily_indices[days.day_indices], 0)
 
     @cached_property
     def _days(self) -> list[ConidialDay]:

@@ -6,13 +6,13 @@ lasts. A cohort's size is ignored, because it depends on how the rains are split
 """
 
 import math
-from collections.abc import Iterator
+from collections.abc import Sequence
 
 import numpy as np
 
 from epidemiology.arrays import SUM_TOLERANCE, BoolArray, CumulativeSeries
 from epidemiology.microclimate.season_weather import SeasonWeather
-from epidemiology.microclimate.wet_periods import WetPeriods
+from epidemiology.microclimate.wet_periods import WetHour, WetPeriods
 from epidemiology.models.downy_mildew.survival import (
     accumulate_mortality,
     compute_detached_lifetime_days,
@@ -51,54 +51,36 @@ def find_cohort_infections(
     infected_offsets: dict[int, int] = {}
     for cohort_start in find_cohort_starts(weather.is_rainy, is_moist, hydrothermal_time):
         germinated_offset = hydrothermal_time.find_offset(cohort_start, 1.0)
-        if math.isinf(germinated_offset):
-            break
         death_offset = mortality.find_offset(germinated_offset, 1.0)
-        release = _find_zoospore_release(weather, periods, int(germinated_offset), death_offset)
-        if release is None:
-            continue
-        period_index, release_index = release
-        offset = _find_infection(weather, release_index, periods.end_offsets.item(period_index))
-        if offset is not None:
-            period_start = periods.start_offsets.item(period_index)
-            infected_offsets[period_start] = min(offset, infected_offsets.get(period_start, offset))
+        for period_start, wet_hours in periods.iterate_remaining_hours(germinated_offset):
+            release_index = _find_zoospore_release(wet_hours)
+            if release_index is None:
+                continue
+            if release_index < death_offset and (
+                offset := _find_infection(weather, wet_hours, release_index)
+            ):
+                infected_offsets[period_start] = min(offset, infected_offsets.get(period_start, offset))
+            break  # Sporangia release once, and their zoospores die when the wetness ends.
     return infected_offsets
 
 
-def _find_zoospore_release(
-    weather: SeasonWeather, periods: WetPeriods, germinated_offset: int, death_offset: float
-) -> tuple[int, int] | None:
-    """Return the indices of the wet period and the hour in which living sporangia release."""
-    first_period = int(periods.end_offsets.searchsorted(germinated_offset, side="right"))
-    for period_index in range(first_period, len(periods.end_offsets)):
-        start_offset = max(periods.start_offsets.item(period_index), germinated_offset)
-        wet_hours = _iterate_wet_hours(weather, start_offset, periods.end_offsets.item(period_index))
-        degree_hours = 0.0
-        for wet_hour_count, (index, temp_c) in enumerate(wet_hours, start=1):
-            if index >= death_offset:
-                return None
-            degree_hours += temp_c
-            if is_release_complete(wet_hour_count, degree_hours / wet_hour_count):
-                return period_index, index
+def _find_zoospore_release(wet_hours: Sequence[WetHour]) -> int | None:
+    """Return the index of the hour in which sporangia have been wet long enough."""
+    degree_hours = 0.0
+    for wet_hour_count, (index, temp_c) in enumerate(wet_hours, start=1):
+        degree_hours += temp_c
+        if is_release_complete(wet_hour_count, degree_hours / wet_hour_count):
+            return index
     return None
 
 
-def _find_infection(weather: SeasonWeather, release_index: int, end_offset: int) -> int | None:
-    """Return when zoospores infect: after a rainy hour, before the wetness ends at `end_offset`."""
+def _find_infection(weather: SeasonWeather, wet_hours: Sequence[WetHour], release_index: int) -> int | None:
+    """Return when zoospores infect, counting from the first rainy hour since their release."""
     is_dispersed, degree_hours = False, 0.0
-    for index, temp_c in _iterate_wet_hours(weather, release_index, end_offset):
-        is_dispersed = is_dispersed or weather.is_rainy.item(index)
+    for index, temp_c in wet_hours:
+        is_dispersed = is_dispersed or (index >= release_index and weather.is_rainy.item(index))
         if is_dispersed:
             degree_hours += temp_c
             if degree_hours >= COHORT_INFECTION_DEGREE_HOURS - SUM_TOLERANCE:
                 return index + 1
     return None
-
-
-def _iterate_wet_hours(
-    weather: SeasonWeather, start_offset: int, end_offset: int
-) -> Iterator[tuple[int, float]]:
-    """Yield the index and temperature of each wet hour between two offsets."""
-    for index in range(start_offset, end_offset):
-        if weather.is_wet[index]:
-            yield index, weather.filled_temp_c.item(index)
