@@ -9,6 +9,7 @@ import type { DatabaseReader } from '../../storage/LocalDatabase';
 import { getRecord, listRecords } from '../../storage/recordQueries';
 import { useDatabaseQuery } from '../../storage/useDatabaseQuery';
 import { useFarmPermissions } from '../members/useFarmPermissions';
+import { getCurrentGrowthStage } from '../units/getCurrentGrowthStage';
 import { canEditEntry, type LogEntity, READ_ONLY_MESSAGES } from './LogEntry';
 import { NoUnitsState } from './NoUnitsState';
 
@@ -39,17 +40,14 @@ async function readFormData<Entity extends LogEntity>(
   if (entryId && !entry) return null;
 
   const units = await listRecords(database, 'unit', { farmId });
-  const snapshotStages = await database.selectRows<{ id: string; bbchStage: number }>(
-    `SELECT unit_id AS id, data ->> '$.growthStage.bbchStage' AS bbchStage
-     FROM records WHERE entity = 'riskSnapshot' AND farm_id = ?`,
-    [farmId],
-  );
+  const snapshots = await listRecords(database, 'riskSnapshot', { farmId });
+  const snapshotsByUnitId = new Map(snapshots.map((snapshot) => [snapshot.unitId, snapshot]));
   return {
     units,
     entry,
     defaultUnitId: units.find((unit) => unit.id === unitId || units.length === 1)?.id,
     currentBbchStages: Object.fromEntries(
-      [...units, ...snapshotStages].map(({ id, bbchStage }) => [id, bbchStage]),
+      units.map((unit) => [unit.id, getCurrentGrowthStage(unit, snapshotsByUnitId.get(unit.id)).bbchStage]),
     ),
   };
 }
