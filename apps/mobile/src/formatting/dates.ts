@@ -15,6 +15,8 @@ import { capitalizeFirstLetter, formatCount } from './text';
 /** A Date, epoch milliseconds, an ISO 8601 instant, or an ISO date (read as local midnight). */
 export type DateInput = Date | number | string;
 
+export const HOURS_PER_DAY = 24;
+
 const DATE_PATTERNS = {
   metric: { time: 'HH:mm', hour: 'HH:mm', monthDay: 'd MMM', date: 'd MMM yyyy', weekday: 'EEE' },
   us: { time: 'h:mm a', hour: 'h a', monthDay: 'MMM d', date: 'MMM d, yyyy', weekday: 'EEE,' },
@@ -47,7 +49,7 @@ export function formatIsoDate(input: DateInput): string {
 export function formatDuration(hours: number): string {
   if (hours > 0 && hours < 1) return `${formatNumber(hours * 60)} min`;
   if (hours <= MAX_DURATION_IN_HOURS) return `${formatNumber(hours, hours < 10 ? 1 : 0)} h`;
-  return formatCount(Math.round(hours / 24), 'day');
+  return formatCount(Math.round(hours / HOURS_PER_DAY), 'day');
 }
 
 /** "just now", "4 min ago", "2 h ago", "5 days ago". A future `input` is "just now". */
@@ -57,7 +59,7 @@ export function formatAge(input: DateInput, now: Date): string {
   if (minutes < 1) return 'just now';
   if (hours < 1) return `${formatNumber(minutes)} min ago`;
   if (hours < MAX_DURATION_IN_HOURS) return `${formatNumber(hours)} h ago`;
-  return `${formatCount(Math.floor(hours / 24), 'day')} ago`;
+  return `${formatCount(Math.floor(hours / HOURS_PER_DAY), 'day')} ago`;
 }
 
 export interface DateFormatters {

@@ -85,7 +85,11 @@ function BarPanel({ data: { bars, xAxis }, layout }: ChartLayerProps): ReactNode
   const [tallestBar] = listBarShapes(bars, xAxis, layout).sort((first, second) => second.value - first.value);
   const peakLabel =
     tallestBar &&
-    positionLabel(bars.formatValue(tallestBar.value), tallestBar.left + tallestBar.width / 2, layout);
+    positionLabel(
+      bars.peakLabel ?? bars.formatValue(tallestBar.value),
+      tallestBar.left + tallestBar.width / 2,
+      layout,
+    );
   return (
     <>
       <Line x1={layout.plotLeft} x2={layout.plotRight} y1={baselineY} y2={baselineY} stroke={COLORS.border} />

@@ -4,12 +4,11 @@ import { BarChart, LineChart } from 'react-native-gifted-charts';
 
 import { listBarShapes } from './barGeometry';
 import { getAxisFraction, getSeriesAxis, type ChartLayerProps, type ChartLayout } from './chartLayout';
-import { groupEdgeRuns, listLineVertices } from './lineGeometry';
+import { groupEdgeRuns, listLineVertices, omitFlatVertices } from './lineGeometry';
 import type { BarSeries, LineSeries } from './types';
 
-// react-native-gifted-charts reserves this much space above its plot area.
+// LineChart reserves this much space above its plot area.
 const LINE_CHART_TOP_INSET = 9;
-const BAR_CHART_TOP_INSET = 10;
 
 const SEGMENT_STYLES = { solid: {}, dashed: { strokeDashArray: [3, 5] }, gap: { color: 'transparent' } };
 
@@ -25,6 +24,7 @@ function getPlotProps(layout: ChartLayout, height: number) {
     yAxisThickness: 0,
     yAxisLabelWidth: 0,
     yAxisExtraHeight: 0,
+    initialSpacing: 0,
     endSpacing: 0,
   };
 }
@@ -32,7 +32,7 @@ function getPlotProps(layout: ChartLayout, height: number) {
 function SeriesLine({ series, data, layout }: ChartLayerProps & { series: LineSeries }): ReactNode {
   const { linePanel, plotLeft } = layout;
   const axis = getSeriesAxis(series, data);
-  const vertices = listLineVertices(series, data.xAxis);
+  const vertices = omitFlatVertices(listLineVertices(series, data.xAxis));
   if (!axis || vertices.length < 2) return null;
 
   return (
@@ -42,6 +42,8 @@ function SeriesLine({ series, data, layout }: ChartLayerProps & { series: LineSe
         data={vertices.map(({ x, y }) => ({
           x: layout.getPixelX(x) - plotLeft,
           value: getAxisFraction(y, axis) * linePanel.height,
+          // Without a label, the library prints `x` under each point.
+          labelComponent: () => null,
         }))}
         lineSegments={groupEdgeRuns(vertices).map(({ edgeStyle, ...range }) => ({
           ...range,
@@ -49,7 +51,7 @@ function SeriesLine({ series, data, layout }: ChartLayerProps & { series: LineSe
         }))}
         xOffset={0}
         xScale={1}
-        initialSpacing={0}
+
         color={series.color}
         thickness={2.5}
         strokeLinecap="round"
@@ -61,12 +63,11 @@ function SeriesLine({ series, data, layout }: ChartLayerProps & { series: LineSe
 
 function SeriesBars({ series, data, layout }: ChartLayerProps & { series: BarSeries }): ReactNode {
   const { barPanel, plotLeft } = layout;
-  const bars = listBarShapes(series, data.xAxis, layout);
-  const [firstBar] = bars;
-  if (!firstBar) return null;
+  // BarChart positions each bar after the previous one, so an empty bar anchors the left edge.
+  const bars = [{ left: plotLeft, width: 1, height: 0 }, ...listBarShapes(series, data.xAxis, layout)];
 
   return (
-    <View style={[styles.plot, { left: plotLeft, top: barPanel.top - BAR_CHART_TOP_INSET }]}>
+    <View style={[styles.plot, { left: plotLeft, top: barPanel.top }]}>
       <BarChart
         {...getPlotProps(layout, barPanel.height)}
         data={bars.map(({ left, width, height }, index) => ({
@@ -74,7 +75,7 @@ function SeriesBars({ series, data, layout }: ChartLayerProps & { series: BarSer
           barWidth: width,
           spacing: (bars[index + 1]?.left ?? layout.plotRight) - left - width,
         }))}
-        initialSpacing={firstBar.left - plotLeft}
+
         spacing={0}
         frontColor={series.color}
         barBorderRadius={1}

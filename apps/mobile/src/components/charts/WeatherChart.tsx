@@ -3,7 +3,7 @@ import { useMemo, type ReactNode } from 'react';
 
 import { COLORS } from '../../constants/colors';
 import type { Formatters } from '../../formatting/createFormatters';
-import { getEpochMs } from '../../formatting/dates';
+import { getEpochMs, HOURS_PER_DAY } from '../../formatting/dates';
 import { formatNumber, formatPercent } from '../../formatting/numbers';
 import { joinSentences } from '../../formatting/text';
 import { useFormatters } from '../../formatting/useFormatters';
@@ -47,9 +47,12 @@ function createWeatherChartData(
   const minHumidityPct =
     HUMIDITY_AXIS_MINIMA_PCT.find((min) => humidityPoints.every(({ y }) => y === null || y >= min)) ?? 0;
   const maxGapX = intervalHours * millisecondsInHour * MAX_GAP_INTERVALS;
+  const timeAxis = createTimeAxis({ ...period, formatters });
+  // A daily sample ends at the next midnight.
+  const formatSampleDay = (x: number): string => formatters.formatDay(x - 1, period.now);
 
   return {
-    xAxis: createTimeAxis({ ...period, formatters }),
+    xAxis: intervalHours >= HOURS_PER_DAY ? { ...timeAxis, formatValue: formatSampleDay } : timeAxis,
     leftAxis: {
       ...createValueAxis(
         temperaturePoints.map(({ y }) => y),

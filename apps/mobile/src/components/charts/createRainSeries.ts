@@ -2,7 +2,7 @@ import { millisecondsInHour } from 'date-fns/constants';
 
 import { COLORS } from '../../constants/colors';
 import type { Formatters } from '../../formatting/createFormatters';
-import { getEpochMs, type DateInput } from '../../formatting/dates';
+import { formatDuration, getEpochMs, type DateInput } from '../../formatting/dates';
 import type { BarSeries } from './types';
 
 const MIN_SCALE_RAIN_MM = 3;
@@ -11,6 +11,15 @@ export interface RainSample {
   /** The end of the interval. */
   time: DateInput;
   rainMm: number | null;
+}
+
+/** "14 mm in 8 h": the consecutive rainy hours that contain the wettest one. */
+function describeHeaviestRain(hours: readonly RainSample[], formatters: Formatters): string {
+  const amountsMm = hours.map(({ rainMm }) => rainMm ?? 0);
+  const peakIndex = amountsMm.indexOf(Math.max(...amountsMm));
+  const endIndex = [...amountsMm, 0].indexOf(0, peakIndex);
+  const runMm = amountsMm.slice(amountsMm.lastIndexOf(0, peakIndex) + 1, endIndex);
+  return `${formatters.formatRain(runMm.reduce((sum, rainMm) => sum + rainMm, 0))} in ${formatDuration(runMm.length)}`;
 }
 
 export function createRainSeries(
@@ -26,5 +35,6 @@ export function createRainSeries(
     unitSymbol: formatters.getUnitSymbol('rain'),
     minScaleY: MIN_SCALE_RAIN_MM,
     formatValue: formatters.formatRain,
+    peakLabel: intervalHours === 1 ? describeHeaviestRain(samples, formatters) : undefined,
   };
 }

@@ -31,6 +31,14 @@ export function listLineVertices({ points, maxGapX = Infinity }: LineSeries, xAx
     );
 }
 
+/** Omits the inner vertices of each horizontal stretch, because the library mounts views per vertex. */
+export function omitFlatVertices(vertices: readonly LineVertex[]): LineVertex[] {
+  return vertices.filter(({ y, edgeStyle }, index) => {
+    const nextVertex = vertices[index + 1];
+    return vertices[index - 1]?.y !== y || nextVertex?.y !== y || nextVertex.edgeStyle !== edgeStyle;
+  });
+}
+
 /** Merges consecutive edges of one style into ranges of vertex indices. */
 export function groupEdgeRuns(vertices: readonly LineVertex[]): EdgeRun[] {
   const runs: EdgeRun[] = [];

@@ -50,6 +50,8 @@ export interface BarSeries extends ChartSeries {
   unitSymbol: string;
   /** The scale reaches at least this value, so that a trace amount does not fill the panel. */
   minScaleY: number;
+  /** Replaces the value above the tallest bar. */
+  peakLabel?: string;
 }
 
 /** A coloured range of the left axis, behind the lines. */

@@ -41,7 +41,7 @@ function describeScoreCause(cause: AlertCause, context: WordingContext): AlertTe
   if (cause.code !== 'score_protected' || !protection.window) {
     return { headline: `${risk}, unprotected.`, detail: describeScore(cause, context), sprite: 'alert' };
   }
-  const spray = `The spray of ${formatters.formatWeekdayDate(protection.window.startsAt, now)}`;
+  const spray = `The spray from ${formatters.formatDayName(protection.window.startsAt, now)}`;
   return {
     headline: `${risk}, but protected.`,
     detail: event

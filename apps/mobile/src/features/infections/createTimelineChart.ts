@@ -5,14 +5,13 @@ import { createTimeAxis } from '../../components/charts/axes';
 import { createRainSeries } from '../../components/charts/createRainSeries';
 import type { ChartData, LaneSpan } from '../../components/charts/types';
 import { TONES } from '../../constants/colors';
-import { getEpochMs, parseDate } from '../../formatting/dates';
+import { getEpochMs, HOURS_PER_DAY, parseDate } from '../../formatting/dates';
 import type { Disease } from '../../formatting/diseases';
 import { capitalizeFirstLetter } from '../../formatting/text';
 import { createProtectionLane } from '../risk/createScoreChart';
 import type { SnapshotProps } from '../risk/types';
 import type { InfectionEvent } from './types';
 
-const HOURS_PER_DAY = 24;
 /** Covers the forecast and most incubations that are running. */
 const FUTURE_DAYS = 10;
 

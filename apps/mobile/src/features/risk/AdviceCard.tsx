@@ -7,7 +7,7 @@ import { Card } from '../../components/Card';
 import { SPACING } from '../../constants/spacing';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { AdviceHeading } from './AdviceHeading';
-import { getAdviceTone, isSprayAdvised } from './adviceStyles';
+import { findAdviceDisease, getAdviceTone, isSprayAdvised } from './adviceStyles';
 import { isOutdated } from './displayLevel';
 import { HourStrip } from './HourStrip';
 import { listSprayHours } from './sprayHours';
@@ -25,12 +25,12 @@ function SprayTiming({ snapshot: { advice }, context }: SnapshotProps): ReactNod
   return (
     <View style={styles.group}>
       <HourStrip hours={listSprayHours(advice, context.now)} context={context} />
-      <AppText variant="caption">
+      <View accessible style={styles.sprayWindow}>
         <AppText variant="captionStrong" color={isAvailable ? 'primary' : 'high'}>
           {title}
         </AppText>
-        {` · ${detail}`}
-      </AppText>
+        <AppText variant="caption">{detail}</AppText>
+      </View>
     </View>
   );
 }
@@ -38,7 +38,7 @@ function SprayTiming({ snapshot: { advice }, context }: SnapshotProps): ReactNod
 export function AdviceCard({ snapshot, context }: SnapshotProps): ReactNode {
   const navigation = useAppNavigation();
   const { advice, unitId } = snapshot;
-  const logActions = useLogActions(snapshot, advice.reasons[0]?.disease ?? advice.diseases[0]);
+  const logActions = useLogActions(snapshot, findAdviceDisease(advice));
   const isSpray = isSprayAdvised(advice);
   const scoutingAction = advice.state === 'scouting_due' ? logActions.scouting : null;
   const action = isSpray ? logActions.treatment : scoutingAction;
@@ -77,6 +77,7 @@ export function AdviceCard({ snapshot, context }: SnapshotProps): ReactNode {
 const styles = StyleSheet.create({
   card: { gap: SPACING.sm },
   group: { gap: SPACING.xs },
+  sprayWindow: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
   actions: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, marginTop: SPACING.xs },
   main: { flex: 1 },
   explanationButton: { paddingHorizontal: SPACING.lg },

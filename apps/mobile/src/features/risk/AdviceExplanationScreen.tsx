@@ -20,7 +20,7 @@ import { getAdviceTone } from './adviceStyles';
 import { SprayHoursCard } from './SprayHoursCard';
 import type { SnapshotProps } from './types';
 import { formatAdviceScope } from './wording/adviceBody';
-import { describeAdviceReason, describeReasonWeather } from './wording/adviceReasons';
+import { listDistinctReasons } from './wording/adviceReasons';
 import {
   listAdviceRules,
   listVineInputs,
@@ -36,15 +36,12 @@ function ReasonsCard({ snapshot, context }: SnapshotProps): ReactNode {
   return (
     <Card tone={getAdviceTone(snapshot, context.now)}>
       <AdviceHeading snapshot={snapshot} context={context} />
-      {reasons.map((reason, index) => {
-        const weather = describeReasonWeather(reason, context);
-        return (
-          <View key={index} accessible>
-            <AppText>{describeAdviceReason(reason, context)}</AppText>
-            {weather && <AppText variant="caption">{weather}</AppText>}
-          </View>
-        );
-      })}
+      {listDistinctReasons(reasons, context).map(({ sentence, weather }) => (
+        <View key={sentence} accessible>
+          <AppText>{sentence}</AppText>
+          {weather && <AppText variant="caption">{weather}</AppText>}
+        </View>
+      ))}
       <AppText variant="captionStrong">{formatAdviceScope(snapshot.advice)}</AppText>
       {eventId && (
         <ListRow

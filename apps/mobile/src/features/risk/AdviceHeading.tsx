@@ -5,7 +5,7 @@ import { AppText } from '../../components/AppText';
 import { Sprite } from '../../components/Sprite';
 import { SPACING } from '../../constants/spacing';
 import { formatAge } from '../../formatting/dates';
-import { ADVICE_STYLES, getAdviceTone } from './adviceStyles';
+import { ADVICE_STYLES, getAdviceTone, isSprayAdvised } from './adviceStyles';
 import { isOutdated } from './displayLevel';
 import type { SnapshotProps } from './types';
 import { formatAdviceHeadline } from './wording/adviceHeadline';
@@ -19,7 +19,7 @@ export function AdviceHeading({ snapshot, context }: SnapshotProps): ReactNode {
           role="heading"
           variant="title"
           color={getAdviceTone(snapshot, context.now)}
-          style={styles.headline}
+          style={isSprayAdvised(snapshot.advice) && styles.sprayHeadline}
         >
           {formatAdviceHeadline(snapshot.advice, context)}
         </AppText>
@@ -36,5 +36,5 @@ export function AdviceHeading({ snapshot, context }: SnapshotProps): ReactNode {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   text: { flex: 1 },
-  headline: { fontSize: 28, lineHeight: 28 },
+  sprayHeadline: { fontSize: 28, lineHeight: 28 },
 });

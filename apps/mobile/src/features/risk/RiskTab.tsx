@@ -11,6 +11,7 @@ import { useSyncStatus } from '../../sync/useSyncStatus';
 import { InfectionsCard } from '../infections/InfectionsCard';
 import { usePullToRefresh } from '../sync/usePullToRefresh';
 import { AdviceCard } from './AdviceCard';
+import { findAdviceDisease, isActionAdvised } from './adviceStyles';
 import { DiseaseChips } from './DiseaseChips';
 import { findLeadingAssessment } from './displayLevel';
 import { ForecastCard } from './ForecastCard';
@@ -22,6 +23,14 @@ import type { RiskSnapshot } from './types';
 import { UnsentEntryNotice } from './UnsentEntryNotice';
 
 const SKELETON_HEIGHTS = [240, 44, 176];
+
+/** The disease that asks for an action, or else the one that sets the unit's colour. */
+function selectInitialDisease({ advice, assessments }: RiskSnapshot): Disease {
+  const disease = isActionAdvised(advice)
+    ? findAdviceDisease(advice)
+    : findLeadingAssessment(assessments)?.disease;
+  return disease ?? 'downy_mildew';
+}
 
 function FirstAssessmentPending(): ReactNode {
   const { isOnline } = useSyncStatus();
@@ -44,9 +53,7 @@ function FirstAssessmentPending(): ReactNode {
 
 function RiskCards({ snapshot }: { snapshot: RiskSnapshot }): ReactNode {
   const context = useWordingContext();
-  const [selectedDisease, setSelectedDisease] = useState<Disease>(
-    () => findLeadingAssessment(snapshot.assessments)?.disease ?? 'downy_mildew',
-  );
+  const [selectedDisease, setSelectedDisease] = useState(() => selectInitialDisease(snapshot));
   const assessment = snapshot.assessments.find(({ disease }) => disease === selectedDisease);
   const cardProps = { snapshot, context };
 

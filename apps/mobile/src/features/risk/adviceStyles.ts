@@ -1,5 +1,6 @@
 import type { SpriteName } from '../../constants/art';
 import type { Tone } from '../../constants/colors';
+import type { Disease } from '../../formatting/diseases';
 import { isOutdated } from './displayLevel';
 import type { AdviceState, RiskSnapshot, SprayAdvice } from './types';
 
@@ -23,6 +24,15 @@ export const ADVICE_STYLES: Record<AdviceState, AdviceStyle> = {
 
 export function getAdviceTone(snapshot: RiskSnapshot, now: Date): Tone {
   return isOutdated(snapshot, now) ? 'unknown' : ADVICE_STYLES[snapshot.advice.state].tone;
+}
+
+export function isActionAdvised(advice: SprayAdvice): boolean {
+  return isSprayAdvised(advice) || advice.state === 'scouting_due';
+}
+
+/** The disease of the advice's main reason. */
+export function findAdviceDisease({ reasons, diseases }: SprayAdvice): Disease | undefined {
+  return reasons[0]?.disease ?? diseases[0];
 }
 
 export function isSprayAdvised({ state }: SprayAdvice): boolean {

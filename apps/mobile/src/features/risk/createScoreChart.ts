@@ -28,7 +28,7 @@ export function createScoreChart(
 ): ChartData {
   const start = parseDate(series.firstTime);
   const end = addHours(start, series.scores.length - 1);
-  const isGreyed = isOutdated(snapshot, context.now);
+  const isGreyed = isOutdated(snapshot, context.now) || series.scores.every((score) => score === null);
   const levelRanges = listLevelRanges(assessment);
 
   return {

@@ -3,7 +3,7 @@ import type { DisplayLevel } from '../../components/LevelBars';
 import type { Tone } from '../../constants/colors';
 import { formatAge } from '../../formatting/dates';
 import type { WordingContext } from '../../formatting/timePhrases';
-import { ADVICE_STYLES, getAdviceTone } from './adviceStyles';
+import { ADVICE_STYLES, getAdviceTone, isActionAdvised } from './adviceStyles';
 import { findLeadingAssessment, getDisplayLevel, isOutdated } from './displayLevel';
 import type { RiskSnapshot } from './types';
 import { formatAdviceLine } from './wording/adviceHeadline';
@@ -45,7 +45,6 @@ export function summarizeUnitRisk(snapshot: RiskSnapshot, context: WordingContex
   const level = assessment ? getDisplayLevel(assessment) : 'unknown';
   const isSnapshotOutdated = isOutdated(snapshot, context.now);
   const adviceLine = formatAdviceLine(snapshot.advice, context);
-  const { urgencyRank } = ADVICE_STYLES[snapshot.advice.state];
 
   return {
     level,
@@ -56,8 +55,8 @@ export function summarizeUnitRisk(snapshot: RiskSnapshot, context: WordingContex
       : adviceLine,
     adviceTone: getAdviceTone(snapshot, context.now),
     score: assessment && level !== 'unknown' ? assessment.score : null,
-    needsAction: urgencyRank <= ADVICE_STYLES.scouting_due.urgencyRank,
-    urgencyRank,
+    needsAction: isActionAdvised(snapshot.advice),
+    urgencyRank: ADVICE_STYLES[snapshot.advice.state].urgencyRank,
     snapshot,
   };
 }

@@ -1,4 +1,4 @@
-import { isSameDay, max } from 'date-fns';
+import { isSameDay } from 'date-fns';
 
 import { parseDate } from '../../../formatting/dates';
 import { formatDiseaseList } from '../../../formatting/diseases';
@@ -76,7 +76,7 @@ export function formatAdviceScope({ diseases, productClass }: SprayAdvice): stri
   const diseaseList = formatDiseaseList(diseases);
   return productClass
     ? `Use ${PRODUCT_CLASS_NAMES[productClass]} against ${diseaseList}.`
-    : `About ${diseaseList}`;
+    : `Advice for ${diseaseList}`;
 }
 
 export interface SprayWindowText {
@@ -99,12 +99,15 @@ export function describeSprayWindow(
   if (parseDate(bestWindow.endsAt) <= now) {
     return { isAvailable: false, title: 'The best window has passed', detail: 'use the next dry, calm hour' };
   }
-  const start = max([parseDate(bestWindow.startsAt), now]);
+  const start = parseDate(bestWindow.startsAt);
   const day = isSameDay(start, now) ? '' : `${formatters.formatDayName(start, now)} `;
   const { maxWindSpeedKmh } = bestWindow;
   return {
     isAvailable: true,
-    title: `Best window ${day}${formatters.formatTimeRange(start, bestWindow.endsAt)}`,
+    title:
+      start <= now
+        ? `Best window now, until ${formatters.formatTime(bestWindow.endsAt)}`
+        : `Best window ${day}${formatters.formatTimeRange(start, bestWindow.endsAt)}`,
     detail: `dry, wind ${maxWindSpeedKmh === null ? 'unknown' : formatters.formatWindSpeed(maxWindSpeedKmh)}`,
   };
 }

@@ -37,6 +37,7 @@ function createPhrases(reason: AdviceReason, context: WordingContext) {
     wetnessCause: describeWetnessCause(reason.rainMm, formatters),
     rain: reason.rainMm ? `${formatters.formatRain(reason.rainMm)} of rain` : 'no rain',
     percent: formatField(reason.percent, formatPercent),
+    isPercentZero: reason.percent === 0,
     score: formatField(reason.score, formatNumber),
     newLeaves: formatField(reason.newLeaves, (count) =>
       formatCount(Math.round(count), 'new leaf', 'new leaves'),
@@ -70,25 +71,25 @@ const PROTECTION_END_CAUSES: Record<ProtectionLimit, string> = {
 const REASON_TEMPLATES: Record<AdviceReason['code'], SentenceTemplate> = {
   infection_forecast: ({ disease, period, wetnessCause }) =>
     `${disease} is likely to infect ${period}, with ${wetnessCause}.`,
-  infection_covered: ({ disease, period, wetnessCause }) =>
-    `The spray should stop ${disease} in ${wetnessCause} ${period}.`,
+  infection_covered: ({ period, wetnessCause }) =>
+    `Protection should hold through ${wetnessCause} ${period}.`,
   infection_minor: ({ disease, period }) =>
     `A ${disease} infection is possible ${period}, but it would not justify a spray.`,
   infection_in_progress: ({ disease, percent, clockTime }) =>
     `A ${disease} infection is under way: ${percent}, complete around ${clockTime}.`,
   infection_curable: ({ disease, period, endClockTime }) =>
-    `${disease} probably infected ${period} and can be stopped until ${endClockTime}.`,
+    `${disease} probably infected ${period}; a curative product can stop it until ${endClockTime}.`,
   infection_incubating: ({ disease, percent, symptoms, dateRange }) =>
     dateRange
       ? `A ${disease} infection is incubating (${percent}), with ${symptoms} expected ${dateRange}.`
       : `A ${disease} infection may be hidden in the bunches.`,
   symptoms_due: ({ disease, symptoms, dateRange }) =>
-    `${symptoms} from a ${disease} infection should show from ${dateRange}.`,
+    `${symptoms} from a ${disease} infection are due (${dateRange}).`,
   curative_fallback: ({ symptoms, dateRange }) =>
     `No curative product? Protect the vines before the next rain and check for ${symptoms} ${dateRange || 'in a week'}.`,
   wetness_estimated: () => WETNESS_ESTIMATED_NOTE,
   rain_substituted: () => RAIN_SUBSTITUTED_NOTE,
-  not_treated: () => 'No logged spray protects against it.',
+  not_treated: ({ disease }) => `No spray against ${disease} is logged this season.`,
   protection_ended: (phrases) => PROTECTION_ENDED_TEMPLATES[phrases.limit](phrases),
   protection_ending: (phrases) => PROTECTION_ENDING_TEMPLATES[phrases.limit](phrases),
   protection_holds: ({ disease, limit }) =>
@@ -108,8 +109,12 @@ const REASON_TEMPLATES: Record<AdviceReason['code'], SentenceTemplate> = {
   not_scouted: ({ age }) =>
     age ? `The last scouting was ${age}.` : 'Nobody has scouted for it this season.',
   re_entry_running: ({ clockTime }) => `The re-entry interval runs until ${clockTime}.`,
-  past_weather_missing: ({ percent }) => `The weather is known for ${percent} of the last 48 hours.`,
-  forecast_missing: ({ percent }) => `The forecast covers ${percent} of the next 48 hours.`,
+  past_weather_missing: ({ percent, isPercentZero }) =>
+    isPercentZero
+      ? 'There is no weather data for the last 48 hours.'
+      : `The weather is known for only ${percent} of the last 48 hours.`,
+  forecast_missing: ({ percent, isPercentZero }) =>
+    isPercentZero ? 'No forecast has arrived.' : `The forecast covers only ${percent} of the next 48 hours.`,
   no_infection_forecast: ({ until, rain }) =>
     `No infection is expected. The forecast runs until ${until} and shows ${rain}.`,
   no_susceptible_tissue: () =>
@@ -121,11 +126,26 @@ export function describeAdviceReason(reason: AdviceReason, context: WordingConte
 }
 
 /** Returns the weather behind a reason that is about one infection. */
-export function describeReasonWeather(
+function describeReasonWeather(
   { code, rainMm, wetHours, meanTempC }: AdviceReason,
   { formatters }: WordingContext,
 ): string | null {
   const isAboutInfection = code.startsWith('infection_') || code === 'symptoms_due';
   if (!isAboutInfection || rainMm === null || wetHours === null || meanTempC === null) return null;
   return describeWetPeriod({ rainMm, wetHours, meanTempC }, formatters);
+}
+
+/** Words every reason. A sentence that several diseases share is listed once. */
+export function listDistinctReasons(
+  reasons: readonly AdviceReason[],
+  context: WordingContext,
+): { sentence: string; weather: string | null }[] {
+  return reasons
+    .map((reason) => ({
+      sentence: describeAdviceReason(reason, context),
+      weather: describeReasonWeather(reason, context),
+    }))
+    .filter(
+      ({ sentence }, index, entries) => entries.findIndex((entry) => entry.sentence === sentence) === index,
+    );
 }

@@ -17,7 +17,7 @@ export function formatDriverLabel({ code, value }: RiskDriver, formatters: Forma
     case 'symptoms_seen':
       return 'Symptoms seen';
     case 'favourable_days':
-      return value > 0 ? `${formatCount(value, 'warm day')} in a week` : 'Earlier warm days';
+      return value > 0 ? formatCount(value, 'warm day') : 'Earlier warm days';
     case 'flower_wetness':
       return `Flowers wet for ${formatDuration(value)}`;
     case 'bunch_wetness':

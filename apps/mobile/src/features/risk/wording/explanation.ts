@@ -84,13 +84,13 @@ export function listWeatherInputs(
 function describeDiseaseRule(disease: Disease, { formatRain, formatTemperature }: Formatters): string {
   switch (disease) {
     case 'downy_mildew':
-      return `A spray is advised before at least ${formatRain(2.5)} of rain that keeps the leaves wet long enough: 5 h at ${formatTemperature(20)}, 10 h at ${formatTemperature(10)}. At flowering, half that time is enough. Dew counts for 21 days after a scouting finds the disease.`;
+      return `A spray is advised before at least ${formatRain(2.5)} of rain that keeps the leaves wet long enough: 5 hours at ${formatTemperature(20)}, 10 hours at ${formatTemperature(10)}. At flowering, half that time is enough. Dew counts for 21 days after a scouting finds the disease.`;
     case 'powdery_mildew':
-      return `Its index rises on days with 6 h in a row between ${formatTemperature(21)} and ${formatTemperature(30)}. From visible flower clusters to bunch closure, a spray is advised at an index of 60, and always at flowering.`;
+      return `Its index rises on days with 6 hours in a row between ${formatTemperature(21)} and ${formatTemperature(30)}. From visible flower clusters to bunch closure, a spray is advised at an index of 60, and always at flowering.`;
     case 'botrytis':
-      return `A spray is advised before rain that keeps flowers or closed bunches wet for about 13 h at ${formatTemperature(20)}, or longer when it is cooler.`;
+      return `A spray is advised before rain that keeps flowers or closed bunches wet for about 13 hours at ${formatTemperature(20)}, or longer when it is cooler.`;
     case 'black_rot':
-      return `A spray is advised before rain that keeps young leaves and berries wet for about 11 h at ${formatTemperature(20)}, or longer when it is cooler.`;
+      return `A spray is advised before rain that keeps young leaves and berries wet for about 11 hours at ${formatTemperature(20)}, or longer when it is cooler.`;
   }
 }
 
@@ -108,7 +108,7 @@ export function listAdviceRules(snapshot: RiskSnapshot, formatters: Formatters):
     },
     {
       label: 'Good spraying weather',
-      value: `Daylight, wind up to ${formatters.formatWindSpeed(19)}, at most ${formatters.formatTemperature(28)} and 2 dry hours afterwards. Where it can, the best window ends 6 h before the leaves get wet, because forecasts mistime rain.`,
+      value: `Daylight, wind up to ${formatters.formatWindSpeed(19)}, at most ${formatters.formatTemperature(28)} and 2 dry hours afterwards. Where it can, the best window ends 6 hours before the leaves get wet, because forecasts mistime rain.`,
     },
   ];
 }
