@@ -60,7 +60,10 @@ def test_unit_context_holds_the_advice_infections_and_symptom_forecast(fetch_con
     risk = fetch_context(unitId=infected_unit.id)["risk"]
 
     assert risk["advice"]["state"] == "spray_curative"
-    assert [event["stage"] for event in risk["latest_infection_events"]] == ["incubating"]
+    assert {event["disease"]: event["stage"] for event in risk["latest_infection_events"]} == {
+        "downy_mildew": "incubating",
+        "powdery_mildew": "incubating",
+    }
     assert risk["first_downy_mildew_symptoms_within_a_week"]["level"] == "unlikely"
 
 
