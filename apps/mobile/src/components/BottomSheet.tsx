@@ -6,6 +6,7 @@ import Animated, { FadeInDown } from 'react-native-reanimated';
 import { COLORS } from '../constants/colors';
 import { RADIUS, SPACING } from '../constants/spacing';
 import { AppText } from './AppText';
+import { getTitleVariant } from './getTitleVariant';
 import { GlyphButton } from './GlyphButton';
 import { ScreenFooter } from './ScreenFooter';
 import { useContentPadding } from './useContentPadding';
@@ -48,7 +49,7 @@ export function BottomSheet({
           style={[styles.sheet, { maxHeight: height * MAX_HEIGHT_FRACTION }]}
         >
           <View style={styles.header}>
-            <AppText role="heading" variant="header" numberOfLines={2} style={styles.title}>
+            <AppText role="heading" variant={getTitleVariant(title)} style={styles.title}>
               {title}
             </AppText>
             <GlyphButton glyph="close" accessibilityLabel={`Close ${title}`} onPress={onDismiss} />

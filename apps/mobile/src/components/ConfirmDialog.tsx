@@ -6,6 +6,7 @@ import { COLORS } from '../constants/colors';
 import { RADIUS, SPACING } from '../constants/spacing';
 import { AppButton } from './AppButton';
 import { AppText } from './AppText';
+import { getTitleVariant } from './getTitleVariant';
 
 interface ConfirmDialogProps {
   isVisible: boolean;
@@ -38,7 +39,7 @@ export function ConfirmDialog({
     <Portal>
       <Dialog visible testID="dialog" onDismiss={onDismiss} style={styles.dialog}>
         <ScrollView contentContainerStyle={styles.content}>
-          <AppText role="heading" variant="header">
+          <AppText role="heading" variant={getTitleVariant(title)}>
             {title}
           </AppText>
           {message ? <AppText>{message}</AppText> : null}

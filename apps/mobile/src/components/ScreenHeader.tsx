@@ -5,11 +5,9 @@ import { StyleSheet, View } from 'react-native';
 import { LAYOUT } from '../constants/layout';
 import { SPACING } from '../constants/spacing';
 import { AppText } from './AppText';
+import { getTitleVariant } from './getTitleVariant';
 import { GlyphButton } from './GlyphButton';
 import { useLayoutSize } from './useLayoutSize';
-
-/** A longer title is set in a smaller size. */
-const MAX_LARGE_TITLE_LENGTH = 18;
 
 export interface ScreenHeaderProps {
   title: string;
@@ -48,10 +46,10 @@ export function ScreenHeader({
       <View style={[styles.spacer, { maxWidth: Math.max(0, titleOffset) }]} />
       <AppText
         role="heading"
-        variant={title.length > MAX_LARGE_TITLE_LENGTH ? 'title' : 'header'}
+        variant={getTitleVariant(title)}
         color="text"
         align={headerLeft ? 'left' : 'center'}
-        numberOfLines={2}
+        numberOfLines={3}
         maxFontSizeMultiplier={LAYOUT.maxCompactFontScale}
         style={styles.title}
       >

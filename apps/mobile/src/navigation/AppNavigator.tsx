@@ -5,6 +5,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 
 import { AlertsScreen } from '../features/alerts/AlertsScreen';
 import { ArticleScreen } from '../features/assistant/ArticleScreen';
+import { ArticleListScreen } from '../features/assistant/ArticleListScreen';
 import { AssistantScreen } from '../features/assistant/AssistantScreen';
 import { FarmFormScreen } from '../features/farms/FarmFormScreen';
 import { FarmHomeScreen } from '../features/farms/FarmHomeScreen';
@@ -22,6 +23,11 @@ import { CreditsScreen } from '../features/settings/CreditsScreen';
 import { DeleteAccountScreen } from '../features/settings/DeleteAccountScreen';
 import { EditNameScreen } from '../features/settings/EditNameScreen';
 import { SettingsScreen } from '../features/settings/SettingsScreen';
+import { StationDetailScreen } from '../features/stations/StationDetailScreen';
+import { StationImportScreen } from '../features/stations/StationImportScreen';
+import { StationLinkScreen } from '../features/stations/StationLinkScreen';
+import { StationSettingsScreen } from '../features/stations/StationSettingsScreen';
+import { StationsScreen } from '../features/stations/StationsScreen';
 import { SyncStatusScreen } from '../features/sync/SyncStatusScreen';
 import { TreatmentDetailScreen } from '../features/treatments/TreatmentDetailScreen';
 import { TreatmentFormScreen } from '../features/treatments/TreatmentFormScreen';
@@ -55,12 +61,15 @@ export function AppNavigator(): ReactNode {
       <Stack.Screen name="SeasonTimeline" component={SeasonTimelineScreen} />
       <Stack.Screen name="AdviceExplanation" component={AdviceExplanationScreen} />
       <Stack.Screen name="Alerts" component={AlertsScreen} />
+      <Stack.Screen name="Stations" component={StationsScreen} />
+      <Stack.Screen name="StationDetail" component={StationDetailScreen} />
       <Stack.Screen name="Report" component={ReportScreen} />
       <Stack.Screen name="Assistant" component={AssistantScreen} />
       <Stack.Screen name="Article" component={ArticleScreen} />
       <Stack.Screen name="Settings" component={SettingsScreen} />
       <Stack.Screen name="Credits" component={CreditsScreen} />
       <Stack.Screen name="SyncStatus" component={SyncStatusScreen} />
+      <Stack.Screen name="ArticleList" component={ArticleListScreen} />
       <Stack.Group
         screenOptions={{
           animation: isMotionReduced ? 'fade' : 'slide_from_bottom',
@@ -72,11 +81,14 @@ export function AppNavigator(): ReactNode {
         <Stack.Screen name="UnitForm" component={UnitFormScreen} />
         <Stack.Screen name="TreatmentForm" component={TreatmentFormScreen} />
         <Stack.Screen name="ScoutingForm" component={ScoutingFormScreen} />
+        <Stack.Screen name="StationLink" component={StationLinkScreen} />
         <Stack.Screen name="ScanImport" component={ScanImportScreen} />
         <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} />
         <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
         <Stack.Screen name="InviteMember" component={InviteMemberScreen} />
         <Stack.Screen name="EditName" component={EditNameScreen} />
+        <Stack.Screen name="StationSettings" component={StationSettingsScreen} />
+        <Stack.Screen name="StationImport" component={StationImportScreen} />
       </Stack.Group>
     </Stack.Navigator>
   );

@@ -23,9 +23,12 @@ export type RootStackParamList = {
   Stations: { farmId: string };
   StationLink: { farmId: string; unitId?: string };
   StationDetail: { stationId: string };
+  StationSettings: { stationId: string };
+  StationImport: { stationId: string };
   ScanImport: { farmId: string; unitId?: string };
   Report: { farmId: string; unitId?: string };
   Assistant: { farmId: string; unitId?: string };
+  ArticleList: undefined;
   Article: { articleId: string };
   InviteMember: { farmId: string };
   Settings: undefined;

@@ -24,11 +24,14 @@ export function ChoiceField<Values extends FieldValues, Output, Value>({
   options,
   isMultiple = false,
 }: ChoiceFieldProps<Values, Output, Value>): ReactNode {
-  const { field, fieldState } = useController({ control, name });
+  const {
+    field: { ref, ...field },
+    fieldState,
+  } = useController({ control, name });
   const selectedValues: readonly Value[] = isMultiple ? field.value : [field.value];
 
   return (
-    <FieldFrame label={label} hint={hint} errorMessage={fieldState.error?.message}>
+    <FieldFrame ref={ref} label={label} hint={hint} errorMessage={fieldState.error?.message}>
       <ChipRow>
         {options.map((option) => {
           const isSelected = selectedValues.includes(option.value);

@@ -24,7 +24,10 @@ export function DateTimeField<Values extends FieldValues, Output>({
   const { formatDay, formatDayTime } = useFormatters();
   const now = useNow();
   const [isOpen, setIsOpen] = useState(false);
-  const { field, fieldState } = useController({ control, name });
+  const {
+    field: { ref, ...field },
+    fieldState,
+  } = useController({ control, name });
   const formatValue = pickerProps.mode === 'date' ? formatDay : formatDayTime;
 
   function confirmValue(value: Date): void {
@@ -33,7 +36,7 @@ export function DateTimeField<Values extends FieldValues, Output>({
   }
 
   return (
-    <FieldFrame label={label} hint={hint} errorMessage={fieldState.error?.message}>
+    <FieldFrame ref={ref} label={label} hint={hint} errorMessage={fieldState.error?.message}>
       <PickerButton
         label={label}
         valueText={formatValue(field.value, now)}

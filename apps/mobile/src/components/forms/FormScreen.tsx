@@ -22,6 +22,8 @@ interface FormScreenProps<Values extends FieldValues, Output> {
   onSaved?: () => void;
   /** Disables the submit button, and is shown above it. */
   disabledReason?: string;
+  /** Shown above the submit button, so it is visible without scrolling. */
+  footerNote?: ReactNode;
   isDestructive?: boolean;
   headerRight?: ReactNode;
   children: ReactNode;
@@ -34,6 +36,7 @@ export function FormScreen<Values extends FieldValues, Output>({
   onSubmit,
   onSaved,
   disabledReason,
+  footerNote,
   isDestructive = false,
   headerRight,
   children,
@@ -64,6 +67,7 @@ export function FormScreen<Values extends FieldValues, Output>({
 
   const footer = (
     <>
+      {footerNote}
       {submitErrorMessage !== null && <Notice tone="high" message={submitErrorMessage} />}
       {hasFieldErrors && (
         <AppText variant="captionStrong" color="high" align="center">

@@ -34,13 +34,16 @@ export function SelectField<Values extends FieldValues, Output, Value>({
   isMultiple = false,
 }: SelectFieldProps<Values, Output, Value>): ReactNode {
   const [isOpen, setIsOpen] = useState(false);
-  const { field, fieldState } = useController({ control, name });
+  const {
+    field: { ref, ...field },
+    fieldState,
+  } = useController({ control, name });
   const selectedValues: readonly Value[] = isMultiple ? field.value : [field.value];
   const selectedOptions = options.filter((option) => selectedValues.includes(option.value));
   const isAllSelected = selectedOptions.length === options.length;
 
   return (
-    <FieldFrame label={label} hint={hint} errorMessage={fieldState.error?.message}>
+    <FieldFrame ref={ref} label={label} hint={hint} errorMessage={fieldState.error?.message}>
       <PickerButton
         label={label}
         valueText={formatSelection(selectedOptions)}

@@ -8,6 +8,6 @@ export function createGrowthStageOptions(currentStage: number | null): Option<nu
     .sort((first, second) => first - second)
     .map((value) => {
       const { name, sprite } = getGrowthPhase(value);
-      return { value, label: `${describeBbchStage(value)} (BBCH ${value})`, description: name, sprite };
+      return { value, label: `${describeBbchStage(value)} (BBCH\u00a0${value})`, description: name, sprite };
     });
 }

@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { Farm } from '../../api/types';
 import { AppText } from '../../components/AppText';
+import { getTitleVariant } from '../../components/getTitleVariant';
 import { Scene } from '../../components/Scene';
 import { Sprite } from '../../components/Sprite';
 import { COLORS } from '../../constants/colors';
@@ -55,30 +56,33 @@ export function FarmHeader({ farm }: { farm: Farm }): ReactNode {
         <FarmToolbar farm={farm} />
       </View>
       <View style={styles.titleSheet}>
-        <View style={styles.titles}>
+        <View style={styles.titleRow}>
           <AppText
             role="heading"
-            variant="header"
+            variant={getTitleVariant(farm.name)}
+            style={styles.name}
             color="primary"
-            numberOfLines={2}
+            numberOfLines={3}
             maxFontSizeMultiplier={LAYOUT.maxCompactFontScale}
           >
             {farm.name}
           </AppText>
-          <AppText variant="caption">{units.length > 0 ? details : farm.region}</AppText>
+          {airTempC !== null && (
+            <View
+              accessible
+              aria-label={`Temperature now, ${formatTemperature(airTempC)}`}
+              style={styles.temperature}
+            >
+              <Sprite name="temperature" size={24} />
+              <AppText variant="title" color="text" maxFontSizeMultiplier={LAYOUT.maxCompactFontScale}>
+                {formatTemperature(airTempC)}
+              </AppText>
+            </View>
+          )}
         </View>
-        {airTempC !== null && (
-          <View
-            accessible
-            aria-label={`Temperature now, ${formatTemperature(airTempC)}`}
-            style={styles.temperature}
-          >
-            <Sprite name="temperature" size={24} />
-            <AppText variant="title" color="text" maxFontSizeMultiplier={LAYOUT.maxCompactFontScale}>
-              {formatTemperature(airTempC)}
-            </AppText>
-          </View>
-        )}
+        <AppText variant="caption">
+          {units.length > 0 ? details : joinDetails([farm.region, 'No units yet'])}
+        </AppText>
       </View>
     </View>
   );
@@ -87,9 +91,6 @@ export function FarmHeader({ farm }: { farm: Farm }): ReactNode {
 const styles = StyleSheet.create({
   toolbar: { position: 'absolute', left: SPACING.lg, right: SPACING.lg },
   titleSheet: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.sm,
     marginTop: -RADIUS.sheet,
     paddingHorizontal: SPACING.gutter,
     paddingTop: SPACING.lg,
@@ -98,6 +99,7 @@ const styles = StyleSheet.create({
     borderTopRightRadius: RADIUS.sheet,
     backgroundColor: COLORS.background,
   },
-  titles: { flex: 1 },
+  titleRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  name: { flex: 1 },
   temperature: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xxs },
 });

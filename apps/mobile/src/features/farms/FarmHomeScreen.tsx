@@ -7,7 +7,7 @@ import { Screen } from '../../components/Screen';
 import { SPACING } from '../../constants/spacing';
 import type { ScreenProps } from '../../navigation/routes';
 import { SwipeTabs } from '../../navigation/SwipeTabs';
-import { useRecord } from '../../storage/useRecord';
+import { useRecords } from '../../storage/useRecords';
 import { AlertsTab } from '../alerts/AlertsTab';
 import { useOpenAlertCount } from '../alerts/useOpenAlertCount';
 import { LogTab } from '../log/LogTab';
@@ -17,20 +17,22 @@ import { FarmHeader } from './FarmHeader';
 
 export function FarmHomeScreen({ route }: ScreenProps<'FarmHome'>): ReactNode {
   const { farmId } = route.params;
-  const farmQuery = useRecord('farm', farmId);
+  // The farm list has cached this query, so the first frame needs no skeleton.
+  const farmsQuery = useRecords('farm');
+  const farm = farmsQuery.data?.find(({ id }) => id === farmId);
   const openAlertCount = useOpenAlertCount(farmId);
 
-  if (!farmQuery.data) {
+  if (!farm) {
     return (
       <Screen title="Farm">
-        <QueryFallback query={farmQuery} subject="farm" />
+        <QueryFallback query={farmsQuery} subject="farm" />
       </Screen>
     );
   }
 
   return (
     <>
-      <FarmHeader farm={farmQuery.data} />
+      <FarmHeader farm={farm} />
       <OfflineBanner style={styles.banner} />
       <SwipeTabs
         key={farmId}

@@ -12,6 +12,7 @@ import { useRecord } from '../../storage/useRecord';
 import { LogTab } from '../log/LogTab';
 import { RiskTab } from '../risk/RiskTab';
 import { OfflineBanner } from '../sync/OfflineBanner';
+import { DataTab } from '../weather/DataTab';
 import { InfoTab } from './InfoTab';
 
 export function UnitDetailScreen({ route }: ScreenProps<'UnitDetail'>): ReactNode {
@@ -21,7 +22,7 @@ export function UnitDetailScreen({ route }: ScreenProps<'UnitDetail'>): ReactNod
 
   if (!unit) {
     return (
-      <Screen title="Unit">
+      <Screen title={unitQuery.isPending ? '' : 'Unit'}>
         <QueryFallback query={unitQuery} subject="unit" />
       </Screen>
     );
@@ -37,6 +38,7 @@ export function UnitDetailScreen({ route }: ScreenProps<'UnitDetail'>): ReactNod
           routeParams={route.params}
           tabs={[
             { name: 'Risk', content: <RiskTab unitId={unitId} /> },
+            { name: 'Data', content: <DataTab unitId={unitId} /> },
             { name: 'Log', content: <LogTab farmId={farmId} unitId={unitId} /> },
             { name: 'Info', content: <InfoTab unit={unit} /> },
           ]}

@@ -57,7 +57,7 @@ export function UnitsTab({ farmId }: { farmId: string }): ReactNode {
       <ScrollContent hasActionButton pullToRefresh={pullToRefresh}>
         <EmptyState
           sprite="location"
-          title={canManageFarm ? 'Map your first unit' : 'No units yet'}
+          title={canManageFarm ? 'Map your first unit' : 'Nothing mapped yet'}
           message={
             canManageFarm
               ? 'Pin a block of vines to get its weather, disease risk and spray advice.'
