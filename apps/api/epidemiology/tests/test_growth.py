@@ -67,7 +67,7 @@ def test_a_southern_season_continues_through_the_new_year():
     assert stage.bbch_stage == 75
 
 
-@pytest.mark.parametrize("stages_by_age_days", [{}, {10: 0}, {100: 97}], ids=["none", "dormant", "leafless"])
+@pytest.mark.parametrize("stages_by_age_days", [{}, {100: 0}, {100: 97}], ids=["none", "dormant", "leafless"])
 def test_buds_burst_by_the_warmth_since_the_seasons_start(stages_by_age_days):
     assert estimate_stage(stages_by_age_days, now=datetime(2024, 4, 25, tzinfo=UTC), temp_c=7).bbch_stage == 9
 

@@ -25,6 +25,20 @@ def test_two_wet_hours_at_18_degrees_are_72_percent_of_an_infection():
     assert (event.wetness_progress_pct, event.infected_at) == (72, shift_now(1))
 
 
+def test_a_shower_that_the_forecast_missed_is_followed_while_the_leaves_are_wet():
+    event = Scenario(temp_c=18).add_rain(-2, 2).get_only_event()
+
+    assert (event.stage, event.wetness_progress_pct, event.infected_at) == ("in_progress", 72, shift_now(1))
+
+
+def test_drying_cancels_an_infection_in_progress():
+    scenario = Scenario(temp_c=18).add_rain(-2, 2)
+
+    closures = scenario.store_events(scenario.get_events()).evaluate_unit(hours=1).event_closures
+
+    assert [closure.outcome for closure in closures] == ["cancelled"]
+
+
 def test_incubation_advances_through_dry_days_with_a_low_score():
     scenario = create_infection(-67)
 

@@ -1,12 +1,14 @@
 """Infection by downy mildew: wet degree-hours (Blaeser & Weltzien 1979) along three paths."""
 
-from bisect import bisect_left, bisect_right
+import math
+from bisect import bisect_left, bisect_right, insort
 from collections.abc import Mapping, Sequence
+from operator import attrgetter
 from typing import NamedTuple
 
 import numpy as np
 
-from epidemiology.arrays import SUM_TOLERANCE, CumulativeSeries, is_between
+from epidemiology.arrays import SUM_TOLERANCE, BoolArray, CumulativeSeries, is_between
 from epidemiology.microclimate.season_weather import SeasonWeather
 from epidemiology.microclimate.wet_periods import WetPeriods
 from epidemiology.models.candidates import (
@@ -23,6 +25,8 @@ from epidemiology.results.infection import InfectionPath, InfectionStrength
 DEGREE_HOUR_SCALE = SeverityScale(weak=50.0, moderate=100.0, strong=200.0)
 INFECTION_TEMP_RANGE_C = (3.0, 29.0)  # Wet hours outside it add nothing, as in Agroscope's model.
 SPLASH_RAIN_MM = 2.5  # Kennelly et al. 2007.
+# From this share of the required wetness, measured hours outweigh a dry forecast. Design choice.
+MIN_UNFORECAST_PROGRESS = 0.5
 
 
 class WetnessInfection(NamedTuple):
@@ -61,7 +65,38 @@ class InfectionFinder:
                 routes = self._find_primary_routes(period, infection)
                 routes += self._find_secondary_routes(period, infection)
                 candidates.append(InfectionCandidate(period, routes))
+        if developing := self._find_unforecast_candidate(periods, ~is_long_enough):
+            insort(candidates, developing, key=attrgetter("period.start_offset"))
         return candidates
+
+    def _find_unforecast_candidate(
+        self, periods: WetPeriods, is_too_short: BoolArray
+    ) -> InfectionCandidate | None:
+        """Let splashed leaves that are wet now stay wet until they are infected.
+
+        A forecast that missed a shower shows dry hours ahead, which would hide the infection until
+        it is complete. The event is cancelled if the leaves do dry.
+        """
+        now_offset = self._weather.now_offset
+        is_running = (periods.start_offsets < now_offset) & (periods.end_offsets >= int(now_offset))
+        for period in describe_wet_periods(self._weather, periods, is_running & is_too_short):
+            total = self._degree_hours.get_amount(period.start_offset, period.end_offset)
+            elapsed = self._degree_hours.get_amount(period.start_offset, now_offset)
+            progress = DEGREE_HOUR_SCALE.compute_progress(elapsed)
+            if period.rain_mm < SPLASH_RAIN_MM or progress < MIN_UNFORECAST_PROGRESS:
+                continue
+            wet_hours = math.ceil(period.wet_hours * DEGREE_HOUR_SCALE.weak / total)
+            extended = period._replace(
+                end_offset=period.end_offset + wet_hours - period.wet_hours,
+                wet_hours=wet_hours,
+                degree_hours=period.degree_hours * wet_hours / period.wet_hours,
+            )
+            if not self._weather.is_wet[period.end_offset : extended.end_offset + 1].any():
+                route = InfectionRoute(
+                    InfectionPath.RAIN_SPLASH, extended.end_offset, InfectionStrength.WEAK, progress
+                )
+                return InfectionCandidate(extended, [route])
+        return None
 
     def _find_infection(self, start_offset: int, end_offset: int) -> WetnessInfection | None:
         """Return the infection by the wet hours between two offsets, if they reach 50 °C·h."""
