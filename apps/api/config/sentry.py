@@ -1,9 +1,11 @@
 """Crash reports built from an allowlist, so that no user content leaves the server."""
 
+import logging
 from collections.abc import Mapping
 from typing import Any, cast
 
 import sentry_sdk
+from sentry_sdk.integrations.logging import LoggingIntegration
 from sentry_sdk.transport import Transport
 from sentry_sdk.types import Event, Hint
 
@@ -13,7 +15,13 @@ FRAME_KEYS = ("filename", "abs_path", "module", "function", "lineno", "in_app")
 
 
 def initialize_sentry(dsn: str, transport: Transport | None = None) -> None:
-    sentry_sdk.init(dsn=dsn, transport=transport, before_send=scrub_event, max_breadcrumbs=0)
+    sentry_sdk.init(
+        dsn=dsn,
+        transport=transport,
+        before_send=scrub_event,
+        max_breadcrumbs=0,
+        integrations=[LoggingIntegration(level=None, event_level=logging.ERROR, breadcrumb_level=None)],
+    )
 
 
 def scrub_event(event: Event, _hint: Hint) -> Event:
