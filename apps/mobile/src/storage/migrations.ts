@@ -66,7 +66,7 @@ const INITIAL_SCHEMA = `
     entity TEXT NOT NULL,
     id TEXT NOT NULL,
     kind TEXT NOT NULL CHECK (kind IN ('upsert', 'delete', 'photo')),
-    sequence INTEGER NOT NULL,
+    sequence INTEGER NOT NULL UNIQUE,
     message TEXT NOT NULL,
     unit_name TEXT,
     data TEXT NOT NULL,

@@ -106,3 +106,15 @@ test('an unexpected error in a post-pull step is reported', async () => {
 
   expect(reportError.mock.calls).toEqual([[error]]);
 });
+
+test('only the sync after a timeout uses the extended timeout', async () => {
+  const { engine, server } = await createSyncFixture();
+  server.setRoute('GET /sync', () => 'timeout');
+  await engine.requestSync();
+  server.setRoute('GET /sync', server.handlePull);
+
+  await engine.requestSync();
+  await engine.requestSync();
+
+  expect(server.requests.map(({ timeoutMs }) => timeoutMs)).toEqual([15_000, 60_000, 15_000]);
+});

@@ -2,7 +2,7 @@ import type { AxiosInstance } from 'axios';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { ApiError } from '../api/ApiError';
-import { type ApiClientOptions, createApiClient } from '../api/createApiClient';
+import { type ApiClientOptions, createApiClient, REQUEST_TIMEOUT_MS } from '../api/createApiClient';
 import type { EntityName } from '../api/types';
 import type { CrashReporter } from '../services/CrashReporter';
 import { createRevocableDatabase, type DatabaseReader } from '../storage/LocalDatabase';
@@ -13,6 +13,9 @@ import { pullChanges } from './pullChanges';
 import { pushMutations } from './pushMutations';
 import { dismissRejection, type Rejection } from './rejections';
 import type { PostPullStep, SyncContext } from './SyncContext';
+
+/** Applies after a timeout, because a full page or batch may never fit the default on a weak connection. */
+const EXTENDED_TIMEOUT_MS = 60_000;
 
 export interface SyncEngineStatus {
   isSyncing: boolean;
@@ -69,13 +72,20 @@ export async function createSyncEngine({
     sentMutationCount: 0,
   }));
 
+  function getTimeoutMs(): number {
+    const { lastError } = statusStore.getState();
+    return lastError instanceof ApiError && lastError.kind === 'timeout'
+      ? EXTENDED_TIMEOUT_MS
+      : REQUEST_TIMEOUT_MS;
+  }
+
   async function runPush(): Promise<void> {
-    const sentCount = await pushMutations(context);
+    const sentCount = await pushMutations(context, getTimeoutMs());
     statusStore.setState((status) => ({ sentMutationCount: status.sentMutationCount + sentCount }));
   }
 
   async function runPull(): Promise<void> {
-    await pullChanges(context);
+    await pullChanges(context, getTimeoutMs());
     statusStore.setState({ lastSyncedAt: await readLastSyncedAt() });
     for (const runStep of postPullSteps) await runStep(context);
     await deleteUploadedPhotoFiles(context);

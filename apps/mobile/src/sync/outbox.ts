@@ -55,6 +55,9 @@ export const OUTBOX_UNIT_NAME_SQL = `(
   WHERE records.entity = 'unit' AND records.id = outbox.unit_id AND outbox.entity <> 'unit'
 )`;
 
+/** SQL query for every photo that a queued mutation references. */
+export const OUTBOX_PHOTO_URIS_SQL = "SELECT value FROM outbox, json_each(outbox.data, '$.photoUrls')";
+
 /** Lists the latest pending mutation of each record, newest first. */
 export function listPendingRecords(database: DatabaseReader): Promise<PendingRecord[]> {
   return database.selectRows<PendingRecord>(

@@ -85,3 +85,17 @@ test('a missing photo file does not block the outbox', async () => {
   expect(await listPendingIds()).toEqual([]);
   expect(await listLocalRejections()).toMatchObject([{ message: 'The photo is no longer on this phone.' }]);
 });
+
+test('a scouting of a deleted unit leaves one rejection, whose dismissal deletes the photo', async () => {
+  const { engine, server, photos, listLocalRejections } = await createPhotoFixture();
+  server.setRoute('POST /photos', () => buildErrorResponse(404, 'Not found.'));
+  server.rejectMutations(404, 'Not found.');
+  await engine.saveRecords('scouting', [scouting]);
+  await engine.requestSync();
+  const rejections = await listLocalRejections();
+  expect(rejections).toMatchObject([{ kind: 'upsert' }]);
+
+  await engine.dismissRejection(rejections[0]);
+
+  expect(photos.storedUris.size).toBe(0);
+});

@@ -1,6 +1,6 @@
 import { hasHttpStatus } from '../api/ApiError';
 import { getLocalPhotoId, isLocalPhotoUri } from '../services/localPhotoUri';
-import type { Mutation } from './outbox';
+import { type Mutation, OUTBOX_PHOTO_URIS_SQL } from './outbox';
 import { REJECTION_STATUSES, storeRejections } from './rejections';
 import type { SyncContext } from './SyncContext';
 
@@ -80,7 +80,7 @@ export async function deleteUploadedPhotoFiles({ database, photos }: SyncContext
   const rows = await database.selectRows<{ localUri: string }>(
     `SELECT local_uri AS localUri FROM uploaded_photos
      WHERE has_local_file
-       AND local_uri NOT IN (SELECT value FROM outbox, json_each(outbox.data, '$.photoUrls'))`,
+       AND local_uri NOT IN (${OUTBOX_PHOTO_URIS_SQL})`,
   );
   for (const { localUri } of rows) {
     await photos.deletePhoto(localUri);

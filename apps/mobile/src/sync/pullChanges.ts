@@ -26,12 +26,13 @@ async function storePage({ database, getNowMs, notifyChange }: SyncContext, page
 }
 
 /** Reads the change feed from the stored cursor to its end. */
-export async function pullChanges(context: SyncContext): Promise<void> {
+export async function pullChanges(context: SyncContext, timeoutMs: number): Promise<void> {
   let hasMore = true;
   while (hasMore) {
     const state = await getSyncState(context.database);
     const { data: page } = await context.apiClient.get<ChangePage>('/sync', {
       params: { since: state?.cursor },
+      timeout: timeoutMs,
     });
     await storePage(context, page);
     hasMore = page.hasMore;

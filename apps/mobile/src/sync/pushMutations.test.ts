@@ -51,23 +51,24 @@ test('sends the outbox after a restart', async () => {
   expect(server.getRecords('treatment')).toMatchObject([{ id: 'treatment-1' }]);
 });
 
-test.each([400, 403, 404, 409])(
-  'status %i restores the record and keeps the typed values',
-  async (status) => {
-    const { engine, server, listLocalRecords, listPendingIds, listLocalRejections } =
-      await createSyncFixture();
-    server.rejectMutations(status, 'Only an owner can edit a unit.');
-    await engine.saveRecords('unit', [buildUnit({ name: 'Renamed' })]);
+test.each([
+  [400, 'Refused.'],
+  [403, 'Refused.'],
+  [404, 'Its unit or farm was deleted, or you no longer have access to it.'],
+  [409, 'Refused.'],
+])('status %i restores the record and keeps the typed values', async (status, expectedMessage) => {
+  const { engine, server, listLocalRecords, listPendingIds, listLocalRejections } = await createSyncFixture();
+  server.rejectMutations(status, 'Refused.');
+  await engine.saveRecords('unit', [buildUnit({ name: 'Renamed' })]);
 
-    await engine.requestSync();
+  await engine.requestSync();
 
-    expect(await listLocalRecords('unit')).toMatchObject([{ name: 'North slope' }]);
-    expect(await listPendingIds()).toEqual([]);
-    expect(await listLocalRejections()).toMatchObject([
-      { kind: 'upsert', message: 'Only an owner can edit a unit.', data: expect.stringContaining('Renamed') },
-    ]);
-  },
-);
+  expect(await listLocalRecords('unit')).toMatchObject([{ name: 'North slope' }]);
+  expect(await listPendingIds()).toEqual([]);
+  expect(await listLocalRejections()).toMatchObject([
+    { kind: 'upsert', message: expectedMessage, data: expect.stringContaining('Renamed') },
+  ]);
+});
 
 test.each([408, 429, 500, 503])('status %i keeps the mutation queued', async (status) => {
   const { engine, server, listPendingIds } = await createSyncFixture();

@@ -17,6 +17,13 @@ function createResultError({ status, error }: MutationResult): ApiError {
   return new ApiError('http', { status, data: error });
 }
 
+function getRejectionMessage(result: MutationResult): string {
+  // A 404 carries no explanation, because the server must not reveal whether the record exists.
+  return result.status === 404
+    ? 'Its unit or farm was deleted, or you no longer have access to it.'
+    : getErrorMessage(createResultError(result));
+}
+
 /**
  * Returns the next mutations to send. A mutation with local photos starts a new batch, because
  * the upload requires its unit, which an earlier mutation may create.
@@ -31,11 +38,19 @@ async function prepareBatch(context: SyncContext): Promise<Mutation[]> {
   ];
 }
 
-async function sendBatch({ apiClient }: SyncContext, batch: Mutation[]): Promise<MutationResult[]> {
+async function sendBatch(
+  { apiClient }: SyncContext,
+  batch: Mutation[],
+  timeoutMs: number,
+): Promise<MutationResult[]> {
   const mutations = batch.map((mutation) =>
     mutation.operation === 'delete' ? { ...mutation, record: { id: mutation.record.id } } : mutation,
   );
-  const { data } = await apiClient.post<Schemas['MutationResults']>('/sync', { mutations });
+  const { data } = await apiClient.post<Schemas['MutationResults']>(
+    '/sync',
+    { mutations },
+    { timeout: timeoutMs },
+  );
   if (data.results.length !== batch.length) {
     throw new Error(`POST /sync returned ${data.results.length} results, expected ${batch.length}`);
   }
@@ -45,7 +60,7 @@ async function sendBatch({ apiClient }: SyncContext, batch: Mutation[]): Promise
 async function storeResults({ database }: SyncContext, results: MutationResult[]): Promise<void> {
   const rejections = results.filter(isRejected).map((result) => ({
     mutationId: result.mutationId,
-    message: getErrorMessage(createResultError(result)),
+    message: getRejectionMessage(result),
   }));
   await database.runTransaction(async (transaction) => {
     await acceptMutations(transaction, results.filter(isAccepted));
@@ -59,11 +74,11 @@ async function storeResults({ database }: SyncContext, results: MutationResult[]
 }
 
 /** Sends the outbox in order until it is empty, and returns the number of mutations sent. */
-export async function pushMutations(context: SyncContext): Promise<number> {
+export async function pushMutations(context: SyncContext, timeoutMs: number): Promise<number> {
   let sentCount = 0;
   let batch = await prepareBatch(context);
   while (batch.length > 0) {
-    const results = await sendBatch(context, batch);
+    const results = await sendBatch(context, batch, timeoutMs);
     await storeResults(context, results);
     await context.notifyChange(
       results.some(isRejected) ? ['all'] : ['outbox', 'rejections', ...batch.map(({ entity }) => entity)],

@@ -1,6 +1,7 @@
 import type { EntityName } from '../api/types';
+import { isLocalPhotoUri } from '../services/localPhotoUri';
 import type { DatabaseReader, Transaction } from '../storage/LocalDatabase';
-import { type MutationOperation, OUTBOX_UNIT_NAME_SQL } from './outbox';
+import { type MutationOperation, OUTBOX_PHOTO_URIS_SQL, OUTBOX_UNIT_NAME_SQL } from './outbox';
 import type { SyncContext } from './SyncContext';
 
 /** The only statuses that remove a mutation from the outbox. Every other failure is retried. */
@@ -51,12 +52,21 @@ export function listRejections(database: DatabaseReader): Promise<Rejection[]> {
   );
 }
 
+/** Deletes the rejection, and its local photos unless a queued mutation references them. */
 export async function dismissRejection(
-  { database, notifyChange }: SyncContext,
-  { sequence, kind }: Rejection,
+  { database, photos, notifyChange }: SyncContext,
+  { sequence }: Rejection,
 ): Promise<void> {
+  const photoRows = await database.selectRows<{ uri: string }>(
+    `SELECT value AS uri FROM rejections, json_each(data, '$.photoUrls')
+     WHERE sequence = ? EXCEPT ${OUTBOX_PHOTO_URIS_SQL}`,
+    [sequence],
+  );
+  for (const { uri } of photoRows) {
+    if (isLocalPhotoUri(uri)) await photos.deletePhoto(uri);
+  }
   await database.runTransaction((transaction) =>
-    transaction.executeStatement('DELETE FROM rejections WHERE sequence = ? AND kind = ?', [sequence, kind]),
+    transaction.executeStatement('DELETE FROM rejections WHERE sequence = ?', [sequence]),
   );
   await notifyChange(['rejections']);
 }

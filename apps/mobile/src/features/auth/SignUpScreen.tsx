@@ -36,7 +36,7 @@ export function SignUpScreen({ navigation, route }: AuthScreenProps<'SignUp'>): 
     <AuthFormScreen
       title="Create account"
       sprite="vineShoots"
-      introduction="Invited to a farm? Use the address that received the invitation."
+      introduction="Start your own farm, or join one with the address that received its invitation."
       submitLabel="Send code"
       submission={submission}
     >

@@ -6,14 +6,12 @@ const MIN_PASSWORD_LENGTH = 8;
 
 export const NEW_PASSWORD_HINT = `At least ${MIN_PASSWORD_LENGTH} characters, and not only digits.`;
 
+// Looser than `z.email()`, which refuses international domain names. The server validates in full.
 export const emailSchema = z
   .string()
   .trim()
   .toLowerCase()
-  .pipe(
-    z.email({ pattern: z.regexes.unicodeEmail, error: 'Enter an email address, such as name@example.com.' }),
-  )
-  .refine((email) => /@.+\../.test(email), 'Enter an email address, such as name@example.com.');
+  .regex(/^[^\s@]+@[^\s@]+\.[^\s@]+$/, 'Enter an email address, such as name@example.com.');
 
 export const displayNameSchema = z.string().trim().min(1, 'Enter your name.');
 

@@ -33,6 +33,15 @@ test('names the farms that go with the account, including an unsent one', async 
   expect(screen.getByText('Stony Creek')).toBeOnTheScreen();
 });
 
+test("offers each farm's spray register", async () => {
+  const { navigate, services } = await renderOwnerApp();
+  await navigate('DeleteAccount');
+
+  await pressButton('Export the spray register of Colle Alto');
+
+  expect(services.sharing.sharedFiles).toMatchObject([{ fileName: 'Spray register Colle Alto.csv' }]);
+});
+
 test('the right password deletes the account and clears the device', async () => {
   const { navigate, connection } = await renderOwnerApp();
   await navigate('DeleteAccount');
@@ -66,4 +75,14 @@ test('deletion is disabled until the farms are known', async () => {
   await pressButton('Retry');
 
   expect(screen.getByRole('button', { name: 'Delete my account' })).toBeEnabled();
+});
+
+test('no export is offered from records that could not be updated', async () => {
+  const { navigate, server } = await renderOwnerApp();
+  server.setRoute('GET /sync', () => 'timeout');
+
+  await navigate('DeleteAccount');
+
+  expect(await screen.findByText('The server took too long to answer.')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: /^Export/ })).toBeNull();
 });

@@ -1,12 +1,10 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 
 import { applyFieldErrors } from '../../api/applyFieldErrors';
 import { getErrorMessage } from '../../api/getErrorMessage';
-import type { Schemas } from '../../api/types';
 import { useApiClient } from '../../api/useApiClient';
 import { FormScreen } from '../../components/forms/FormScreen';
 import { PasswordField } from '../../components/forms/PasswordField';
@@ -14,9 +12,9 @@ import { Notice } from '../../components/Notice';
 import { Skeleton } from '../../components/Skeleton';
 import { useSnackbar } from '../../components/useSnackbar';
 import { useIsOnline, useSessionManager } from '../../sync/DataContext';
-import { useRequestSync } from '../../sync/useRequestSync';
 import { currentPasswordSchema } from '../auth/accountSchemas';
 import { OwnedFarmsCard } from './OwnedFarmsCard';
+import { useAccountDeletionPreview } from './useAccountDeletionPreview';
 
 const accountDeletionSchema = z.object({ password: currentPasswordSchema });
 const SKELETON_HEIGHTS = [180];
@@ -28,22 +26,11 @@ function getDisabledReason(isOnline: boolean, hasPreview: boolean): string | und
 
 export function DeleteAccountScreen(): ReactNode {
   const apiClient = useApiClient();
-  const requestSync = useRequestSync();
   const { endSession } = useSessionManager();
   const showSnackbar = useSnackbar();
   const isOnline = useIsOnline();
   const form = useForm({ resolver: zodResolver(accountDeletionSchema), defaultValues: { password: '' } });
-
-  const preview = useQuery({
-    queryKey: ['accountDeletionPreview'],
-    async queryFn() {
-      // The server can name an unsent farm only after it has received it.
-      await requestSync();
-      return (await apiClient.get<Schemas['AccountDeletionPreview']>('/account/deletion-preview')).data;
-    },
-    enabled: isOnline,
-    gcTime: 0,
-  });
+  const preview = useAccountDeletionPreview();
 
   async function deleteAccount(values: z.output<typeof accountDeletionSchema>): Promise<boolean> {
     try {

@@ -1,12 +1,9 @@
-import { useQuery } from '@tanstack/react-query';
-import { type ReactNode, useEffect } from 'react';
-import { AppState } from 'react-native';
+import type { ReactNode } from 'react';
 
 import { Badge } from '../../components/Badge';
 import { ListRow } from '../../components/ListRow';
 import type { NotificationPermission } from '../../services/NotificationService';
-import { useServices } from '../../services/useServices';
-import { useErrorSnackbar } from '../sync/useErrorSnackbar';
+import { useNotificationPermission } from '../notifications/useNotificationPermission';
 
 const PERMISSION_DESCRIPTIONS: Record<NotificationPermission, string> = {
   granted: 'Silent from 22:00 to 06:00 at the farm',
@@ -15,26 +12,9 @@ const PERMISSION_DESCRIPTIONS: Record<NotificationPermission, string> = {
 };
 
 export function NotificationPermissionRow(): ReactNode {
-  const { notifications, linking } = useServices();
-  const showError = useErrorSnackbar();
-  const { data: permission, refetch } = useQuery({
-    queryKey: ['notificationPermission'],
-    queryFn: () => notifications.getPermission(),
-  });
-
-  useEffect(() => {
-    const subscription = AppState.addEventListener('change', () => void refetch());
-    return () => subscription.remove();
-  }, [refetch]);
-
-  if (permission === undefined) return null;
+  const { permission, changePermission } = useNotificationPermission();
+  if (!permission) return null;
   const isGranted = permission === 'granted';
-
-  async function changePermission(): Promise<void> {
-    if (permission !== 'undetermined') return linking.openSettings();
-    await notifications.requestPermission();
-    await refetch();
-  }
 
   return (
     <ListRow
@@ -42,7 +22,7 @@ export function NotificationPermissionRow(): ReactNode {
       title="Notifications"
       subtitle={PERMISSION_DESCRIPTIONS[permission]}
       trailing={<Badge tone={isGranted ? 'low' : 'medium'} label={isGranted ? 'On' : 'Off'} />}
-      onPress={() => changePermission().catch(showError)}
+      onPress={changePermission}
     />
   );
 }

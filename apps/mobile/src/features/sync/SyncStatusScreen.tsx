@@ -38,7 +38,7 @@ async function readRows(database: DatabaseReader): Promise<Row[]> {
     ...buildSection(
       'Not saved',
       rejections.map((rejection) => ({
-        key: `${rejection.kind}:${rejection.sequence}`,
+        key: `rejection:${rejection.sequence}`,
         type: 'rejection',
         rejection,
       })),
