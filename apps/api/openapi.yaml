@@ -3359,6 +3359,10 @@ components:
     StationLatestValues:
       type: object
       properties:
+        time:
+          type: string
+          format: date-time
+          description: It can lag lastReadingAt by a minute.
         airTempC:
           type: number
           format: double
@@ -3371,17 +3375,18 @@ components:
           type: number
           format: double
           nullable: true
-          description: Of the 24 h before lastReadingAt.
+          description: Of the 24 h before `time`.
         dayLeafWetnessMin:
           type: number
           format: double
           nullable: true
-          description: Of the 24 h before lastReadingAt.
+          description: Of the 24 h before `time`.
       required:
       - airTempC
       - dayLeafWetnessMin
       - dayRainMm
       - relHumidityPct
+      - time
     StationReadingRequest:
       type: object
       properties:
