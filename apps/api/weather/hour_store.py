@@ -69,14 +69,17 @@ class HourStore:
 
     def _load_days(self, source_ids: Collection[SourceId], days: range) -> dict[SourceId, HourRecords]:
         """Return an array of shape (day, hour of day) for each source."""
-        unknown_hours = create_unknown_hours(len(days) * HOURS_PER_DAY, self.record_type)
-        day_records = {source_id: unknown_hours.reshape(-1, HOURS_PER_DAY).copy() for source_id in source_ids}
+        unknown_day = create_unknown_hours(HOURS_PER_DAY, self.record_type).tobytes()
+        packed_days = {source_id: [unknown_day] * len(days) for source_id in source_ids}
         rows = self.day_model.objects.filter(
             source_id__in=source_ids, day_number__gte=days.start, day_number__lt=days.stop
         )
-        for source_id, day_number, packed_records in rows.values_list("source_id", "day_number", "records"):
-            day_records[source_id][day_number - days.start] = np.frombuffer(packed_records, self.record_type)
-        return day_records
+        for source_id, day_number, packed_day in rows.values_list("source_id", "day_number", "records"):
+            packed_days[source_id][day_number - days.start] = bytes(packed_day)
+        return {
+            source_id: np.frombuffer(bytearray().join(parts), self.record_type).reshape(-1, HOURS_PER_DAY)
+            for source_id, parts in packed_days.items()
+        }
 
 
 def _align_to_days(hours: range) -> tuple[range, slice]:

@@ -1,5 +1,6 @@
 """Processing of an uploaded station history file."""
 
+import zlib
 from dataclasses import asdict
 from datetime import datetime, timedelta
 from typing import Any
@@ -30,7 +31,9 @@ def create_import(station: Station, content: bytes, options: dict[str, str]) -> 
     unit = station.get_first_unit()
     if unit is None:
         raise ConflictError("Link a unit to this station before you import its history.", "no_linked_unit")
-    return station.imports.create(content=content, options=options | {"time_zone": unit.time_zone})
+    return station.imports.create(
+        content=zlib.compress(content, level=1), options=options | {"time_zone": unit.time_zone}
+    )
 
 
 def process_import(import_id: UUID, now: datetime) -> None:
@@ -45,7 +48,7 @@ def process_import(import_id: UUID, now: datetime) -> None:
 
     try:
         options = _build_csv_options(station_import.options, now)
-        station_file = read_station_csv(bytes(station_import.content), options, report_progress)
+        station_file = read_station_csv(zlib.decompress(station_import.content), options, report_progress)
     except StationCsvError as error:
         _fail_imports(query, error)
         return

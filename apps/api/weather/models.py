@@ -166,7 +166,7 @@ class StationImportStatus(models.TextChoices):
 
 
 class StationImport(models.Model):
-    """An uploaded history file. `content` is emptied once a worker has processed it."""
+    """An uploaded history file. `content` is zlib-compressed, and emptied once a worker has processed it."""
 
     id = models.UUIDField(primary_key=True, default=uuid.uuid4, editable=False)
     station = models.ForeignKey(Station, on_delete=models.CASCADE, related_name="imports")

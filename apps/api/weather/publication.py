@@ -66,13 +66,14 @@ def _sum_known_values(records: HourRecords, field_name: str) -> float | None:
     return None if np.isnan(values).all() else round(float(np.nansum(values)), 2)
 
 
-def _summarize_latest_values(station: Station, last_day: HourRecords) -> dict[str, float | None] | None:
+def _summarize_latest_values(station: Station, last_day: HourRecords) -> dict[str, object] | None:
     reading = (
         station.readings.filter(time=station.last_reading_at).first() if station.last_reading_at else None
     )
     if reading is None:
         return None
     return {
+        "time": reading.time.isoformat(),
         "air_temp_c": None if reading.air_temp_c is None else round(reading.air_temp_c, 2),
         "rel_humidity_pct": reading.rel_humidity_pct,
         "day_rain_mm": _sum_known_values(last_day, "rain_mm"),

@@ -19,11 +19,7 @@ _VALUE_FIELDS = [variable.name for variable in READING_VARIABLES]
 
 def store_readings(station: Station, readings: ReadingSeries, now: datetime) -> None:
     """Upsert sorted, non-empty `readings` and aggregate again every hour that they can affect."""
-    # A reading also defines the intervals of the readings before and after it.
-    hours = get_hour_range(
-        int(readings.timestamps[0]) - MAX_INTERVAL_SECONDS,
-        int(readings.timestamps[-1]) + MAX_INTERVAL_SECONDS,
-    )
+    hours = _find_affected_hours(station, readings)
     stored_readings = _load_readings(station, hours)
     all_readings = combine_readings(stored_readings, readings)
     is_received = np.isin(all_readings.timestamps, readings.timestamps)
@@ -34,7 +30,8 @@ def store_readings(station: Station, readings: ReadingSeries, now: datetime) -> 
     # An imported or pruned hour has no readings to aggregate again, so it is replaced only as a whole.
     extent_fields = ["reading_count", "covered_seconds"]
     has_all_readings = aggregate_hours(stored_readings, hours)[extent_fields] == stored_records[extent_fields]
-    is_replaced = has_all_readings | _covers_as_much(new_records, stored_records)
+    loses_rain = np.nan_to_num(new_records["rain_mm"]) < stored_records["rain_mm"]
+    is_replaced = has_all_readings | (_covers_as_much(new_records, stored_records) & ~loses_rain)
     _replace_hours(station, hours, stored_records, np.where(is_replaced, new_records, stored_records))
 
 
@@ -64,6 +61,14 @@ def prune_readings(now: datetime) -> None:
                 time__lt=last_reading_at - READING_RETENTION,
                 received_at__lt=now - READING_RETENTION,
             ).delete()
+
+
+def _find_affected_hours(station: Station, readings: ReadingSeries) -> range:
+    """Return the hours of `readings` and of their neighbours, whose intervals they also define."""
+    start, end = readings.get_time(0) - _MAX_INTERVAL, readings.get_time(-1) + _MAX_INTERVAL
+    if station.last_reading_at and station.last_reading_at < readings.get_time(0):
+        start = max(start, station.last_reading_at)
+    return get_hour_range(start.timestamp(), end.timestamp())
 
 
 def _store_boundary_readings(station: Station, readings: ReadingSeries, hour: int, now: datetime) -> None:

@@ -105,7 +105,8 @@ def combine_readings(*batches: ReadingSeries) -> ReadingSeries:
         np.concatenate([batch.timestamps for batch in batches]), return_inverse=True
     )
     combined_values = np.full((len(timestamps), len(READING_VARIABLES)), np.nan)
-    rows, columns = np.nonzero(~np.isnan(values))
-    combined_values[row_indices[rows], columns] = values[rows, columns]
+    for column, combined_column in zip(values.T, combined_values.T, strict=True):
+        is_known = ~np.isnan(column)
+        combined_column[row_indices[is_known]] = column[is_known]
     has_value = np.count_nonzero(~np.isnan(combined_values), axis=1) > 0
     return ReadingSeries(timestamps, combined_values).select_rows(has_value)

@@ -49,10 +49,11 @@ def update_station(station_id: UUID, fields: Mapping[str, Any], unit_ids: Sequen
 
 
 @transaction.atomic
-def replace_station_key(station_id: UUID) -> str:
+def replace_station_key(station_id: UUID) -> tuple[Station, str]:
+    station = lock_station(station_id)
     key = generate_secret(STATION_KEY_BYTE_COUNT)
-    save_fields(lock_station(station_id), {"key_digest": hash_secret(key)})
-    return key
+    save_fields(station, {"key_digest": hash_secret(key)})
+    return station, key
 
 
 @transaction.atomic

@@ -9,12 +9,11 @@ MAX_LINKED_UNIT_COUNT = 1000
 
 
 class StationLatestValuesSerializer(serializers.Serializer[Any]):
+    time = serializers.DateTimeField(help_text="It can lag lastReadingAt by a minute.")
     air_temp_c = serializers.FloatField(allow_null=True)
     rel_humidity_pct = serializers.FloatField(allow_null=True)
-    day_rain_mm = serializers.FloatField(allow_null=True, help_text="Of the 24 h before lastReadingAt.")
-    day_leaf_wetness_min = serializers.FloatField(
-        allow_null=True, help_text="Of the 24 h before lastReadingAt."
-    )
+    day_rain_mm = serializers.FloatField(allow_null=True, help_text="Of the 24 h before `time`.")
+    day_leaf_wetness_min = serializers.FloatField(allow_null=True, help_text="Of the 24 h before `time`.")
 
 
 class UnitCalibrationSerializer(serializers.Serializer[Any]):
@@ -59,11 +58,9 @@ class StationSerializer(serializers.ModelSerializer[Station]):
         return next(iter(self.get_unit_ids(station)), None)
 
 
-class StationKeySerializer(serializers.Serializer[Any]):
+class KeyedStationSerializer(StationSerializer):
     key = serializers.CharField(help_text="Returned once; the server keeps only its digest.")
 
-
-class CreatedStationSerializer(StationSerializer, StationKeySerializer):
     class Meta(StationSerializer.Meta):
         fields = [*StationSerializer.Meta.fields, "key"]
 

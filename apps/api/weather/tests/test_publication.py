@@ -31,6 +31,7 @@ def test_the_first_reading_is_published_without_a_sweep(
     [record] = pull_records(create_client(owner), "station")
     assert (record["status"], record["lastReadingAt"]) == ("online", "2025-06-10T12:00:00Z")
     assert record["latestValues"] == {
+        "time": "2025-06-10T12:00:00+00:00",
         "airTempC": 17.5,
         "relHumidityPct": 70,
         "dayRainMm": 3,

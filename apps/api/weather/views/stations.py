@@ -12,9 +12,8 @@ from common.serializers import validate_input
 from farms.permissions import Permission, get_permitted_unit, require_permission
 from weather.models import Station
 from weather.serializers.stations import (
-    CreatedStationSerializer,
+    KeyedStationSerializer,
     StationCreationSerializer,
-    StationKeySerializer,
     StationSerializer,
     StationUpdateSerializer,
 )
@@ -30,7 +29,7 @@ def get_managed_station(request: Request, station_id: UUID) -> Station:
 class StationViewSet(ViewSet):
     """Devices read stations through the change feed."""
 
-    @extend_schema(request=StationCreationSerializer, responses={201: CreatedStationSerializer})
+    @extend_schema(request=StationCreationSerializer, responses={201: KeyedStationSerializer})
     def create(self, request: Request) -> Response:
         fields = validate_input(StationCreationSerializer, request.data)
         unit_ids = fields["unit_ids"]
@@ -50,6 +49,7 @@ class StationViewSet(ViewSet):
         delete_station(get_managed_station(request, station_id).id)
         return Response(status=status.HTTP_204_NO_CONTENT)
 
-    @extend_schema(request=None, responses=StationKeySerializer)
+    @extend_schema(request=None, responses=KeyedStationSerializer)
     def replace_key(self, request: Request, station_id: UUID) -> Response:
-        return Response({"key": replace_station_key(get_managed_station(request, station_id).id)})
+        station, key = replace_station_key(get_managed_station(request, station_id).id)
+        return Response({**StationSerializer(station).data, "key": key})

@@ -1,0 +1,37 @@
+import type { ReactNode } from 'react';
+
+import { AppText } from '../../components/AppText';
+import { Card } from '../../components/Card';
+import { ListRow } from '../../components/ListRow';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { useRecords } from '../../storage/useRecords';
+import { describeCalibration } from './stationWording';
+import type { Station } from './types';
+
+export function StationUnitsCard({ station }: { station: Station }): ReactNode {
+  const navigation = useAppNavigation();
+  const { data: units = [] } = useRecords('unit', { farmId: station.farmId });
+  return (
+    <Card title="Units and calibration">
+      <AppText color="secondary">
+        {station.unitIds.length > 0
+          ? 'RowRose corrects each unit’s forecast with this station’s humidity of the last 14 days.'
+          : 'No unit uses this station.'}
+      </AppText>
+      {units
+        .filter((unit) => station.unitIds.includes(unit.id))
+        .sort((first, second) => first.name.localeCompare(second.name))
+        .map((unit) => {
+          const calibration = station.calibrations.find(({ unitId }) => unitId === unit.id);
+          return (
+            <ListRow
+              key={unit.id}
+              title={unit.name}
+              subtitle={calibration && describeCalibration(calibration)}
+              onPress={() => navigation.navigate('UnitDetail', { unitId: unit.id, tab: 'Data' })}
+            />
+          );
+        })}
+    </Card>
+  );
+}
