@@ -1,6 +1,6 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState, type ReactNode } from 'react';
-import { BackHandler, Keyboard, Pressable, StyleSheet, View } from 'react-native';
+import { BackHandler, Pressable, StyleSheet, View } from 'react-native';
 import Animated, { FadeIn, FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -13,6 +13,7 @@ import { AppText } from './AppText';
 import { FloatingButton } from './FloatingButton';
 import { Sprite } from './Sprite';
 import { Touchable } from './Touchable';
+import { useKeyboardDismissal } from './useKeyboardDismissal';
 
 const ENTERING_DURATION_MS = 160;
 const STAGGER_DELAY_MS = 40;
@@ -35,6 +36,7 @@ export function ActionMenu({ farmId, unitId }: ActionMenuProps): ReactNode {
   const insets = useSafeAreaInsets();
   const [isOpen, setIsOpen] = useState(false);
 
+  useKeyboardDismissal(isOpen);
   useFocusEffect(
     useCallback(() => {
       if (!isOpen) return undefined;
@@ -47,7 +49,6 @@ export function ActionMenu({ farmId, unitId }: ActionMenuProps): ReactNode {
   );
 
   function toggleMenu(): void {
-    Keyboard.dismiss();
     haptics.playFeedback('impact');
     setIsOpen(!isOpen);
   }

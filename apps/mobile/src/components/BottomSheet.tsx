@@ -10,6 +10,7 @@ import { getTitleVariant } from './getTitleVariant';
 import { GlyphButton } from './GlyphButton';
 import { ScreenFooter } from './ScreenFooter';
 import { useContentPadding } from './useContentPadding';
+import { useKeyboardDismissal } from './useKeyboardDismissal';
 
 const MAX_HEIGHT_FRACTION = 0.85;
 const ENTERING_ANIMATION = FadeInDown.duration(180);
@@ -33,6 +34,7 @@ export function BottomSheet({
 }: BottomSheetProps): ReactNode {
   const { height } = useWindowDimensions();
   const padding = useContentPadding();
+  useKeyboardDismissal(isVisible);
   if (!isVisible) return null;
 
   return (

@@ -7,6 +7,7 @@ import { RADIUS, SPACING } from '../constants/spacing';
 import { AppButton } from './AppButton';
 import { AppText } from './AppText';
 import { getTitleVariant } from './getTitleVariant';
+import { useKeyboardDismissal } from './useKeyboardDismissal';
 
 interface ConfirmDialogProps {
   isVisible: boolean;
@@ -34,7 +35,9 @@ export function ConfirmDialog({
   onDismiss,
   children,
 }: ConfirmDialogProps): ReactNode {
+  useKeyboardDismissal(isVisible);
   if (!isVisible) return null;
+
   return (
     <Portal>
       <Dialog visible testID="dialog" onDismiss={onDismiss} style={styles.dialog}>

@@ -29,7 +29,7 @@ export function GlassButton({
   return (
     <Touchable aria-label={accessibilityLabel} onPress={() => onPress()} style={styles.button}>
       <View style={styles.glass}>
-        <BlurView intensity={24} tint="light" style={StyleSheet.absoluteFill} />
+        <BlurView intensity={24} tint="light" style={[StyleSheet.absoluteFill, styles.content]} />
         <LinearGradient
           colors={[COLORS.glassTop, COLORS.glassBottom]}
           start={{ x: 0.2, y: 0 }}
@@ -62,7 +62,12 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderColor: COLORS.surface,
   },
-  content: { flex: 1, alignItems: 'center', justifyContent: 'center' },
+  content: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: LAYOUT.glassButtonSize / 2,
+  },
   badge: {
     position: 'absolute',
     top: -SPACING.xxs,

@@ -1,6 +1,5 @@
 import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
-import { Keyboard } from 'react-native';
 
 import { ConfirmDialog } from '../ConfirmDialog';
 
@@ -9,10 +8,7 @@ export function DiscardPrompt({ hasChanges }: { hasChanges: boolean }): ReactNod
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
 
-  usePreventRemove(hasChanges, ({ data }) => {
-    Keyboard.dismiss();
-    setBlockedAction(data.action);
-  });
+  usePreventRemove(hasChanges, ({ data }) => setBlockedAction(data.action));
 
   if (!blockedAction) return null;
   return (

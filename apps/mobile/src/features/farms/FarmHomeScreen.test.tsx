@@ -3,13 +3,9 @@ import { BackHandler } from 'react-native';
 
 import type { RecordSet } from '../../../test/createFakeServer';
 import { buildAlert } from '../../../test/factories/alert';
+import { buildAssessedUnits } from '../../../test/factories/assessedUnits';
 import { buildFarm } from '../../../test/factories/farm';
 import { buildMembership } from '../../../test/factories/membership';
-import {
-  buildHighAssessment,
-  buildRiskSnapshot,
-  buildSprayAdvice,
-} from '../../../test/factories/riskSnapshot';
 import { buildUnit } from '../../../test/factories/unit';
 import { pressButton } from '../../../test/interactions';
 import { renderApp } from '../../../test/renderApp';
@@ -20,22 +16,6 @@ async function openFarmHome(records: RecordSet = {}) {
   await pressButton(/Colle Alto/);
   await screen.findByRole('tab', { name: 'Units' });
   return app;
-}
-
-/** North slope is Low; Top ridge is High and needs a spray. */
-function buildAssessedUnits(computedAt = new Date().toISOString()) {
-  return {
-    unit: [buildUnit(), buildUnit({ id: 'unit-2', name: 'Top ridge', areaHa: 2 })],
-    riskSnapshot: [
-      buildRiskSnapshot({ computedAt }),
-      buildRiskSnapshot({
-        computedAt,
-        unitId: 'unit-2',
-        assessments: [buildHighAssessment()],
-        advice: buildSprayAdvice(),
-      }),
-    ],
-  };
 }
 
 /** Sends the event that the native pager emits at the end of a swipe. */
@@ -99,6 +79,12 @@ it('colours the pins by level and emphasises the one that needs a spray', async 
   expect(await screen.findByTestId('map-pin-unit-1')).toHaveStyle({ backgroundColor: TONES.low.solid });
   expect(screen.getByTestId('map-pin-unit-2')).toHaveStyle({ backgroundColor: TONES.high.solid });
   expect(screen.getByRole('button', { name: /^Pin of/, selected: true })).toHaveTextContent('72');
+});
+
+it('renders only the visible cards of a farm with 500 units', async () => {
+  await openFarmHome({ unit: Array.from({ length: 500 }, (_, index) => buildUnit({ id: `unit-${index}` })) });
+
+  expect((await screen.findAllByTestId('unit-card')).length).toBeLessThan(30);
 });
 
 it('greys the pin of an outdated assessment', async () => {

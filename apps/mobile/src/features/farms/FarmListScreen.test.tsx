@@ -2,14 +2,10 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { buildErrorResponse, type RouteHandler } from '../../../test/createFakeServer';
 import { buildAlert } from '../../../test/factories/alert';
+import { buildAssessedUnits } from '../../../test/factories/assessedUnits';
 import { buildFarm } from '../../../test/factories/farm';
 import { buildInvitation } from '../../../test/factories/invitation';
 import { buildMembership } from '../../../test/factories/membership';
-import {
-  buildHighAssessment,
-  buildRiskSnapshot,
-  buildSprayAdvice,
-} from '../../../test/factories/riskSnapshot';
 import { buildUnit } from '../../../test/factories/unit';
 import { fillField, pressButton } from '../../../test/interactions';
 import { renderApp } from '../../../test/renderApp';
@@ -22,21 +18,11 @@ it('acceptance 1: a new account sees the empty state and the create button', asy
 });
 
 it('shows the role, the highest level and the advice of a farm', async () => {
-  const computedAt = new Date().toISOString();
   await renderApp({
     records: {
       farm: [buildFarm({ ownerId: 'user-2' })],
       membership: [buildMembership({ role: 'agronomist' })],
-      unit: [buildUnit(), buildUnit({ id: 'unit-2' })],
-      riskSnapshot: [
-        buildRiskSnapshot({ computedAt }),
-        buildRiskSnapshot({
-          computedAt,
-          unitId: 'unit-2',
-          assessments: [buildHighAssessment()],
-          advice: buildSprayAdvice(),
-        }),
-      ],
+      ...buildAssessedUnits(),
     },
   });
 

@@ -7,10 +7,10 @@ export interface DeletionScope {
   unitId?: string;
 }
 
-type ServerCounts = Schemas['DeletionCounts'];
+export type ServerCounts = Schemas['DeletionCounts'];
 
 /** The device holds no raw readings, past assessments or other members' alerts, so it cannot count them. */
-export type LocalCounts = Pick<
+type LocalCounts = Pick<
   ServerCounts,
   'unitCount' | 'treatmentCount' | 'scoutingCount' | 'photoCount' | 'scanCount'
 >;
@@ -35,5 +35,18 @@ export async function countLocalRecords(
     scoutingCount: rowsByEntity.get('scouting')?.recordCount ?? 0,
     photoCount: rowsByEntity.get('scouting')?.photoCount ?? 0,
     scanCount: rowsByEntity.get('scan')?.recordCount ?? 0,
+  };
+}
+
+/** The server lacks unsent entries and the device lacks unpulled ones, so the larger count applies. */
+export function mergeCounts(localCounts: LocalCounts, serverCounts: ServerCounts): DeletionCounts {
+  const getCount = (key: keyof LocalCounts): number => Math.max(localCounts[key], serverCounts[key]);
+  return {
+    ...serverCounts,
+    unitCount: getCount('unitCount'),
+    treatmentCount: getCount('treatmentCount'),
+    scoutingCount: getCount('scoutingCount'),
+    photoCount: getCount('photoCount'),
+    scanCount: getCount('scanCount'),
   };
 }

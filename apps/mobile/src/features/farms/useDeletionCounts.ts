@@ -4,27 +4,37 @@ import { useApiClient } from '../../api/useApiClient';
 import { useDatabase } from '../../storage/useDatabase';
 import { useIsOnline } from '../../sync/DataContext';
 import { useRequestSync } from '../../sync/useRequestSync';
-import { countLocalRecords, type DeletionCounts, type DeletionScope } from './deletionCounts';
+import {
+  countLocalRecords,
+  mergeCounts,
+  type DeletionCounts,
+  type DeletionScope,
+  type ServerCounts,
+} from './deletionCounts';
 
-/** Counts what a deletion removes: on the server if it answers, otherwise on the device. */
+/** Counts what a deletion removes: on the device, and on the server if it answers. */
 export function useDeletionCounts(scope: DeletionScope): UseQueryResult<DeletionCounts> {
   const apiClient = useApiClient();
   const database = useDatabase();
   const requestSync = useRequestSync();
   const isOnline = useIsOnline();
 
-  async function fetchServerCounts(): Promise<DeletionCounts> {
+  async function fetchServerCounts(): Promise<ServerCounts> {
     // Unsent entries must reach the server before it counts.
     await requestSync();
     const path = scope.unitId ? `/units/${scope.unitId}` : `/farms/${scope.farmId}`;
-    return (await apiClient.get<DeletionCounts>(`${path}/deletion-counts`)).data;
+    return (await apiClient.get<ServerCounts>(`${path}/deletion-counts`)).data;
   }
 
-  const readLocalCounts = (): Promise<DeletionCounts> => countLocalRecords(database, scope);
+  async function loadCounts(): Promise<DeletionCounts> {
+    const serverCounts = isOnline ? await fetchServerCounts().catch(() => null) : null;
+    const localCounts = await countLocalRecords(database, scope);
+    return serverCounts ? mergeCounts(localCounts, serverCounts) : localCounts;
+  }
 
   return useQuery({
     queryKey: ['deletionCounts', scope.farmId, scope.unitId, isOnline],
-    queryFn: () => (isOnline ? fetchServerCounts().catch(readLocalCounts) : readLocalCounts()),
+    queryFn: loadCounts,
     gcTime: 0,
   });
 }

@@ -21,6 +21,17 @@ const LOGGED_FARM_RECORDS = {
   ],
 };
 
+const SERVER_COUNTS = {
+  unitCount: 1,
+  treatmentCount: 3,
+  scoutingCount: 2,
+  photoCount: 5,
+  scanCount: 1,
+  readingCount: 12480,
+  assessmentCount: 93,
+  alertCount: 4,
+};
+
 const selectTab = async (name: string) => fireEvent.press(await screen.findByRole('tab', { name }));
 
 async function openInfoTab({ records, ...options }: TestDeviceOptions = {}) {
@@ -98,22 +109,20 @@ describe('deletion', () => {
 
   it('shows the counts of the server', async () => {
     const { server } = await openInfoTab();
-    server.setRoute('GET /units/unit-1/deletion-counts', () => ({
-      data: {
-        unitCount: 1,
-        treatmentCount: 3,
-        scoutingCount: 2,
-        photoCount: 5,
-        scanCount: 1,
-        readingCount: 12480,
-        assessmentCount: 93,
-        alertCount: 4,
-      },
-    }));
+    server.setRoute('GET /units/unit-1/deletion-counts', () => ({ data: SERVER_COUNTS }));
 
     expect(await openDeletionDialog()).toHaveTextContent(
       /Treatments3Scoutings2Photos5Scans1Station readings12,480Risk scores93Alerts4/,
     );
+  });
+
+  it('includes a treatment that the server has not received', async () => {
+    const { server, saveRecords } = await openInfoTab();
+    server.setRoute('GET /units/unit-1/deletion-counts', () => ({ data: SERVER_COUNTS }));
+    server.setRoute('POST /sync', () => 'timeout');
+    await saveRecords('treatment', [buildTreatment({ id: 'treatment-5' })]);
+
+    expect(await openDeletionDialog()).toHaveTextContent(/Treatments4/);
   });
 
   it('counts the local records offline, including unsent ones', async () => {
