@@ -98,7 +98,7 @@ function BarPanel({ data: { bars, xAxis }, layout }: ChartLayerProps): ReactNode
       </AxisLabel>
       {peakLabel && (
         <AxisLabel
-          x={peakLabel.centerX}
+          x={Math.max(peakLabel.centerX, layout.plotLeft + peakLabel.width / 2)}
           y={baselineY - tallestBar.height - BASELINE_OFFSET}
           textAnchor="middle"
           fontFamily={FONTS.extraBold}

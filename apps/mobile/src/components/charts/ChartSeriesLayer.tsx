@@ -7,8 +7,10 @@ import { getAxisFraction, getSeriesAxis, type ChartLayerProps, type ChartLayout 
 import { groupEdgeRuns, listLineVertices, omitFlatVertices } from './lineGeometry';
 import type { BarSeries, LineSeries } from './types';
 
-// LineChart reserves this much space above its plot area.
-const LINE_CHART_TOP_INSET = 9;
+/** Space above the plot area, so that a line at the axis maximum is not clipped. */
+const TOP_MARGIN = 4;
+/** LineChart draws one point higher than BarChart. */
+const LINE_TOP_MARGIN = TOP_MARGIN - 1;
 
 const SEGMENT_STYLES = { solid: {}, dashed: { strokeDashArray: [3, 5] }, gap: { color: 'transparent' } };
 
@@ -20,10 +22,12 @@ function getPlotProps(layout: ChartLayout, height: number) {
     maxValue: height,
     hideAxesAndRules: true,
     disableScroll: true,
+    // The library runs its entry animations on the JavaScript thread even when they are not shown.
+    animationDuration: 0,
     xAxisThickness: 0,
     yAxisThickness: 0,
     yAxisLabelWidth: 0,
-    yAxisExtraHeight: 0,
+    yAxisExtraHeight: TOP_MARGIN,
     initialSpacing: 0,
     endSpacing: 0,
   };
@@ -36,7 +40,7 @@ function SeriesLine({ series, data, layout }: ChartLayerProps & { series: LineSe
   if (!axis || vertices.length < 2) return null;
 
   return (
-    <View style={[styles.plot, { left: plotLeft, top: linePanel.top - LINE_CHART_TOP_INSET }]}>
+    <View style={[styles.plot, { left: plotLeft, top: linePanel.top - LINE_TOP_MARGIN }]}>
       <LineChart
         {...getPlotProps(layout, linePanel.height)}
         data={vertices.map(({ x, y }) => ({
@@ -67,7 +71,7 @@ function SeriesBars({ series, data, layout }: ChartLayerProps & { series: BarSer
   const bars = [{ left: plotLeft, width: 1, height: 0 }, ...listBarShapes(series, data.xAxis, layout)];
 
   return (
-    <View style={[styles.plot, { left: plotLeft, top: barPanel.top }]}>
+    <View style={[styles.plot, { left: plotLeft, top: barPanel.top - TOP_MARGIN }]}>
       <BarChart
         {...getPlotProps(layout, barPanel.height)}
         data={bars.map(({ left, width, height }, index) => ({

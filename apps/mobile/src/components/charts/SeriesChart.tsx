@@ -44,7 +44,7 @@ export function SeriesChart({
   hasLegend = true,
 }: SeriesChartProps): ReactNode {
   const { width, onLayout } = useLayoutSize();
-  const { gesture, selectedPixelX } = useChartSelection();
+  const { gesture, selectedPixelX, isDragging } = useChartSelection();
   const layout = useMemo(() => computeChartLayout(data, width, plotHeight), [data, width, plotHeight]);
   const readout = selectedPixelX === null ? null : createReadout(data, layout.getDataX(selectedPixelX));
 
@@ -56,6 +56,9 @@ export function SeriesChart({
           role="img"
           aria-label={summary}
           onLayout={onLayout}
+          // During a drag, the chart keeps the touch from the responders around it.
+          onStartShouldSetResponder={() => true}
+          onResponderTerminationRequest={() => !isDragging}
           style={{ height: layout.height }}
         >
           {width > 0 && (

@@ -98,7 +98,7 @@ function summarizeWeather(samples: readonly WeatherSample[], formatters: Formatt
     describeRange('Temperature', listValues('airTempC'), formatters.formatTemperature),
     describeRange('Humidity', listValues('relHumidityPct'), formatPercent),
     rainValues.length > 0 &&
-      `Rain ${formatters.formatRain(rainValues.reduce((sum, value) => sum + value))} in all.`,
+      `Total rain ${formatters.formatRain(rainValues.reduce((sum, value) => sum + value))}.`,
   ]);
 }
 

@@ -13,6 +13,7 @@ const SELECTION_TIMEOUT_MS = 5000;
 interface ChartSelection {
   gesture: ComposedGesture;
   selectedPixelX: number | null;
+  isDragging: boolean;
 }
 
 /**
@@ -47,5 +48,5 @@ export function useChartSelection(): ChartSelection {
     return () => clearTimeout(timeoutId);
   }, [selectedPixelX, isDragging]);
 
-  return { gesture: useCompetingGestures(dragGesture, tapGesture), selectedPixelX };
+  return { gesture: useCompetingGestures(dragGesture, tapGesture), selectedPixelX, isDragging };
 }

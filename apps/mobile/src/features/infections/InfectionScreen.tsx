@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppButton } from '../../components/AppButton';
 import { AppText } from '../../components/AppText';
@@ -7,16 +7,19 @@ import { AskButton } from '../../components/AskButton';
 import { Badge } from '../../components/Badge';
 import { Card } from '../../components/Card';
 import { DetailRow } from '../../components/DetailRow';
+import { Notice } from '../../components/Notice';
 import { QueryFallback } from '../../components/QueryFallback';
 import { Screen } from '../../components/Screen';
 import { ScrollContent } from '../../components/ScrollContent';
 import { Sprite } from '../../components/Sprite';
 import { SPACING } from '../../constants/spacing';
+import { formatAge } from '../../formatting/dates';
 import { getDiseaseLabel } from '../../formatting/diseases';
 import { joinDetails, joinSentences } from '../../formatting/text';
 import { useWordingContext } from '../../formatting/useWordingContext';
 import type { ScreenProps } from '../../navigation/routes';
 import { useRecord } from '../../storage/useRecord';
+import { isOutdated } from '../risk/displayLevel';
 import { UnsentEntryNotice } from '../risk/UnsentEntryNotice';
 import { useLogActions } from '../risk/useLogActions';
 import { describeReEntryInterval } from '../risk/wording/adviceBody';
@@ -35,6 +38,7 @@ import {
 import { listInfectionSteps } from './wording/infectionSteps';
 
 const TITLE = 'Infection';
+const MIN_LARGE_SPRITE_WIDTH = 360;
 
 function InfectionHeading({
   event,
@@ -43,10 +47,11 @@ function InfectionHeading({
   event: InfectionEventRecord;
   status: InfectionStatus;
 }): ReactNode {
+  const { width } = useWindowDimensions();
   const { data: unit } = useRecord('unit', event.unitId);
   return (
     <View style={styles.heading}>
-      <Sprite name={status.sprite} size={96} />
+      <Sprite name={status.sprite} size={width < MIN_LARGE_SPRITE_WIDTH ? 72 : 96} />
       <View style={styles.headingText}>
         <AppText role="heading" variant="header" color={status.tone}>
           {status.title}
@@ -79,6 +84,13 @@ function InfectionDetails({ event }: { event: InfectionEventRecord }): ReactNode
       <ScrollContent pullToRefresh={pullToRefresh}>
         <OfflineBanner />
         <UnsentEntryNotice unitId={event.unitId} />
+        {snapshot && !event.outcome && isOutdated(snapshot, context.now) && (
+          <Notice
+            tone="unknown"
+            title={`Last updated ${formatAge(snapshot.computedAt, context.now)}`}
+            message="The infection may have moved on since then."
+          />
+        )}
         <InfectionHeading event={event} status={status} />
         <InfectionStepsCard steps={listInfectionSteps(event, context)} tone={status.tone} />
         <Card title="What to do">

@@ -6,6 +6,7 @@ import { Card } from '../../components/Card';
 import { LEVEL_LABELS, LevelBadge } from '../../components/LevelBadge';
 import { SPACING } from '../../constants/spacing';
 import { getDiseaseLabel, getDiseaseName } from '../../formatting/diseases';
+import { isSprayAdvised } from './adviceStyles';
 import { getDisplayLevel, getLevelTone, isOutdated } from './displayLevel';
 import { MAX_SCORE } from './levelRanges';
 import { RiskGauge } from './RiskGauge';
@@ -58,6 +59,11 @@ export function RiskNowCard({
       </View>
       {!enoughData && driverDetails.length > 0 && (
         <AppText variant="caption">Some recent weather is missing, so the real score may be higher.</AppText>
+      )}
+      {level === 'low' && isSprayAdvised(snapshot.advice) && snapshot.advice.diseases.includes(disease) && (
+        <AppText variant="caption">
+          The score only describes the weather so far and can rise too late. Follow the advice above.
+        </AppText>
       )}
       {!monitored && (
         <AppText variant="caption">

@@ -32,7 +32,7 @@ function describeWarningStep(event: InfectionEvent, context: WordingContext): St
     const { detail } = describeInfectionStatus(event, context);
     return { title: timeLabel ? 'Warned' : 'Forecast', detail, timeLabel: timeLabel ?? 'Now' };
   }
-  return timeLabel ? { title: 'Warned', detail: 'Wet weather was on its way', timeLabel } : null;
+  return timeLabel ? { title: 'Warned', detail: 'An infection looked likely', timeLabel } : null;
 }
 
 function describeWetnessStep(event: InfectionEvent, context: WordingContext): StepText {
@@ -47,7 +47,7 @@ function describeWetnessStep(event: InfectionEvent, context: WordingContext): St
     };
   }
   if (event.stage === 'in_progress' && !event.outcome) {
-    return { ...describeInfectionStatus(event, context), timeLabel: 'Now' };
+    return { ...describeInfectionStatus(event, context), title: 'Under way', timeLabel: 'Now' };
   }
   const title = event.stage === 'forecast' ? 'Infection' : 'Infected';
   return { title, detail, timeLabel: formatters.formatDayTime(event.infectedAt, now) };
