@@ -77,10 +77,11 @@ export function LogEntryDetail(props: LogEntryDetailProps): ReactNode {
   const entityLabel = capitalizeFirstLetter(entity);
 
   async function deleteRecords(): Promise<void> {
+    // Leaving first keeps this screen from showing its deleted state during the transition.
+    navigation.goBack();
     for (const recordId of deletion.recordIds) {
       await deleteRecord(entity, recordId);
     }
-    navigation.goBack();
     showSnackbar(`${entityLabel} deleted`);
   }
 

@@ -43,7 +43,7 @@ async function readFormData<Entity extends LogEntity>(
   const snapshots = await listRecords(database, 'riskSnapshot', { farmId });
   const snapshotsByUnitId = new Map(snapshots.map((snapshot) => [snapshot.unitId, snapshot]));
   return {
-    units,
+    units: units.sort((first, second) => first.name.localeCompare(second.name)),
     entry,
     defaultUnitId: units.find((unit) => unit.id === unitId || units.length === 1)?.id,
     currentBbchStages: Object.fromEntries(

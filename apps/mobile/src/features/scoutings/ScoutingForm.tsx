@@ -24,11 +24,7 @@ import {
   type ValidScoutingValues,
 } from './scoutingFormSchema';
 import { ScoutingGuideCard } from './ScoutingGuideCard';
-
-const SYMPTOM_OPTIONS = [
-  { value: true, label: 'Yes' },
-  { value: false, label: 'No' },
-];
+import { SymptomsField } from './SymptomsField';
 
 interface ScoutingFormProps extends LogEntryFormData<'scouting'> {
   title: string;
@@ -81,7 +77,7 @@ export function ScoutingForm(props: ScoutingFormProps): ReactNode {
       </FieldRow>
       <ChoiceField control={control} name="disease" label="Disease" options={DISEASE_OPTIONS} />
       <ScoutingGuideCard disease={disease} />
-      <ChoiceField control={control} name="symptoms" label="Symptoms observed" options={SYMPTOM_OPTIONS} />
+      <SymptomsField control={control} />
       {symptoms !== false && (
         <FieldRow>
           <NumberField

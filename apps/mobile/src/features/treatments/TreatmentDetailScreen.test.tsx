@@ -33,7 +33,7 @@ it('shows the limit that ended the effective protection', async () => {
     records: { riskSnapshot: [buildRiskSnapshot({ protectionWindows })] },
   });
 
-  expect(await screen.findByText('Against downy mildew, cut short by rain.')).toBeOnTheScreen();
+  expect(await screen.findByText('Against downy mildew, limited by rain.')).toBeOnTheScreen();
 });
 
 it('shows a running re-entry interval', async () => {

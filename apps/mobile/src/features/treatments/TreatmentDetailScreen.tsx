@@ -1,6 +1,7 @@
 import { type ReactNode, useState } from 'react';
 
 import type { Treatment } from '../../api/types';
+import { AppButton } from '../../components/AppButton';
 import { Card } from '../../components/Card';
 import { DetailRow } from '../../components/DetailRow';
 import { QueryFallback } from '../../components/QueryFallback';
@@ -15,6 +16,8 @@ import { useRecord } from '../../storage/useRecord';
 import { GrowthStageRow } from '../log/GrowthStageRow';
 import { LogEntryDetail } from '../log/LogEntryDetail';
 import { useFarmPermissions } from '../members/useFarmPermissions';
+import { useShareSprayRegister } from '../reports/useShareSprayRegister';
+import { useErrorSnackbar } from '../sync/useErrorSnackbar';
 import { getEarliestHarvestDate } from './labelIntervals';
 import { computeProductAmount } from './productTotals';
 import { SiblingTreatmentsCard } from './SiblingTreatmentsCard';
@@ -68,6 +71,8 @@ export function TreatmentDetailScreen({ route, navigation }: ScreenProps<'Treatm
   const treatment = query.data ?? null;
   const siblings = useSiblingTreatments(treatment);
   const { canEditTreatment } = useFarmPermissions(treatment?.farmId);
+  const shareSprayRegister = useShareSprayRegister();
+  const showError = useErrorSnackbar();
   const [deletesSiblings, setDeletesSiblings] = useState(false);
 
   if (!treatment) {
@@ -90,6 +95,12 @@ export function TreatmentDetailScreen({ route, navigation }: ScreenProps<'Treatm
           onChange={setDeletesSiblings}
         />
       )}
+      <AppButton
+        variant="secondary"
+        isCompact
+        label="Export spray register first"
+        onPress={() => shareSprayRegister({ farmId }).catch(showError)}
+      />
     </>
   );
 

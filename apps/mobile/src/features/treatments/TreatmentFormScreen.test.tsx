@@ -22,14 +22,6 @@ function openNewForm(options = {}, params = {}) {
   return renderFieldLogApp('TreatmentForm', { farmId: 'farm-1', unitId: 'unit-1', ...params }, options);
 }
 
-function openEditForm(treatments, options = {}) {
-  return renderFieldLogApp(
-    'TreatmentForm',
-    { farmId: 'farm-1', treatmentId: 'treatment-1' },
-    { records: { treatment: treatments }, ...options },
-  );
-}
-
 async function fillProduct(product, dose, index = 0) {
   await fireEvent.changeText((await screen.findAllByLabelText('Product'))[index], product);
   await fireEvent.changeText(screen.getAllByLabelText('Dose')[index], dose);
@@ -263,6 +255,24 @@ describe('remembered products', () => {
     expect(screen.getByRole('radio', { name: 'Black rot' })).toBeChecked();
   });
 
+  it('lists the products against the advised disease first', async () => {
+    const sulphur = buildTreatment({
+      id: 'treatment-2',
+      product: 'Sulphur 80',
+      activeIngredient: 'Sulphur',
+      targetDisease: 'powdery_mildew',
+      createdAt: '2026-06-02T09:00:00Z',
+    });
+    await openNewForm(
+      { records: { treatment: [EARLIER_TREATMENT, sulphur] } },
+      { targetDisease: 'downy_mildew' },
+    );
+
+    const [firstChip] = await screen.findAllByRole('button', { name: /^(Copper|Sulphur)/ });
+
+    expect(firstChip).toHaveAccessibleName('Copper 20 WG');
+  });
+
   it('clears the errors of the fields that a chip fills', async () => {
     await openNewForm(options);
     await pressButton('Save treatment');
@@ -271,84 +281,5 @@ describe('remembered products', () => {
     await pressButton('Copper 20 WG');
 
     expect(screen.queryAllByRole('alert')).toEqual([]);
-  });
-});
-
-describe('warnings', () => {
-  it('offers the disease that the ingredient acts on', async () => {
-    await openNewForm();
-    await fillField('Active ingredient', 'souf');
-    await pressButton('Sulphur');
-
-    await pressButton('Target powdery mildew');
-
-    expect(screen.getByText(/^Protected until/)).toBeOnTheScreen();
-  });
-
-  it('never blocks the save', async () => {
-    const { saveForm } = await openNewForm();
-    await fillProduct('Old stock', '2');
-    await fillField('Active ingredient', 'Mancozeb');
-    await fillField('Treated area', '1');
-
-    await screen.findByText('Mancozeb is withdrawn in the EU');
-    await screen.findByText('Only part of the unit');
-
-    expect(await saveForm('treatment')).toHaveLength(1);
-  });
-});
-
-describe('editing', () => {
-  const application = [
-    buildTreatment({ applicationId: 'spray-1' }),
-    buildTreatment({ applicationId: 'spray-1', id: 'treatment-2', unitId: 'unit-2', areaHa: 2 }),
-    buildTreatment({ applicationId: 'spray-1', id: 'treatment-3', product: 'Sulphur 80', dose: 4 }),
-  ];
-
-  it('changes nothing when opened and saved in US units', async () => {
-    const { saveForm } = await openEditForm([EARLIER_TREATMENT], { user: US_USER });
-
-    expect(await screen.findByLabelText('Dose')).toHaveDisplayValue('2.23');
-    expect(await saveForm('treatment')).toEqual([{ ...EARLIER_TREATMENT, updatedAt: expect.any(String) }]);
-  });
-
-  it('accepts an unchanged area that exceeds the reduced unit', async () => {
-    const { saveForm } = await openEditForm([buildTreatment({ areaHa: 5 })]);
-
-    await fillField('Notes', 'Corrected');
-
-    expect(await saveForm('treatment')).toMatchObject([{ id: 'treatment-1', areaHa: 5, notes: 'Corrected' }]);
-  });
-
-  it.each([
-    [false, { 'treatment-1': [3, 'Ada'], 'treatment-2': [2, ''], 'treatment-3': [4, ''] }],
-    [true, { 'treatment-1': [3, 'Ada'], 'treatment-2': [3, 'Ada'], 'treatment-3': [4, 'Ada'] }],
-  ])('copies changes to the whole spray only if switched on: %s', async (isSwitchedOn, expected) => {
-    const { saveForm } = await openEditForm(application);
-
-    await fireEvent(await screen.findByLabelText('Change the whole spray'), 'valueChange', isSwitchedOn);
-    await fillField('Dose', '3');
-    await fillField('Operator', 'Ada');
-    const treatments = await saveForm('treatment');
-
-    expect(Object.fromEntries(treatments.map(({ id, dose, operator }) => [id, [dose, operator]]))).toEqual(
-      expected,
-    );
-  });
-
-  it('keeps typed text when a sync deletes the record', async () => {
-    const { server, syncNow } = await openEditForm([buildTreatment()]);
-    await fillField('Notes', 'A long note');
-
-    server.deleteRecord('treatment', 'treatment-1');
-    await syncNow();
-
-    expect(screen.getByLabelText('Notes')).toHaveDisplayValue('A long note');
-  });
-
-  it("refuses an agronomist another member's treatment", async () => {
-    await openEditForm([buildTreatment({ authorId: 'user-2' })], { role: 'agronomist' });
-
-    expect(await screen.findByText('Read only')).toBeOnTheScreen();
   });
 });

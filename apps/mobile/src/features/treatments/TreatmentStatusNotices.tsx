@@ -14,8 +14,8 @@ type ProtectionWindow = Schemas['ProtectionWindow'];
 
 const LIMIT_DESCRIPTIONS: Record<Exclude<ProtectionWindow['limit'], 'area'>, string> = {
   time: 'for its full protection days',
-  rain: 'cut short by rain',
-  growth: 'cut short by new growth',
+  rain: 'limited by rain',
+  growth: 'limited by new growth',
 };
 
 function ProtectionNotice({

@@ -18,8 +18,8 @@ function summarizeLabelDetails(product: ProductValues): string {
   const summary = joinDetails([
     product.authorisationNumber && `No. ${product.authorisationNumber}`,
     product.copperContentPct && `${product.copperContentPct}% copper`,
-    product.reEntryHours && `Re-entry ${product.reEntryHours} h`,
-    product.preHarvestDays && `Pre-harvest ${product.preHarvestDays} d`,
+    product.reEntryHours && `Re-entry ${product.reEntryHours}\u00a0h`,
+    product.preHarvestDays && `Harvest after ${product.preHarvestDays}\u00a0d`,
   ]);
   return summary || 'Optional. Remembered for this product.';
 }

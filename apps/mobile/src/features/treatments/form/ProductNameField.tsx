@@ -4,7 +4,8 @@ import { Keyboard } from 'react-native';
 
 import type { Treatment } from '../../../api/types';
 import { TextField } from '../../../components/forms/TextField';
-import { isActiveAgainst, matchIngredients } from '../ingredients';
+import type { DiseaseTarget } from '../../../formatting/diseases';
+import { isProtectiveAgainst, matchIngredients } from '../ingredients';
 import { getProductKey } from '../productTotals';
 import { useRecentProducts } from '../treatmentQueries';
 import { useIngredientCatalogue } from '../useIngredientCatalogue';
@@ -34,15 +35,20 @@ export function ProductNameField({ form, context, index }: ProductSectionProps):
     return recentProducts.find(({ product }) => getProductKey(product) === getProductKey(name));
   }
 
+  /** Keeps the advised disease as the target if the product's recognised ingredients act on it. */
+  function selectTarget({ activeIngredient, targetDisease }: Treatment): DiseaseTarget {
+    const isRecognised = catalogue !== null && matchIngredients(catalogue, activeIngredient).length > 0;
+    if (!isRecognised || !requestedDisease) return targetDisease;
+    const retargetedProduct = { activeIngredient, targetDisease: requestedDisease };
+    return isProtectiveAgainst(catalogue, retargetedProduct, requestedDisease)
+      ? requestedDisease
+      : targetDisease;
+  }
+
   function getRememberedValues(name: string): ProductValues {
     const recentProduct = findRecentProduct(name);
     if (!recentProduct) return createBlankProductValues(requestedDisease);
-    const values = createProductValues(recentProduct, formatters);
-    if (!catalogue || !requestedDisease || requestedDisease === 'other') return values;
-    const isActive = matchIngredients(catalogue, values.activeIngredient).some((ingredient) =>
-      isActiveAgainst(ingredient, requestedDisease, requestedDisease),
-    );
-    return isActive ? { ...values, targetDisease: requestedDisease } : values;
+    return { ...createProductValues(recentProduct, formatters), targetDisease: selectTarget(recentProduct) };
   }
 
   function prefillProduct(name: string, keptValues: Partial<ProductValues> = {}): void {
@@ -65,7 +71,8 @@ export function ProductNameField({ form, context, index }: ProductSectionProps):
   }
 
   const selectedProduct = findRecentProduct(productName);
-  const suggestions = recentProducts
+  const advisedProducts = recentProducts.filter((product) => selectTarget(product) === requestedDisease);
+  const suggestions = [...new Set([...advisedProducts, ...recentProducts])]
     .map(({ product }) => product)
     .filter((product) => selectedProduct || getProductKey(product).includes(getProductKey(productName)))
     .slice(0, MAX_CHIP_COUNT);

@@ -21,26 +21,17 @@ import { useFarmPermissions } from '../../members/useFarmPermissions';
 import { SwitchRow } from '../SwitchRow';
 import { useSiblingTreatments } from '../treatmentQueries';
 import { buildTreatmentRecords } from './buildTreatmentRecords';
-import {
-  createTreatmentSchema,
-  type TreatmentSectionProps,
-  type ValidTreatmentValues,
-} from './createTreatmentSchema';
+import { createTreatmentSchema, type ValidTreatmentValues } from './createTreatmentSchema';
 import { TankMixFields } from './TankMixFields';
 import { createTreatmentFormValues, type TreatmentFormValues } from './treatmentFormValues';
 import { useDatedGrowthStages } from './useDatedGrowthStages';
 import { useTreatmentWarnings } from './useTreatmentWarnings';
+import { WarningSummary } from './WarningSummary';
 
 interface TreatmentFormProps extends LogEntryFormData<'treatment'> {
   title: string;
   farmId: string;
   requestedDisease: DiseaseTarget | undefined;
-}
-
-function TreatmentWarnings(sectionProps: TreatmentSectionProps): ReactNode {
-  return useTreatmentWarnings(sectionProps).map((warning) => (
-    <Notice key={warning.title} tone="medium" {...warning} />
-  ));
 }
 
 export function TreatmentForm(props: TreatmentFormProps): ReactNode {
@@ -74,6 +65,7 @@ export function TreatmentForm(props: TreatmentFormProps): ReactNode {
   const { control } = form;
   const unitIds = useWatch({ control, name: 'unitIds' });
   const sectionProps = { form, context };
+  const { targetWarnings, unitWarnings } = useTreatmentWarnings(sectionProps);
   useDatedGrowthStages(sectionProps, currentBbchStages);
 
   function saveTreatments(values: ValidTreatmentValues): Promise<void> {
@@ -82,7 +74,13 @@ export function TreatmentForm(props: TreatmentFormProps): ReactNode {
   }
 
   return (
-    <FormScreen title={title} form={form} submitLabel="Save treatment" onSubmit={saveTreatments}>
+    <FormScreen
+      title={title}
+      form={form}
+      submitLabel="Save treatment"
+      onSubmit={saveTreatments}
+      footerNote={<WarningSummary warnings={[...targetWarnings, ...unitWarnings]} />}
+    >
       {siblings.length > 0 && (
         <Controller
           control={control}
@@ -104,7 +102,9 @@ export function TreatmentForm(props: TreatmentFormProps): ReactNode {
         <EntryDateField control={control} name="appliedAt" label="Date and time" mode="datetime" />
       </FieldRow>
       <TankMixFields {...sectionProps} />
-      <TreatmentWarnings {...sectionProps} />
+      {unitWarnings.map((warning) => (
+        <Notice key={warning.title} tone="medium" {...warning} />
+      ))}
       <TextField control={control} name="operator" label="Operator" autoCapitalize="words" />
       {unitIds.length === 1 && (
         <GrowthStageField

@@ -2,13 +2,8 @@ import { isAfter } from 'date-fns';
 
 import type { Treatment } from '../../../api/types';
 import type { Formatters } from '../../../formatting/createFormatters';
-import {
-  type Disease,
-  type DiseaseTarget,
-  formatDiseaseList,
-  getDiseaseName,
-} from '../../../formatting/diseases';
-import { formatList, joinDetails } from '../../../formatting/text';
+import { type Disease, type DiseaseTarget, formatDiseaseList } from '../../../formatting/diseases';
+import { joinDetails } from '../../../formatting/text';
 import {
   type ActiveIngredient,
   type IngredientCatalogue,
@@ -18,6 +13,7 @@ import {
 } from '../ingredients';
 import { getProtectionEnd } from '../labelIntervals';
 import { computeProductAmount } from '../productTotals';
+import { findTargetWarning } from '../warnings/findTargetWarning';
 
 type PreviewedTreatment = Pick<
   Treatment,
@@ -59,15 +55,8 @@ export function describeProtection(
   const amount = computeProductAmount(treatment);
   const amountText = amount > 0 && `${formatters.formatAmount(amount, treatment.doseUnit)} of product in all`;
 
-  if (target !== 'other' && !diseases.includes(target)) {
-    const subject = `${formatList(ingredients.map(({ name }) => name))} ${ingredients.length > 1 ? 'do' : 'does'}`;
-    return {
-      tone: 'medium',
-      title: `No protection against ${getDiseaseName(target)}`,
-      message: `${subject} not act on it${diseases.length > 0 ? `, only on ${formatDiseaseList(diseases)}` : ''}.`,
-      suggestedTarget: diseases[0],
-    };
-  }
+  const targetWarning = catalogue && findTargetWarning(catalogue, treatment);
+  if (targetWarning) return { ...targetWarning, tone: 'medium', suggestedTarget: diseases[0] };
   if (diseases.length === 0 || treatment.protectionDays === 0) {
     return {
       tone: 'unknown',

@@ -1,60 +1,77 @@
-import { useDeferredValue, useMemo } from 'react';
-import { useWatch } from 'react-hook-form';
+import { useEffect, useMemo, useState } from 'react';
 
 import { parseDecimal } from '../../../formatting/numbers';
 import { useUnitTreatments } from '../treatmentQueries';
 import { useIngredientCatalogue } from '../useIngredientCatalogue';
+import { findTargetWarning } from '../warnings/findTargetWarning';
 import { findTreatmentWarnings } from '../warnings/findTreatmentWarnings';
 import type { TreatmentWarning } from '../warnings/WarningContext';
 import { preHarvestDaysSchema, type TreatmentSectionProps } from './createTreatmentSchema';
-import { listSelectedUnits, parseDose, parseTreatedArea } from './treatmentFormValues';
+import {
+  listSelectedUnits,
+  parseDose,
+  parseTreatedArea,
+  type TreatmentFormValues,
+} from './treatmentFormValues';
 
-export function useTreatmentWarnings({
-  form: { control },
-  context,
-}: TreatmentSectionProps): TreatmentWarning[] {
+/** Keeps half-typed numbers from raising warnings, and the units' history from being read per keystroke. */
+const DEBOUNCE_DELAY_MS = 300;
+
+interface FormWarnings {
+  targetWarnings: TreatmentWarning[];
+  unitWarnings: TreatmentWarning[];
+}
+
+function useDebouncedValues({ getValues, subscribe }: TreatmentSectionProps['form']): TreatmentFormValues {
+  const [values, setValues] = useState(() => getValues());
+
+  useEffect(() => {
+    let timeoutId: ReturnType<typeof setTimeout> | undefined;
+    const unsubscribe = subscribe({
+      name: ['unitIds', 'appliedAt', 'products', 'areas', 'bbchStages'],
+      formState: { values: true },
+      callback: () => {
+        clearTimeout(timeoutId);
+        timeoutId = setTimeout(() => setValues({ ...getValues() }), DEBOUNCE_DELAY_MS);
+      },
+    });
+    return () => {
+      clearTimeout(timeoutId);
+      unsubscribe();
+    };
+  }, [getValues, subscribe]);
+
+  return values;
+}
+
+export function useTreatmentWarnings({ form, context }: TreatmentSectionProps): FormWarnings {
   const catalogue = useIngredientCatalogue();
-  const unitIds = useWatch({ control, name: 'unitIds' });
-  const treatments = useUnitTreatments(unitIds);
-  // Deferred, because the checks read every treatment of the selected units on each keystroke.
-  const values = useDeferredValue(
-    useWatch({ control, name: ['appliedAt', 'products', 'areas', 'bbchStages'] }),
-  );
-
-  const unitHistories = useMemo(
-    () =>
-      listSelectedUnits(context, unitIds).map((unit) => ({
-        unit,
-        history: treatments.filter(({ id, unitId }) => unitId === unit.id && id !== context.treatment?.id),
-      })),
-    [context, unitIds, treatments],
-  );
+  const values = useDebouncedValues(form);
+  const treatments = useUnitTreatments(values.unitIds);
 
   return useMemo(() => {
-    if (!catalogue) return [];
+    if (!catalogue) return { targetWarnings: [], unitWarnings: [] };
     const { formatters } = context;
-    const [appliedDate, products, areas, bbchStages] = values;
-    const appliedAt = appliedDate.toISOString();
-    return findTreatmentWarnings(
-      unitHistories.map(({ unit, history }) => {
-        const drafts = products.map((product) => ({
-          ...product,
-          appliedAt,
-          areaHa: parseTreatedArea(context, areas, unit),
-          dose: parseDose(product, formatters),
-          copperContentPct: parseDecimal(product.copperContentPct),
-          preHarvestDays: preHarvestDaysSchema.safeParse(product.preHarvestDays).data ?? null,
-        }));
-        return {
-          unit,
-          history,
-          drafts,
-          appliedAt,
-          bbchStage: bbchStages[unit.id] ?? null,
-          catalogue,
-          formatters,
-        };
-      }),
-    );
-  }, [catalogue, context, unitHistories, values]);
+    const appliedAt = values.appliedAt.toISOString();
+    const unitContexts = listSelectedUnits(context, values.unitIds).map((unit) => ({
+      unit,
+      appliedAt,
+      catalogue,
+      formatters,
+      bbchStage: values.bbchStages[unit.id] ?? null,
+      history: treatments.filter(({ id, unitId }) => unitId === unit.id && id !== context.treatment?.id),
+      drafts: values.products.map((product) => ({
+        ...product,
+        appliedAt,
+        areaHa: parseTreatedArea(context, values.areas, unit),
+        dose: parseDose(product, formatters),
+        copperContentPct: parseDecimal(product.copperContentPct),
+        preHarvestDays: preHarvestDaysSchema.safeParse(product.preHarvestDays).data ?? null,
+      })),
+    }));
+    return {
+      targetWarnings: values.products.flatMap((product) => findTargetWarning(catalogue, product) ?? []),
+      unitWarnings: findTreatmentWarnings(unitContexts),
+    };
+  }, [catalogue, context, treatments, values]);
 }
