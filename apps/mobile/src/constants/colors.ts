@@ -14,8 +14,6 @@ export const COLORS = {
   placeholder: '#6B7763',
   danger: '#B3261E',
   disabled: '#E1E8D7',
-  ripple: 'rgba(31, 93, 1, 0.12)',
-  rippleOnPrimary: 'rgba(255, 255, 255, 0.24)',
   backdrop: 'rgba(23, 31, 20, 0.48)',
   glassTop: 'rgba(255, 255, 255, 0.96)',
   glassBottom: 'rgba(226, 241, 218, 0.82)',

@@ -90,7 +90,7 @@ export function InfoTab({ unit }: { unit: VineyardUnit }): ReactNode {
         <DeletionDialog
           scope={scope}
           name={unit.name}
-          onDeleted={() => navigation.pop()}
+          onDeleted={() => navigation.popTo('FarmHome', { farmId: unit.farmId })}
           onDismiss={() => setIsConfirmingDeletion(false)}
         />
       )}
