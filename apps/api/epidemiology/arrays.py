@@ -79,6 +79,14 @@ def extend_runs(mask: BoolArray, continues: BoolArray) -> BoolArray:
     return is_extended
 
 
+def mark_preceding(mask: BoolArray, element_count: int) -> BoolArray:
+    """Return whether any of the `element_count` elements after each index is True."""
+    precedes = np.zeros_like(mask)
+    for lead in range(1, element_count + 1):
+        precedes[:-lead] |= mask[lead:]
+    return precedes
+
+
 class CumulativeSeries:
     """The running total of non-negative hourly amounts, such as rain or incubation progress.
 

@@ -5,7 +5,7 @@ from datetime import datetime, timedelta
 
 import numpy as np
 
-from epidemiology.arrays import find_runs, round_known
+from epidemiology.arrays import find_runs, mark_preceding, round_known
 from epidemiology.microclimate.season_weather import SeasonWeather
 from epidemiology.results.advice import SprayHourCondition, SprayHourStrip, SprayWindow
 
@@ -73,14 +73,11 @@ def _classify_hours(weather: SeasonWeather, first_index: int) -> list[SprayHourC
     """Return the first cause that excludes each hour. Unknown wind excludes none."""
     temp_c, rain_mm = weather.hourly.air_temp_c[first_index:], weather.rain_mm[first_index:]
     is_raining = rain_mm > 0
-    is_rain_soon = np.zeros_like(is_raining)
-    for lead_hours in range(1, DRYING_HOURS + 1):
-        is_rain_soon[:-lead_hours] |= is_raining[lead_hours:]
     exclusions = {
         SprayHourCondition.UNKNOWN: np.isnan(temp_c) | np.isnan(rain_mm),
         SprayHourCondition.RAIN: is_raining,
         SprayHourCondition.DARK: ~weather.is_daylight[first_index:],
-        SprayHourCondition.RAIN_SOON: is_rain_soon,
+        SprayHourCondition.RAIN_SOON: mark_preceding(is_raining, DRYING_HOURS),
         SprayHourCondition.WINDY: weather.hourly.wind_speed_kmh[first_index:] > MAX_WIND_SPEED_KMH,
         SprayHourCondition.HOT: temp_c > MAX_SPRAY_TEMP_C,
     }

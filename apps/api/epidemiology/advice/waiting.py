@@ -15,6 +15,8 @@ from epidemiology.advice.reasons import (
 )
 from epidemiology.advice.scouting import SCOUTING_INTERVAL
 from epidemiology.advice.situation import UnitSituation, sort_diseases
+from epidemiology.diseases import Disease
+from epidemiology.microclimate.season_weather import SeasonWeather
 from epidemiology.results.advice import AdviceReason, AdviceReasonCode, AdviceState, SprayAdvice
 from epidemiology.results.infection import InfectionStage
 from epidemiology.results.protection import ProtectionState
@@ -68,9 +70,10 @@ def advise_protected(situation: UnitSituation, exposures: Sequence[Exposure]) ->
 
 def advise_monitoring(situation: UnitSituation, exposures: Sequence[Exposure]) -> SprayAdvice | None:
     """Name what may yet matter, the actionable and soonest first, and when to look again."""
-    concerns = sorted(
-        _find_concerns(situation, exposures), key=lambda entry: (not entry.is_actionable, entry.look_again_at)
-    )
+    concerns = list(_find_concerns(situation, exposures))
+    explained_diseases = sort_diseases(concern.reason.disease for concern in concerns)
+    concerns += _find_high_scores(situation, explained_diseases)
+    concerns.sort(key=lambda concern: (not concern.is_actionable, concern.look_again_at))
     if not concerns:
         return None
     reasons = [concern.reason for concern in concerns]
@@ -99,7 +102,7 @@ def advise_no_action(situation: UnitSituation) -> SprayAdvice:
 
 def _find_concerns(situation: UnitSituation, exposures: Sequence[Exposure]) -> Iterator[Concern]:
     weather = situation.weather
-    review_at = weather.hourly.get_time(weather.now_index + 1) + FORECAST_REVIEW_INTERVAL
+    review_at = _get_review_time(weather)
     for exposure in exposures:
         yield Concern(exposure.reason, min(exposure.advised_from, review_at), is_actionable=True)
 
@@ -127,8 +130,15 @@ def _find_concerns(situation: UnitSituation, exposures: Sequence[Exposure]) -> I
         reason = describe_event(AdviceReasonCode.INFECTION_MINOR, event)
         yield Concern(reason, min(event.ended_at, review_at), is_actionable=False)
 
+
+def _find_high_scores(situation: UnitSituation, excluded_diseases: Sequence[Disease]) -> Iterator[Concern]:
+    """Keep a High score from standing beside the advice that there is nothing to watch."""
     for disease, entry in situation.diseases.items():
-        score = entry.scores.hourly_scores.item(weather.now_index)
-        if score >= entry.model.high_from_score:
+        score = entry.scores.hourly_scores.item(situation.weather.now_index)
+        if score >= entry.model.high_from_score and disease not in excluded_diseases:
             reason = AdviceReason(code=AdviceReasonCode.SCORE_ELEVATED, disease=disease, score=score)
-            yield Concern(reason, review_at, is_actionable=False)
+            yield Concern(reason, _get_review_time(situation.weather), is_actionable=False)
+
+
+def _get_review_time(weather: SeasonWeather) -> datetime:
+    return weather.hourly.get_time(weather.now_index + 1) + FORECAST_REVIEW_INTERVAL

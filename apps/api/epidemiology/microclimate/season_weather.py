@@ -12,6 +12,7 @@ from epidemiology.arrays import (
     FloatArray,
     compute_trailing_sums,
     extend_runs,
+    mark_preceding,
     replace_unknown,
 )
 from epidemiology.hourly_weather import HOURS_PER_DAY, HourlyWeather, HourSource
@@ -32,6 +33,7 @@ WET_HUMIDITY_PCT = 90.0  # Sentelhas et al. 2008.
 # Without a sensor, leaves that rain has wetted stay wet while the humidity holds at this level,
 # the moisture threshold of Caffi et al. 2013. Design choice.
 SLOW_DRYING_HUMIDITY_PCT = 80.0
+PERIOD_SEPARATION_HOURS = 2  # The shortest dry gap that ends a wet period.
 WET_SENSOR_MINUTES = 30.0
 RAINY_HOUR_MM = 0.2  # One tip of a common gauge.
 
@@ -113,10 +115,15 @@ class SeasonWeather:
 
     @cached_property
     def is_wetness_estimated(self) -> BoolArray:
-        """Hours without rain or a sensor that count as wet by their humidity."""
-        is_drying_slowly = self.calibrated_humidity_pct >= SLOW_DRYING_HUMIDITY_PCT
-        is_wet_from_rain = extend_runs(self.is_rainy, is_drying_slowly)
-        return (self.is_humid | is_wet_from_rain) & ~self.is_rainy & np.isnan(self.hourly.leaf_wetness_min)
+        """Hours without rain or a sensor that count as wet by their humidity.
+
+        Slow drying lengthens a wet period but stops short of the next one. Joining the two on an
+        estimate would let a deposit that the first washes off appear to cover the second.
+        """
+        is_moist = self.calibrated_humidity_pct >= SLOW_DRYING_HUMIDITY_PCT
+        is_wet_soon = mark_preceding(self.is_rainy | self.is_humid, PERIOD_SEPARATION_HOURS)
+        is_drying = extend_runs(self.is_rainy, is_moist) & ~is_wet_soon
+        return (self.is_humid | is_drying) & ~self.is_rainy & np.isnan(self.hourly.leaf_wetness_min)
 
     @cached_property
     def daily_mean_temp_c(self) -> FloatArray:

@@ -49,6 +49,12 @@ def test_without_a_sensor_leaves_stay_wet_after_rain_while_the_air_is_moist():
     assert find_period_hours(scenario) == [[3, 9]]
 
 
+def test_estimated_slow_drying_does_not_join_two_rains():
+    scenario = Scenario().set_weather(0, 12, rel_humidity_pct=82).add_rain(0, 2).add_rain(10, 2)
+
+    assert find_period_hours(scenario) == [[0, 8], [10, 12]]
+
+
 @pytest.mark.parametrize("site", [SITE, SOUTHERN_SITE, Site(38.3, -122.3, "America/Los_Angeles")])
 @pytest.mark.parametrize("day", [date(2024, 3, 17), date(2024, 6, 25), date(2024, 12, 20)])
 def test_sunrise_is_within_two_minutes_of_the_exact_one(site, day):

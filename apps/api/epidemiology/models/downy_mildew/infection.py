@@ -1,14 +1,13 @@
 """Infection by downy mildew: wet degree-hours (Blaeser & Weltzien 1979) along three paths."""
 
 import math
-from bisect import bisect_left, bisect_right, insort
+from bisect import bisect_left, bisect_right
 from collections.abc import Mapping, Sequence
-from operator import attrgetter
 from typing import NamedTuple
 
 import numpy as np
 
-from epidemiology.arrays import SUM_TOLERANCE, BoolArray, CumulativeSeries, is_between
+from epidemiology.arrays import SUM_TOLERANCE, CumulativeSeries, is_between
 from epidemiology.microclimate.season_weather import SeasonWeather
 from epidemiology.microclimate.wet_periods import WetPeriods
 from epidemiology.models.candidates import (
@@ -59,44 +58,38 @@ class InfectionFinder:
         totals = self._degree_hours.totals
         degree_hours = totals[periods.end_offsets] - totals[periods.start_offsets]
         is_long_enough = degree_hours >= DEGREE_HOUR_SCALE.weak - SUM_TOLERANCE
+        now_offset = self._weather.now_offset
+        is_running = (periods.start_offsets < now_offset) & (periods.end_offsets >= int(now_offset))
         candidates = []
-        for period in describe_wet_periods(self._weather, periods, is_long_enough):
+        for period in describe_wet_periods(self._weather, periods, is_long_enough | is_running):
             if infection := self._find_infection(period.start_offset, period.end_offset):
                 routes = self._find_primary_routes(period, infection)
                 routes += self._find_secondary_routes(period, infection)
                 candidates.append(InfectionCandidate(period, routes))
-        if developing := self._find_unforecast_candidate(periods, ~is_long_enough):
-            insort(candidates, developing, key=attrgetter("period.start_offset"))
+            elif candidate := self._extend_running_period(period):
+                candidates.append(candidate)
         return candidates
 
-    def _find_unforecast_candidate(
-        self, periods: WetPeriods, is_too_short: BoolArray
-    ) -> InfectionCandidate | None:
+    def _extend_running_period(self, period: WetPeriod) -> InfectionCandidate | None:
         """Let splashed leaves that are wet now stay wet until they are infected.
 
         A forecast that missed a shower shows dry hours ahead, which would hide the infection until
         it is complete. The event is cancelled if the leaves do dry.
         """
-        now_offset = self._weather.now_offset
-        is_running = (periods.start_offsets < now_offset) & (periods.end_offsets >= int(now_offset))
-        for period in describe_wet_periods(self._weather, periods, is_running & is_too_short):
-            total = self._degree_hours.get_amount(period.start_offset, period.end_offset)
-            elapsed = self._degree_hours.get_amount(period.start_offset, now_offset)
-            progress = DEGREE_HOUR_SCALE.compute_progress(elapsed)
-            if period.rain_mm < SPLASH_RAIN_MM or progress < MIN_UNFORECAST_PROGRESS:
-                continue
-            wet_hours = math.ceil(period.wet_hours * DEGREE_HOUR_SCALE.weak / total)
-            extended = period._replace(
-                end_offset=period.end_offset + wet_hours - period.wet_hours,
-                wet_hours=wet_hours,
-                degree_hours=period.degree_hours * wet_hours / period.wet_hours,
-            )
-            if not self._weather.is_wet[period.end_offset : extended.end_offset + 1].any():
-                route = InfectionRoute(
-                    InfectionPath.RAIN_SPLASH, extended.end_offset, InfectionStrength.WEAK, progress
-                )
-                return InfectionCandidate(extended, [route])
-        return None
+        elapsed = self._degree_hours.get_amount(period.start_offset, self._weather.now_offset)
+        progress = DEGREE_HOUR_SCALE.compute_progress(elapsed)
+        if period.rain_mm < SPLASH_RAIN_MM or progress < MIN_UNFORECAST_PROGRESS:
+            return None
+        total = self._degree_hours.get_amount(period.start_offset, period.end_offset)
+        wet_hours = math.ceil(period.wet_hours * DEGREE_HOUR_SCALE.weak / total)
+        end_offset = period.end_offset + wet_hours - period.wet_hours
+        if self._weather.is_wet[period.end_offset : end_offset + 1].any():
+            return None  # It would overlap the next wet period.
+        degree_hours = period.degree_hours * wet_hours / period.wet_hours
+        return InfectionCandidate(
+            period._replace(end_offset=end_offset, wet_hours=wet_hours, degree_hours=degree_hours),
+            [InfectionRoute(InfectionPath.RAIN_SPLASH, end_offset, InfectionStrength.WEAK, progress)],
+        )
 
     def _find_infection(self, start_offset: int, end_offset: int) -> WetnessInfection | None:
         """Return the infection by the wet hours between two offsets, if they reach 50 °C·h."""
