@@ -5,7 +5,6 @@ from collections.abc import Iterator, Mapping
 from contextlib import closing, contextmanager
 from threading import BoundedSemaphore
 
-import sentry_sdk
 from djangorestframework_camel_case.render import CamelCaseJSONRenderer
 
 from assistant.chat_client import ChatServiceError, stream_completion
@@ -38,12 +37,10 @@ def stream_answer_events(question: Question) -> Iterator[bytes]:
             yield from _generate_answer(question)
         return
     except ChatServiceError as error:
-        logger.error("The chat server gave no answer: %s", error)
-        sentry_sdk.capture_exception(error)
-    except Exception as error:
+        logger.error("The chat server gave no answer: %s", error, exc_info=error)
+    except Exception:
         # The status is already sent, so Django's error handling no longer applies.
         logger.exception("The assistant stream failed")
-        sentry_sdk.capture_exception(error)
     yield _encode_event("error", UNAVAILABLE_ERROR)
 
 

@@ -4,6 +4,7 @@ import tomllib
 from dataclasses import dataclass
 from functools import cache
 from pathlib import Path
+from typing import Any
 
 from django.db import connection
 
@@ -65,7 +66,7 @@ def load_articles() -> dict[str, Article]:
 def search_articles(question_text: str) -> list[Article]:
     """Return up to MAX_SOURCE_COUNT articles, the most relevant first."""
     articles = load_articles()
-    parameters = {
+    parameters: dict[str, Any] = {
         "ids": list(articles),
         "keywords": [f"{article.title} {article.keywords}" for article in articles.values()],
         "bodies": [article.body for article in articles.values()],
