@@ -56,10 +56,11 @@ export function Composer({ suggestions, isStreaming, onAsk }: ComposerProps): Re
             aria-label="Your question"
             placeholder="Ask a question"
             multiline
+            numberOfLines={draft ? undefined : 1}
             value={draft}
             onChangeText={setDraft}
             isInvalid={isTooLong}
-            style={[styles.input, !draft && styles.emptyInput]}
+            style={styles.input}
           />
         </View>
         <Touchable
@@ -82,7 +83,6 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'flex-end', gap: SPACING.sm },
   inputFrame: { flex: 1 },
   input: { minHeight: LAYOUT.touchTarget, maxHeight: MAX_INPUT_HEIGHT },
-  emptyInput: { height: LAYOUT.controlHeight - SPACING.xxs },
   button: {
     width: LAYOUT.controlHeight,
     height: LAYOUT.controlHeight,

@@ -1,4 +1,4 @@
-import { Children, memo, type ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { type TextStyle, View } from 'react-native';
 import { type MarkedStyles, Renderer, useMarkdown } from 'react-native-marked';
 
@@ -64,11 +64,15 @@ class TextOnlyRenderer extends Renderer {
   override linkImage(_href: string, uri: string, alt?: string): ReactNode {
     return this.image(uri, alt);
   }
+
+  /** The library gives a table no key. */
+  override table(...tableArguments: Parameters<Renderer['table']>): ReactNode {
+    return <View key={this.getKey()}>{super.table(...tableArguments)}</View>;
+  }
 }
 
 export const MarkdownText = memo(function MarkdownText({ markdown }: { markdown: string }): ReactNode {
   // A renderer numbers its element keys from its creation, so a new one keeps them stable while text streams.
   const elements = useMarkdown(markdown, { renderer: new TextOnlyRenderer(), styles: MARKDOWN_STYLES });
-  // The library gives a table no key.
-  return <View>{Children.toArray(elements)}</View>;
+  return <View>{elements}</View>;
 });
