@@ -62,17 +62,17 @@ def _decide_with_trigger(current: AlertState | None, risk: DiseaseRisk, level: R
     advanced_events = [
         event
         for event in risk.trigger_events
-        if not previous.has_announced(event, get_infection_phase(event))
+        if not previous.find_announcements(event, get_infection_phase(event))
     ]
     has_escalated = (
-        any(not previous.has_announced(event) for event in advanced_events)
+        any(not previous.find_announcements(event) for event in advanced_events)
         or get_level_rank(level) > get_level_rank(previous.peak_level)
         or (previous.was_protected and not risk.is_protection_effective)
     )
     episode = AlertEpisode(
         trigger_level=level,
         peak_level=max(level, previous.peak_level, key=get_level_rank),
-        announced_events=_merge_announced_events(previous.announced_events, risk.trigger_events),
+        announced_events=_merge_announced_events(previous, risk),
         was_protected=risk.is_protection_effective,
     )
     state = AlertState(risk.get_shown_level(level), _build_cause(risk, risk.trigger_events), episode)
@@ -94,7 +94,7 @@ def _decide_without_trigger(current: AlertState, risk: DiseaseRisk) -> AlertDeci
         for event in risk.events
         if event.stage == InfectionStage.INCUBATING
         and event.outcome is None
-        and previous.has_announced(event)
+        and previous.find_announcements(event)
     ]
     untriggered_since = None if incubating_events else (previous.untriggered_since or risk.computed_at)
     if untriggered_since and risk.computed_at - untriggered_since >= RESOLUTION_DELAY:
@@ -115,19 +115,20 @@ def _decide_without_trigger(current: AlertState, risk: DiseaseRisk) -> AlertDeci
     return AlertDecision(AlertAction.UPDATE, state)
 
 
-def _merge_announced_events(
-    announced_events: Sequence[AnnouncedEvent], events: Sequence[InfectionEvent]
-) -> tuple[AnnouncedEvent, ...]:
+def _merge_announced_events(episode: AlertEpisode, risk: DiseaseRisk) -> tuple[AnnouncedEvent, ...]:
     """Keep each event's furthest phase and widest period, so that a shifting forecast repeats no push."""
-    merged = {announced.id: announced for announced in announced_events}
-    for event in events:
-        latest = AnnouncedEvent(event.id, get_infection_phase(event), event.started_at, event.ended_at)
+    merged = {announced.id: announced for announced in episode.announced_events}
+    for event in risk.trigger_events:
+        latest = AnnouncedEvent(
+            event.id, get_infection_phase(event), event.started_at, event.ended_at, risk.computed_at
+        )
         earlier = merged.get(event.id, latest)
         merged[event.id] = AnnouncedEvent(
             event.id,
             max(earlier.phase, latest.phase),
             min(earlier.started_at, latest.started_at),
             max(earlier.ended_at, latest.ended_at),
+            earlier.first_announced_at,
         )
     return tuple(merged.values())
 

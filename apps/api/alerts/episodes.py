@@ -33,6 +33,7 @@ class AnnouncedEvent:
     phase: InfectionPhase
     started_at: datetime
     ended_at: datetime
+    first_announced_at: datetime
 
     def matches_event(self, event: InfectionEvent) -> bool:
         """Overlap also counts, because a wet period that the forecast splits or merges gets a new id."""
@@ -50,8 +51,12 @@ class AlertEpisode:
     was_protected: bool = False
     untriggered_since: datetime | None = None
 
-    def has_announced(self, event: InfectionEvent, phase: InfectionPhase = InfectionPhase.FORECAST) -> bool:
-        """Return whether `event` was announced in `phase` or a later one."""
-        return any(
-            announced.phase >= phase and announced.matches_event(event) for announced in self.announced_events
-        )
+    def find_announcements(
+        self, event: InfectionEvent, phase: InfectionPhase = InfectionPhase.FORECAST
+    ) -> list[AnnouncedEvent]:
+        """Return the announcements of `event` in `phase` or a later one."""
+        return [
+            announced
+            for announced in self.announced_events
+            if announced.phase >= phase and announced.matches_event(event)
+        ]

@@ -23,9 +23,10 @@ class Alert(SyncedModel):
     status = models.CharField(max_length=16, choices=AlertStatus, default=AlertStatus.OPEN)
     level = models.CharField(max_length=8)
     risk_assessment_id = models.UUIDField()
-    cause = models.JSONField()  # alerts.causes.AlertCause
+    # Decoded into AlertCause and AlertEpisode: a new field of those needs a default or a data migration.
+    cause = models.JSONField()
+    episode = models.JSONField()
     cause_changed_at = models.DateTimeField()
-    episode = models.JSONField()  # alerts.episodes.AlertEpisode
     # The end of the episode. An acknowledged alert keeps its status afterwards.
     resolved_at = models.DateTimeField(null=True)
 

@@ -2,6 +2,7 @@
 
 from collections.abc import Sequence
 from dataclasses import dataclass, replace
+from datetime import datetime, timedelta
 from uuid import UUID
 
 from alerts.advice_pushes import SPRAY_STATES
@@ -11,6 +12,9 @@ from alerts.episodes import get_infection_phase
 from epidemiology.results.advice import SprayAdvice
 from epidemiology.results.infection import InfectionEvent
 from farms.models import VineyardUnit
+
+# Alerts about one storm count as raised together within this time.
+NEW_ALERT_GROUPING_INTERVAL = timedelta(hours=6)
 
 
 @dataclass(frozen=True, slots=True)
@@ -50,7 +54,7 @@ class UnitNotice:
         return event if event and not event.protected else None
 
 
-def collect_notices(updates: Sequence[UnitUpdate]) -> list[UnitNotice]:
+def collect_notices(updates: Sequence[UnitUpdate], now: datetime) -> list[UnitNotice]:
     """Return at most one notice per unit, the most urgent first.
 
     Units with different stations reach a stage of one storm in separate recomputations. The stage is
@@ -62,7 +66,7 @@ def collect_notices(updates: Sequence[UnitUpdate]) -> list[UnitNotice]:
         notice = _build_notice(update)
         if notice is None:
             continue
-        earlier_notices = _find_earlier_storm_notices(notice, updates)
+        earlier_notices = _find_earlier_storm_notices(notice, updates, now)
         if not earlier_notices:
             notices[notice.unit.id] = notice
         elif notice.is_new_alert and len(earlier_notices) == 1:
@@ -100,22 +104,30 @@ def _is_advice_acknowledged(update: UnitUpdate) -> bool:
     )
 
 
-def _find_earlier_storm_notices(notice: UnitNotice, updates: Sequence[UnitUpdate]) -> list[UnitNotice]:
-    """Return the other units whose open, triggered alert has announced this stage of this wet period."""
-    event = notice.unprotected_event
-    if event is None:
-        return []
-    return [
+def _find_earlier_storm_notices(
+    notice: UnitNotice, updates: Sequence[UnitUpdate], now: datetime
+) -> list[UnitNotice]:
+    """Return the other units for which the news of `notice` was pushed, and which are still unprotected."""
+    earlier_notices = [
         UnitNotice(update.unit, update.advice, False, transition.state.cause, transition.alert_id)
         for update in updates
         if update.unit is not notice.unit
         for transition in update.transitions
-        if (previous := transition.previous)
-        and previous.cause.protection.disease == event.disease
-        and not previous.is_acknowledged
-        and transition.state.episode.untriggered_since is None
-        and previous.episode.has_announced(event, get_infection_phase(event))
+        if _has_announced_same_stage(transition, notice, now)
     ]
+    return [earlier_notice for earlier_notice in earlier_notices if earlier_notice.unprotected_event]
+
+
+def _has_announced_same_stage(transition: AlertTransition, notice: UnitNotice, now: datetime) -> bool:
+    event, previous = notice.unprotected_event, transition.previous
+    if event is None or previous is None or previous.cause.protection.disease != event.disease:
+        return False
+    if previous.is_acknowledged or transition.state.episode.untriggered_since:
+        return False
+    return any(
+        not notice.is_new_alert or now - announced.first_announced_at <= NEW_ALERT_GROUPING_INTERVAL
+        for announced in previous.episode.find_announcements(event, get_infection_phase(event))
+    )
 
 
 def _get_urgency(notice: UnitNotice) -> tuple[bool, ...]:

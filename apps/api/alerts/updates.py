@@ -41,7 +41,7 @@ def update_farm_alerts(farm: Farm, evaluations: Mapping[VineyardUnit, UnitEvalua
             )
             for unit, evaluation in evaluations.items()
         ]
-        if notices := collect_notices(updates):
+        if notices := collect_notices(updates, now):
             messages_by_user_id[member.id] = build_push_message(farm, notices, member.unit_system, now)
     changes.save_alerts()
     enqueue_user_pushes(messages_by_user_id)

@@ -8,7 +8,7 @@ from alerts.causes import AlertCause, AlertCauseCode
 from alerts.episodes import InfectionPhase, get_infection_phase
 from alerts.formatting import DISEASE_NAMES, PushFormatter, capitalize_first, format_diseases, join_names
 from alerts.notices import UnitNotice
-from epidemiology.results.advice import AdviceReasonCode, AdviceState, SprayAdvice
+from epidemiology.results.advice import AdviceReasonCode, AdviceState, MissingData, SprayAdvice
 from epidemiology.results.infection import InfectionEvent
 from epidemiology.results.protection import ProtectionLimit, ProtectionState, ProtectionStatus
 
@@ -108,10 +108,12 @@ def _format_advice(advice: SprayAdvice, formatter: PushFormatter) -> PushText:
 
 def _format_spray_advice(advice: SprayAdvice, diseases: str, formatter: PushFormatter) -> str:
     deadline = f" before {formatter.format_time(advice.deadline)}" if advice.deadline else ""
+    is_weather_unfit = advice.best_window is None and MissingData.FORECAST not in advice.missing_data
+    caveat = ", but no hour looks fit for it" if is_weather_unfit else ""
     if advice.state == AdviceState.SPRAY_CURATIVE:
-        return f"A curative spray against {diseases} can still work{deadline}."
+        return f"A curative spray against {diseases} can still work{deadline}{caveat}."
     if advice.best_window is None:
-        return f"A spray against {diseases} is needed{deadline}, but no hour looks fit for it."
+        return f"A spray against {diseases} is needed{deadline}{caveat}."
     return f"Spray against {diseases} before {formatter.format_time(advice.best_window.ends_at)}."
 
 

@@ -37,19 +37,21 @@ class _LoadedUnit:
 def evaluate_farm(
     farm: Farm, units: Sequence[VineyardUnit], now: datetime, changed_from: datetime
 ) -> list[UnitResult]:
-    """Return each unit's risk at `now`, with the daily summaries of the seasons since `changed_from`."""
+    """Return each unit's risk at `now`, with the daily summaries of the months since `changed_from`."""
     results = {
         loaded.unit.id: UnitResult(
             loaded.unit,
             loaded.weather,
             evaluate_unit(loaded.analysis, loaded.inputs),
-            _summarize_season(loaded, now),
+            _summarize_months(loaded, now, changed_from),
         )
         for loaded in _load_units(farm, units, now)
     }
     for season_end, season_units in _group_by_earlier_season(units, now, changed_from).items():
         for loaded in _load_units(farm, season_units, season_end):
-            results[loaded.unit.id].daily_summaries.extend(_summarize_season(loaded, season_end))
+            days = _summarize_months(loaded, season_end, changed_from)
+            if any(day.rain_mm is not None for day in days):
+                results[loaded.unit.id].daily_summaries.extend(days)
     return list(results.values())
 
 
@@ -66,9 +68,11 @@ def _load_units(farm: Farm, units: Sequence[VineyardUnit], now: datetime) -> Ite
         yield _LoadedUnit(unit, inputs_by_unit_id[unit.id], weather, analyses[weather.source_key])
 
 
-def _summarize_season(loaded: _LoadedUnit, now: datetime) -> list[DailySummary]:
+def _summarize_months(loaded: _LoadedUnit, now: datetime, changed_from: datetime) -> list[DailySummary]:
+    """Return the days of the season of `now`, from the month that contains `changed_from`."""
     site = get_site(loaded.unit)
-    return summarize_days(loaded.analysis, loaded.inputs, get_local_date(site, get_season_start(site, now)))
+    first_date = get_local_date(site, max(changed_from, get_season_start(site, now))).replace(day=1)
+    return summarize_days(loaded.analysis, loaded.inputs, first_date)
 
 
 def _group_by_earlier_season(

@@ -1,15 +1,22 @@
 """Recomputes one farm, consuming its pending requests."""
 
+from collections.abc import Collection, Sequence
+from datetime import datetime, timedelta
 from uuid import UUID
 
 from django.db import connection, transaction
 from django.utils import timezone
 
+from epidemiology.season import get_season_start
 from farms.models import VineyardUnit
 from risk.evaluation import evaluate_farm
-from risk.models import RecomputationRequest
+from risk.inputs import get_site
+from risk.models import RecomputationRequest, UnitRiskSnapshot
 from risk.storage import store_farm_results
 from weather.forecasts import refresh_forecasts
+
+# A reading covers the interval before its time, and a forecast refresh revises the last day.
+CHANGE_MARGIN = timedelta(days=2)
 
 
 def recompute_farm(farm_id: UUID, *, wait: bool) -> bool:
@@ -23,16 +30,31 @@ def recompute_farm(farm_id: UUID, *, wait: bool) -> bool:
     requests = RecomputationRequest.objects.filter(farm_id=farm_id)
     change_times_by_request_id = dict(requests.values_list("id", "changed_from"))
     farm_units = VineyardUnit.objects.filter(farm_id=farm_id)
-    refresh_forecasts(farm_units.only("lat", "lon"), timezone.now())
+    refresh_forecasts(farm_units.only("lat", "lon"), timezone.now(), only_missing=True)
     with transaction.atomic():
         if not _acquire_farm_lock(farm_id, wait=wait):
             return False
         if units := list(farm_units.select_related("farm").order_by("name", "id")):
             farm, now = units[0].farm, timezone.now()
-            changed_from = min(filter(None, change_times_by_request_id.values()), default=now)
+            changed_from = _find_earliest_change(units, change_times_by_request_id.values(), now)
             store_farm_results(farm, evaluate_farm(farm, units, now, changed_from), now)
         requests.filter(id__in=change_times_by_request_id).delete()
     return True
+
+
+def _find_earliest_change(
+    units: Sequence[VineyardUnit], change_times: Collection[datetime | None], now: datetime
+) -> datetime:
+    """Return the time from which the daily summaries are recomputed.
+
+    A unit's first computation of each day covers the whole season, because the estimate of past growth
+    stages moves with new weather and a forecast outage is filled in afterwards.
+    """
+    times = [time - CHANGE_MARGIN for time in (now, *change_times) if time]
+    current_snapshots = UnitRiskSnapshot.objects.filter(unit__in=units, computed_at__date=now.date())
+    if None in change_times or current_snapshots.count() < len(units):
+        times += [get_season_start(get_site(unit), now) for unit in units]
+    return min(times)
 
 
 def _acquire_farm_lock(farm_id: UUID, *, wait: bool) -> bool:

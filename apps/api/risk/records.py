@@ -10,11 +10,12 @@ from risk.encoding import compute_digest, convert_to_json
 from risk.evaluation import UnitResult
 from risk.identifiers import derive_assessment_id, derive_summary_id
 from risk.models import RiskSummary, StoredInfectionEvent, UnitRiskSnapshot
+from sync.entities import Record
 
 
 def build_snapshot(result: UnitResult) -> UnitRiskSnapshot:
     unit, weather, risk = result.unit, result.weather, result.evaluation.risk
-    record = convert_to_json(risk) | _get_parent_ids(unit)
+    record: Record = convert_to_json(risk) | _get_parent_ids(unit)
     record |= convert_to_json(
         {
             "id": unit.id,

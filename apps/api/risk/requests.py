@@ -9,8 +9,7 @@ from risk.tasks import process_recomputation_requests
 def request_recomputation(farm_id: UUID, changed_from: datetime | None = None) -> None:
     """Recompute the farm after the current transaction commits. Pending requests coalesce.
 
-    The current season is always recomputed in full. `changed_from` is the earliest time whose inputs
-    changed; the daily summaries of earlier seasons are recomputed back to it.
+    `changed_from` is the earliest time whose inputs changed; None stands for the whole current season.
     """
     RecomputationRequest.objects.create(farm_id=farm_id, changed_from=changed_from)
     enqueue_on_commit(process_recomputation_requests, str(farm_id))

@@ -56,7 +56,7 @@ class InfectionEventRecordSerializer(UnitRecordSerializer, DataclassSerializer[I
 
 class RiskSummarySerializer(UnitRecordSerializer):
     month = serializers.CharField(help_text="YYYY-MM, in the unit's time zone.")
-    days = DataclassSerializer(dataclass=DailySummary, many=True)
+    days = DataclassSerializer[DailySummary](dataclass=DailySummary, many=True)
 
 
 class UnitRiskResponseSerializer(UnitRiskSnapshotSerializer):

@@ -18,6 +18,8 @@ from sync.feed import create_tombstones, lock_scopes, record_changes
 
 EVENT_RETENTION = timedelta(days=2 * 365)
 CANCELLED_EVENT_RETENTION = timedelta(days=30)
+# The forecast hours behind an older summary may have been pruned, so rewriting it would lose days.
+MAX_REWRITTEN_SUMMARY_AGE = timedelta(days=450)
 
 ComputedRecordT = TypeVar("ComputedRecordT", bound=ComputedRecord)
 
@@ -26,10 +28,7 @@ def store_farm_results(farm: Farm, results: Sequence[UnitResult], now: datetime)
     """Write `results` and the alerts that follow from them, within the caller's transaction."""
     snapshots = [build_snapshot(result) for result in results]
     events = _collect_changed_events(farm, results, now)
-    summary_digests = set(RiskSummary.objects.filter(unit__farm=farm).values_list("digest", flat=True))
-    summaries = [
-        summary for result in results for summary in build_changed_summaries(result, summary_digests)
-    ]
+    summaries = _collect_changed_summaries(farm, results, now)
 
     lock_scopes([farm.id])
     # A unit may have been deleted during the computation.
@@ -75,6 +74,17 @@ def _collect_changed_events(
         close_event(event, outcomes[event.id], now)
     digests = set(StoredInfectionEvent.objects.filter(unit__farm=farm).values_list("digest", flat=True))
     return events + [event for result in results for event in build_changed_events(result, digests)]
+
+
+def _collect_changed_summaries(farm: Farm, results: Sequence[UnitResult], now: datetime) -> list[RiskSummary]:
+    digests_by_id = dict(RiskSummary.objects.filter(unit__farm=farm).values_list("id", "digest"))
+    digests = set(digests_by_id.values())
+    return [
+        summary
+        for result in results
+        for summary in build_changed_summaries(result, digests)
+        if summary.id not in digests_by_id or now.date() - summary.month <= MAX_REWRITTEN_SUMMARY_AGE
+    ]
 
 
 def _publish_rows(farm: Farm, entity: str, model: type[ComputedRecordT], rows: list[ComputedRecordT]) -> None:

@@ -18,7 +18,7 @@ from risk.queries import find_unit_risk
 from risk.recomputation import recompute_farm
 from risk.serializers import UnitRiskResponseSerializer
 
-HEALTH_SCHEMA = DataclassSerializer(dataclass=Health)
+HEALTH_SCHEMA = DataclassSerializer[Health](dataclass=Health)
 
 
 class UnitRiskView(APIView):

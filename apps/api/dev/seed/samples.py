@@ -117,9 +117,14 @@ MAIN_FARM = SeedFarm(
             bbch_stage=71,
             shoot_length_cm=95,
             offset_km=(-1.1, -1.2),
-            build_scenario=scenarios.build_rain_ten_days_ago,
+            build_scenario=scenarios.build_rain_eleven_days_ago,
             station=SeedStation("CA-02", "Chapel gate", silent_hours=5),
-            sprays=[*EARLIER_SPRAYS, SeedSpray(11, 61, [SULPHUR]), SeedSpray(3, 69, [FOSETYL, PENCONAZOLE])],
+            sprays=[
+                *EARLIER_SPRAYS[:2],
+                SeedSpray(22, 57, [COPPER, SULPHUR]),
+                SeedSpray(12, 61, [SULPHUR]),
+                SeedSpray(3, 69, [FOSETYL, PENCONAZOLE]),
+            ],
             scoutings=[SeedScouting(12, "Nothing found.")],
         ),
         SeedUnit(
@@ -171,8 +176,8 @@ SECOND_FARM = SeedFarm(
             bbch_stage=75,
             shoot_length_cm=90,
             offset_km=(1.2, -1.3),
-            build_scenario=scenarios.build_dry_spell,
-            sprays=EARLIER_SPRAYS,
+            build_scenario=scenarios.build_warm_spell,
+            sprays=[*EARLIER_SPRAYS, SeedSpray(2, 75, [PENCONAZOLE])],
             scoutings=[SeedScouting(4, "Nothing found.")],
         ),
         SeedUnit(

@@ -1,12 +1,14 @@
 """The weather of the sample units. Each function takes the local time of seeding."""
 
+from dataclasses import replace
 from datetime import datetime, timedelta
 
 from dev.generated_weather import Scenario, Shower
 
 HISTORY_DURATION = timedelta(days=60)
 # Warm enough for downy mildew, and too cool for powdery mildew's index to turn every unit red.
-MEAN_TEMP_C = 16
+MEAN_TEMP_C = 15
+WARM_MEAN_TEMP_C = 21
 WINTER_MEAN_TEMP_C = 3
 EVENING_RAIN_HOUR = 22
 MIN_TIME_TO_SPRAY = timedelta(hours=5)
@@ -26,9 +28,9 @@ def build_rain_yesterday_and_tonight(now: datetime) -> Scenario:
     )
 
 
-def build_rain_ten_days_ago(now: datetime) -> Scenario:
+def build_rain_eleven_days_ago(now: datetime) -> Scenario:
     return _build_season(
-        now, Shower(now - timedelta(days=10), 9, 19), Shower(now - timedelta(hours=30), 4, 11)
+        now, Shower(now - timedelta(days=11), 9, 19), Shower(now - timedelta(hours=30), 4, 11)
     )
 
 
@@ -42,6 +44,10 @@ def build_rain_in_four_days(now: datetime) -> Scenario:
 
 def build_dry_spell(now: datetime) -> Scenario:
     return _build_season(now, Shower(now - timedelta(hours=12), 1, 0.6))
+
+
+def build_warm_spell(now: datetime) -> Scenario:
+    return replace(_build_season(now), mean_temp_c=WARM_MEAN_TEMP_C)
 
 
 def build_winter(now: datetime) -> Scenario:

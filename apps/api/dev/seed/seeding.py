@@ -14,10 +14,12 @@ from dev.seed.definitions import SeedFarm, derive_seed_id
 from dev.seed.records import create_farm_records, redate_farm_records
 from dev.seed.samples import FARMS, PASSWORD, USERS
 from dev.seed.weather import discard_stored_weather, script_weather, simulate_stations
+from farms.models import VineyardUnit
+from risk.hourly_job import refresh_farms
 from risk.models import StoredInfectionEvent
-from risk.requests import request_recomputation
 from risk.storage import delete_events
 from sync.feed import record_changes
+from weather.forecasts import refresh_forecasts
 
 # After this long the scripted rain has passed, and the samples no longer show every advice state.
 MAX_SEED_AGE = timedelta(hours=8)
@@ -26,7 +28,7 @@ MAX_SEED_AGE = timedelta(hours=8)
 def seed_database(weather: GeneratedWeather) -> datetime:
     """Return the time that the samples are relative to. `weather` must feed the forecast server.
 
-    Scores, events, advice and alerts come from the recomputation that runs when the seed commits.
+    Scores, events, advice and alerts come from the real recomputation.
     """
     now = timezone.now()
     # The `created_at` of the sample users records the time of seeding.
@@ -43,9 +45,9 @@ def seed_database(weather: GeneratedWeather) -> datetime:
         else:
             _redate_samples(now)
         sample_users.update(created_at=now)
-        for farm in FARMS:
-            request_recomputation(farm.id)
         simulate_stations(weather, now)
+        refresh_forecasts(VineyardUnit.objects.all(), now)
+    refresh_farms([farm.id for farm in FARMS])
     return now
 
 

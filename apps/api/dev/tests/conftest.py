@@ -1,0 +1,1 @@
+from risk.tests.conftest import clock, forecast_service  # noqa: F401

@@ -1,0 +1,15 @@
+import pytest
+
+from risk.tests.helpers import NOW
+from weather.tests.conftest import forecast_service  # noqa: F401
+
+
+@pytest.fixture(autouse=True)
+def clock(time_machine):
+    time_machine.move_to(NOW, tick=False)
+    return time_machine
+
+
+@pytest.fixture
+def owner_client(create_client, owner):
+    return create_client(owner)
