@@ -14,6 +14,8 @@ export interface Fault {
   kind: (typeof FAULT_KINDS)[number];
   /** The number of requests or commits that succeed before the fault. */
   skipCount: number;
+  /** The fault repeats until the end of the sync. */
+  isPersistent?: boolean;
 }
 
 /** A mutation that reached the server, whether or not the client received its result. */
@@ -37,11 +39,12 @@ export async function createSyncClient({ baseUrl, account, clockSkewMs = 0 }: Sy
   const photos = createFakePhotoService();
   const deliveries: Delivery[] = [];
   let fault: Fault | null = null;
+  const pullCallbacks: (() => Promise<void>)[] = [];
 
   function isFaultDue(kind: Fault['kind']): boolean {
     if (fault?.kind !== kind) return false;
     fault.skipCount -= 1;
-    return fault.skipCount < 0;
+    return fault.isPersistent ? fault.skipCount < 0 : fault.skipCount === -1;
   }
 
   const adapter: AxiosAdapter = async (config) => {
@@ -57,6 +60,7 @@ export async function createSyncClient({ baseUrl, account, clockSkewMs = 0 }: Sy
         deliveries.push({ mutation: mutations[index], status, requestedAtMs, respondedAtMs: Date.now() }),
       );
     }
+    if (config.method === 'get') await pullCallbacks.pop()?.();
     if (isFaultDue('dropResponse')) throw networkError;
     if (isFaultDue('restartOnResponse')) client.engine.stopEngine();
     return response;
@@ -94,6 +98,11 @@ export async function createSyncClient({ baseUrl, account, clockSkewMs = 0 }: Sy
       await client.engine.requestSync();
       const { lastError } = client.engine.statusStore.getState();
       if (lastError) throw lastError;
+    },
+    /** Runs `writeRecord` while the response of the pull is in flight. */
+    async syncWithWrite(writeRecord: () => Promise<void>): Promise<void> {
+      pullCallbacks.push(writeRecord);
+      await client.syncNow();
     },
     async syncWithFault(injectedFault: Fault): Promise<void> {
       fault = { ...injectedFault };

@@ -17,9 +17,10 @@ function pickWeighted<Value extends string>(weights: Record<Value, number>) {
 const stepArbitrary = fc.record({
   action: pickWeighted({
     create: 10,
-    edit: 16,
+    edit: 14,
+    editDuringSync: 2,
     delete: 4,
-    sync: 7,
+    sync: 5,
     syncWithFault: 10,
     syncAllConcurrently: 2,
     removeAndInviteMember: 1,
@@ -28,7 +29,11 @@ const stepArbitrary = fc.record({
   entity: pickWeighted<EditedEntity>({ unit: 1, treatment: 3, scouting: 2 }),
   /** Selects a record from those on the client, modulo their count. */
   recordIndex: fc.nat(1000),
-  fault: fc.record({ kind: fc.constantFrom(...FAULT_KINDS), skipCount: fc.nat(1) }),
+  fault: fc.record({
+    kind: fc.constantFrom(...FAULT_KINDS),
+    skipCount: fc.nat(1),
+    isPersistent: fc.boolean(),
+  }),
 });
 
 const scheduleArbitrary = fc.record({

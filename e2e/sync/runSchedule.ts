@@ -54,6 +54,8 @@ export async function runSchedule(clients: SyncClient[], farmId: string, steps: 
         return createRecord(client, entity, recordIndex);
       case 'edit':
         return record && saveEdit(client, entity, record);
+      case 'editDuringSync':
+        return record && client.syncWithWrite(() => saveEdit(client, entity, record));
       case 'delete':
         return record && client.engine.deleteRecord(entity, record.id);
       case 'sync':

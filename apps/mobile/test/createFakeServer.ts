@@ -129,9 +129,6 @@ export function createFakeServer() {
     rejectMutations(status: number, message: string, isAffected = (_mutation: Mutation) => true) {
       findFailure = (mutation) => (isAffected(mutation) ? { status, message } : null);
     },
-    acceptMutations() {
-      findFailure = () => null;
-    },
   };
 
   routes.set('GET /sync', handlePull);
