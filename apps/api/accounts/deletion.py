@@ -2,7 +2,7 @@ from django.db import transaction
 
 from accounts.models import EmailCode, User
 from farms.farms import delete_farm
-from farms.memberships import find_other_owner, remove_membership
+from farms.memberships import find_other_owner, lock_member_scopes, remove_membership
 from farms.models import Farm, Membership, Role
 from field_logs.authorship import get_authored_farm_ids, remove_authorship
 from sync.feed import delete_scope, lock_scopes
@@ -17,7 +17,9 @@ def get_solely_owned_farms(user: User) -> list[Farm]:
 def delete_account(user: User) -> None:
     """Delete `user` and the farms that they alone own. Their other entries stay, without an author."""
     memberships = Membership.objects.filter(invite_email=user.email)
-    lock_scopes([*memberships.values_list("farm_id", flat=True), *get_authored_farm_ids(user)])
+    farm_ids = list(memberships.values_list("farm_id", flat=True))
+    lock_scopes([*farm_ids, *get_authored_farm_ids(user)])
+    lock_member_scopes(farm_ids)
     for farm in get_solely_owned_farms(user):
         delete_farm(farm)
     for membership in memberships:

@@ -3,6 +3,7 @@
 from datetime import UTC, datetime, timedelta
 from typing import Any
 
+from django.core.mail.message import sanitize_address
 from django.utils import timezone
 from rest_framework import serializers
 
@@ -28,6 +29,14 @@ class NormalizedEmailField(serializers.EmailField):
 
     def to_internal_value(self, data: str) -> str:
         return super().to_internal_value(data).lower()
+
+    def run_validators(self, value: str) -> None:
+        super().run_validators(value)
+        try:
+            # EmailValidator accepts some domains that have no IDNA encoding.
+            sanitize_address(value, "utf-8")
+        except ValueError:
+            self.fail("invalid")
 
 
 class BbchStageField(serializers.IntegerField):

@@ -4,7 +4,7 @@ from collections.abc import Iterable
 from typing import Any
 from uuid import UUID
 
-from django.db import transaction
+from django.db.models import QuerySet
 from django.shortcuts import get_object_or_404
 
 from accounts.models import User
@@ -34,7 +34,6 @@ def invite_member(inviter: User, membership_id: UUID, fields: dict[str, Any]) ->
     return membership
 
 
-@transaction.atomic
 def queue_invitation(membership: Membership) -> None:
     """Send the invitation to the invitee's devices and mailbox, for the first time or again."""
     if membership.status != MembershipStatus.PENDING:
@@ -63,8 +62,13 @@ def find_invitee(membership: Membership) -> User | None:
 def lock_invitation(invitee: User, membership_id: UUID) -> Membership:
     """Return the pending membership that is addressed to `invitee`, with its farm locked; else raise 404."""
     invitations = Membership.objects.filter(invite_email=invitee.email, status=MembershipStatus.PENDING)
-    lock_scopes([get_object_or_404(invitations, id=membership_id).farm_id])
-    return get_object_or_404(invitations, id=membership_id)
+    return lock_membership(invitations.filter(id=membership_id))
+
+
+def lock_membership(memberships: QuerySet[Membership]) -> Membership:
+    """Return the one row of `memberships` as it is once its farm is locked; else raise 404."""
+    lock_scopes([get_object_or_404(memberships).farm_id])
+    return get_object_or_404(memberships)
 
 
 def accept_invitation(invitee: User, membership: Membership) -> None:

@@ -1,18 +1,27 @@
 """Changes to a farm's members. The caller holds a transaction and the farm's lock."""
 
+from collections.abc import Iterable
 from datetime import datetime
+from uuid import UUID
 
+from accounts.models import User
 from alerts.cleanup import delete_member_alerts
 from common.errors import ConflictError
 from common.models import save_fields
 from farms.invitations import publish_invitations, withdraw_invitation
 from farms.models import Farm, Membership, MembershipStatus, Role
-from sync.feed import create_tombstones, record_changes
+from sync.feed import create_tombstones, lock_scopes, record_changes
 
 
 class LastOwnerError(ConflictError):
     default_code = "last_owner"
     default_detail = "A farm needs an owner. Make another member an owner first, or delete the farm."
+
+
+def lock_member_scopes(farm_ids: Iterable[UUID]) -> None:
+    """Lock the scopes of the farms' members and invitees in id order, before writing to several of them."""
+    emails = Membership.objects.filter(farm_id__in=farm_ids).values("invite_email")
+    lock_scopes(User.objects.filter(email__in=emails).values_list("id", flat=True))
 
 
 def change_role(membership: Membership, role: str, updated_at: datetime) -> None:

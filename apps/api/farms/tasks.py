@@ -1,6 +1,6 @@
 import logging
 from datetime import timedelta
-from smtplib import SMTPRecipientsRefused
+from smtplib import SMTPDataError, SMTPRecipientsRefused
 
 from celery import shared_task
 from django.core.mail import send_mail
@@ -20,8 +20,12 @@ def send_due_invitations() -> None:
     for mail_id in InvitationMail.objects.values_list("id", flat=True):
         try:
             send_queued_mail(mail_id)
-        except OSError:
+        except (SMTPDataError, SMTPRecipientsRefused):
             logger.exception("The SMTP server did not accept an invitation")
+        except OSError:
+            # Each further mail would occupy the worker for another EMAIL_TIMEOUT.
+            logger.exception("The SMTP server is unavailable")
+            return
 
 
 @transaction.atomic
@@ -50,4 +54,4 @@ def send_invitation_mail(membership: Membership) -> None:
     )
 
 
-PERIODIC_TASKS = [PeriodicTask(send_due_invitations, timedelta(minutes=5))]
+PERIODIC_TASKS = [PeriodicTask(send_due_invitations, timedelta(minutes=1))]

@@ -1,7 +1,6 @@
 from uuid import UUID
 
 from django.db import transaction
-from django.shortcuts import get_object_or_404
 from drf_spectacular.utils import extend_schema
 from rest_framework import status
 from rest_framework.request import Request
@@ -11,7 +10,7 @@ from rest_framework.views import APIView
 from accounts.authentication import get_request_user
 from common.throttling import FailOpenThrottle
 from farms.deletion_counts import get_farm_deletion_counts, get_unit_deletion_counts
-from farms.invitations import accept_invitation, lock_invitation, queue_invitation
+from farms.invitations import accept_invitation, lock_invitation, lock_membership, queue_invitation
 from farms.memberships import remove_membership
 from farms.models import Membership
 from farms.permissions import Permission, get_permitted_unit, require_permission
@@ -44,8 +43,9 @@ class InvitationResendView(APIView):
     throttle_classes = [InvitationResendThrottle]
 
     @extend_schema(operation_id="resend_invitation", request=None, responses={202: None})
+    @transaction.atomic
     def post(self, request: Request, membership_id: UUID) -> Response:
-        membership = get_object_or_404(Membership, id=membership_id)
+        membership = lock_membership(Membership.objects.filter(id=membership_id))
         require_permission(get_request_user(request), membership.farm_id, Permission.MANAGE_FARM)
         queue_invitation(membership)
         return Response(status=status.HTTP_202_ACCEPTED)

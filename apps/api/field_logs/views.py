@@ -6,6 +6,7 @@ from djangorestframework_camel_case.parser import CamelCaseMultiPartParser
 from drf_spectacular.types import OpenApiTypes
 from drf_spectacular.utils import extend_schema
 from rest_framework import status
+from rest_framework.exceptions import NotFound
 from rest_framework.request import Request
 from rest_framework.response import Response
 from rest_framework.views import APIView
@@ -45,4 +46,8 @@ class PhotoView(APIView):
         photo = get_object_or_404(Photo, id=photo_id)
         get_permitted_unit(get_request_user(request), photo.unit_id, Permission.READ_FARM)
         headers = {"Cache-Control": "private, max-age=31536000, immutable", "Vary": "Authorization"}
-        return FileResponse(photo.file.open(), headers=headers)
+        try:
+            return FileResponse(photo.file.open(), headers=headers)
+        except FileNotFoundError as error:
+            # The photo was deleted just now, or after the backup from which the database was restored.
+            raise NotFound from error

@@ -126,3 +126,10 @@ def test_smtp_failure_is_reported_and_uses_no_quota(client, monkeypatch):
 
     assert post_sign_up(client).status_code == 503
     assert not EmailCode.objects.exists()
+
+
+@pytest.mark.parametrize("email", ['"a\\\rb"@example.com', "grower@\ufffd.example"])
+def test_address_that_smtp_cannot_encode_is_refused(client, email):
+    assert post_sign_up(client, email=email).json()["fieldErrors"] == {
+        "email": ["Enter a valid email address."]
+    }

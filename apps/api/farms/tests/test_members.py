@@ -1,4 +1,5 @@
 from smtplib import SMTPRecipientsRefused
+from unittest.mock import patch
 
 import pytest
 
@@ -79,6 +80,22 @@ def test_mail_stays_queued_unless_refused_for_good(
     send_due_invitations()
 
     assert InvitationMail.objects.count() == expected_queue_length
+
+
+@pytest.mark.parametrize(
+    ("error", "expected_attempt_count"),
+    [(TimeoutError(), 1), (SMTPRecipientsRefused({INVITEE_EMAIL: (450, b"Try later")}), 2)],
+)
+def test_mail_run_ends_early_only_if_the_server_is_unavailable(
+    owner_client, farm, error, expected_attempt_count
+):
+    for email in ("first@example.com", "second@example.com"):
+        push_upsert(owner_client, "membership", build_membership_record(farm, inviteEmail=email))
+
+    with patch("farms.tasks.send_mail", side_effect=error) as send_mail:
+        send_due_invitations()
+
+    assert send_mail.call_count == expected_attempt_count
 
 
 def test_registered_invitee_receives_the_invitation(invitee_client, send_invitation, farm):

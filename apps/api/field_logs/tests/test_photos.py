@@ -125,3 +125,10 @@ def test_sweep_deletes_only_photos_that_no_scouting_lists(client, unit):
         delete_unattached_photos()
 
     assert [photo.url for photo in Photo.objects.all()] == kept_scouting["photoUrls"]
+
+
+def test_photo_whose_file_is_missing_gives_404(client, unit):
+    url = upload_photo(client, unit).json()["url"]
+    Photo.objects.get().file.delete(save=False)
+
+    assert client.get(url).status_code == 404

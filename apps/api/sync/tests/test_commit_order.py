@@ -4,6 +4,7 @@ from threading import Event
 import pytest
 from django.db import connection, transaction
 
+from common.tests.concurrency import wait_until_blocked_or_done
 from farms.tests.factories import FarmFactory, VineyardUnitFactory
 from field_logs.tests.factories import TreatmentFactory
 from sync.tests.helpers import pull_page, pull_records
@@ -22,14 +23,6 @@ def write_treatment(unit, product, before_commit=lambda: None):
         connection.close()
 
 
-def is_any_query_waiting_for_a_lock():
-    with connection.cursor() as cursor:
-        cursor.execute(
-            "SELECT 1 FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'"
-        )
-        return cursor.fetchone() is not None
-
-
 @pytest.mark.parametrize("is_same_farm", [True, False])
 def test_pull_between_two_overlapping_transactions_misses_neither(create_client, owner, unit, is_same_farm):
     second_unit = unit if is_same_farm else VineyardUnitFactory(farm=FarmFactory(owner=owner))
@@ -44,8 +37,7 @@ def test_pull_between_two_overlapping_transactions_misses_neither(create_client,
         executor.submit(write_treatment, unit, "Started first", delay_commit)
         first_has_written.wait(TIMEOUT_S)
         second_write = executor.submit(write_treatment, second_unit, "Started second")
-        while not (second_write.done() or is_any_query_waiting_for_a_lock()):
-            pass
+        wait_until_blocked_or_done(second_write)
         page = pull_page(client)
         first_may_commit.set()
 
