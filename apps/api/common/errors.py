@@ -5,7 +5,7 @@ from typing import Any, Self
 
 from django.conf import settings
 from django.core.exceptions import RequestDataTooBig
-from django.db import OperationalError
+from django.db import InterfaceError, OperationalError
 from django.http import Http404, HttpRequest, JsonResponse
 from rest_framework import status
 from rest_framework.exceptions import APIException, NotFound, ValidationError
@@ -65,7 +65,7 @@ def handle_api_exception(exception: Exception, context: dict[str, Any]) -> Respo
         exception = NotFound()
     if isinstance(exception, RequestDataTooBig):
         exception = PayloadTooLargeError.from_limit(settings.DATA_UPLOAD_MAX_MEMORY_SIZE)
-    if isinstance(exception, OperationalError):
+    if isinstance(exception, InterfaceError | OperationalError):
         logger.error("A database operation failed", exc_info=exception)
         exception = ServiceUnavailableError()
     response = exception_handler(exception, context)

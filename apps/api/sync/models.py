@@ -44,3 +44,12 @@ class AppliedMutation(models.Model):
     user = models.ForeignKey(settings.AUTH_USER_MODEL, on_delete=models.CASCADE, db_index=False)
     mutation_id = models.CharField(max_length=100)
     applied_at = models.DateTimeField(default=timezone.now)
+
+
+class FeedReader(models.Model):
+    """One device's series of cursors. `sequence` is that of the latest cursor issued to it."""
+
+    id = models.UUIDField(primary_key=True, default=uuid.uuid4)
+    user = models.ForeignKey(settings.AUTH_USER_MODEL, on_delete=models.CASCADE, related_name="+")
+    sequence = models.BigIntegerField(default=0)
+    advanced_at = models.DateTimeField(default=timezone.now)

@@ -1,23 +1,35 @@
 """Applies a device's mutations, each in its own transaction."""
 
+import logging
+from collections.abc import Iterable
 from dataclasses import dataclass
 from datetime import datetime
 from enum import StrEnum
 from typing import Any
 from uuid import UUID
 
-from django.db import transaction
+from django.db import InterfaceError, OperationalError, transaction
 from django.utils import timezone
 from rest_framework import serializers, status
 from rest_framework.exceptions import APIException, NotFound, PermissionDenied, ValidationError
 
 from accounts.models import User
-from common.errors import ConflictError, build_error_body
+from common.errors import ApiError, ConflictError, build_error_body
 from common.serializers import validate_field, validate_input
 from sync.entities import Record, WritableSyncEntity
 from sync.models import AppliedMutation, Change
 from sync.registry import get_entities
 from sync.scopes import get_followed_scope_ids
+
+logger = logging.getLogger(__name__)
+
+REFERENCE_FIELDS = ("id", "farm_id", "unit_id")
+
+
+class FailedDependencyError(ApiError):
+    status_code = status.HTTP_424_FAILED_DEPENDENCY
+    default_code = "failed_dependency"
+    default_detail = "This change is waiting for an earlier one that could not be saved yet."
 
 
 class Operation(StrEnum):
@@ -33,28 +45,52 @@ class Mutation:
     record: Record
 
 
+def apply_mutations(user: User, mutations: Iterable[Mutation]) -> list[Record]:
+    """Return one result per mutation. A device retries the statuses 424 and 500.
+
+    An unexpected exception gives 500 for its mutation alone. A later mutation that is not found because
+    of it gives 424, since 404 would make the device discard it.
+    """
+    results = []
+    failed_record_ids: set[str] = set()
+    for mutation in mutations:
+        try:
+            result = apply_mutation(user, mutation)
+        except (InterfaceError, OperationalError):
+            raise
+        except Exception:
+            logger.exception("A mutation of entity %s failed", mutation.entity)
+            result = build_result(mutation, APIException())
+        referenced_ids = {str(mutation.record.get(field_name)) for field_name in REFERENCE_FIELDS}
+        if result["status"] == status.HTTP_404_NOT_FOUND and referenced_ids & failed_record_ids:
+            result = build_result(mutation, FailedDependencyError())
+        if result["status"] in (status.HTTP_424_FAILED_DEPENDENCY, status.HTTP_500_INTERNAL_SERVER_ERROR):
+            failed_record_ids.add(str(mutation.record["id"]))
+        results.append(result)
+    return results
+
+
 def apply_mutation(user: User, mutation: Mutation) -> Record:
     """Return the mutation's HTTP status, its error if any, and the record as the server now holds it."""
-    result: Record = {
-        "mutation_id": mutation.mutation_id,
-        "status": status.HTTP_200_OK,
-        "error": None,
-        "record": None,
-    }
     try:
         entity = get_writable_entity(mutation.entity)
         record_id = validate_field(mutation.record, "id", serializers.UUIDField())
     except APIException as error:
-        return result | describe_rejection(error)
+        return build_result(mutation, error)
     try:
         write_record(user, entity, record_id, mutation)
     except APIException as error:
-        result |= describe_rejection(error)
-    return result | {"record": find_visible_record(user, entity, record_id)}
+        return build_result(mutation, error, find_visible_record(user, entity, record_id))
+    return build_result(mutation, None, find_visible_record(user, entity, record_id))
 
 
-def describe_rejection(error: APIException) -> Record:
-    return {"status": error.status_code, "error": build_error_body(error)}
+def build_result(mutation: Mutation, error: APIException | None, record: Record | None = None) -> Record:
+    return {
+        "mutation_id": mutation.mutation_id,
+        "status": error.status_code if error else status.HTTP_200_OK,
+        "error": build_error_body(error) if error else None,
+        "record": record,
+    }
 
 
 def get_writable_entity(entity_name: str) -> WritableSyncEntity[Any]:

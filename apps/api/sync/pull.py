@@ -1,13 +1,14 @@
 """Reads one page of the change feed."""
 
 from collections import defaultdict
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 from uuid import UUID
 
 from accounts.models import User
 from sync.cursor import Cursor
 from sync.entities import Record
 from sync.models import Change, ScopeVersion
+from sync.readers import advance_reader, is_cursor_known
 from sync.registry import get_reference_entities, get_sync_entities
 from sync.scopes import get_followed_scope_ids
 
@@ -19,16 +20,23 @@ class ChangePage:
     changes: list[Record]
     cursor: Cursor
     has_more: bool
+    is_reset: bool = False
 
 
 def pull_changes(user: User, cursor: Cursor, page_size: int = PAGE_SIZE) -> ChangePage:
+    """Return the page after `cursor`, or the first page if the database is older than `cursor`."""
+    is_reset = not is_cursor_known(user, cursor)
+    page = read_page(user, Cursor() if is_reset else cursor, page_size)
+    if page.cursor == cursor:
+        return page
+    return replace(page, cursor=advance_reader(user, page.cursor), is_reset=is_reset)
+
+
+def read_page(user: User, cursor: Cursor, page_size: int) -> ChangePage:
     latest_versions = get_latest_versions(user)
     versions = {scope_id: cursor.scope_versions.get(scope_id, 0) for scope_id in latest_versions}
     changes: list[Change] = []
     for scope_id, latest_version in latest_versions.items():
-        if versions[scope_id] > latest_version:
-            # The database was restored from a backup that is older than the cursor.
-            versions[scope_id] = 0
         limit = page_size - len(changes)
         if versions[scope_id] == latest_version or limit == 0:
             continue
@@ -46,9 +54,10 @@ def pull_changes(user: User, cursor: Cursor, page_size: int = PAGE_SIZE) -> Chan
         for entity in references
         if cursor.reference_digests.get(entity.name) != entity.digest
     ]
+    reference_digests = {entity.name: entity.digest for entity in references}
     return ChangePage(
         changes=reference_changes + attach_records(changes),
-        cursor=Cursor(versions, {entity.name: entity.digest for entity in references}),
+        cursor=replace(cursor, scope_versions=versions, reference_digests=reference_digests),
         has_more=versions != latest_versions,
     )
 

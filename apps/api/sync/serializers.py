@@ -54,3 +54,6 @@ class ChangePageSerializer(serializers.Serializer[Any]):
     )
     cursor = serializers.CharField()
     has_more = serializers.BooleanField()
+    is_reset = serializers.BooleanField(
+        help_text="The server does not know the cursor, as after a restore: this is the feed's first page."
+    )

@@ -7,7 +7,7 @@ from accounts.authentication import get_request_user
 from common.serializers import validate_input
 from common.tasks import defer_enqueueing
 from sync.cursor import decode_cursor, encode_cursor
-from sync.mutations import Mutation, apply_mutation
+from sync.mutations import Mutation, apply_mutations
 from sync.pull import pull_changes
 from sync.serializers import ChangePageSerializer, MutationBatchSerializer, MutationResultsSerializer
 
@@ -20,9 +20,7 @@ class SyncView(APIView):
     )
     def get(self, request: Request) -> Response:
         page = pull_changes(get_request_user(request), decode_cursor(request.query_params.get("since", "")))
-        return Response(
-            {"changes": page.changes, "cursor": encode_cursor(page.cursor), "has_more": page.has_more}
-        )
+        return Response(vars(page) | {"cursor": encode_cursor(page.cursor)})
 
     @extend_schema(
         operation_id="push_mutations", request=MutationBatchSerializer, responses=MutationResultsSerializer
@@ -31,5 +29,5 @@ class SyncView(APIView):
         user = get_request_user(request)
         mutations = validate_input(MutationBatchSerializer, request.data)["mutations"]
         with defer_enqueueing():
-            results = [apply_mutation(user, Mutation(**mutation)) for mutation in mutations]
+            results = apply_mutations(user, [Mutation(**mutation) for mutation in mutations])
         return Response({"results": results})
