@@ -12,3 +12,8 @@ threads = 8
 keepalive = 75
 # Station keys are part of the URL on the plain-HTTP routes.
 accesslog = None
+logger_class = "config.gunicorn_logger.RedactingLogger"
+# The cursor of GET /sync grows by about 55 bytes per farm. The proxy limits the request line instead.
+limit_request_line = 0
+# The socket would be created in the home directory, which the systemd unit makes read-only.
+control_socket_disable = True

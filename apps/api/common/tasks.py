@@ -10,8 +10,8 @@ from typing import Any
 
 from celery import Task
 from django.db import transaction
-from kombu.exceptions import OperationalError
-from redis import RedisError
+
+from common.circuit_breaker import RedisUnavailableError, redis_circuit_breaker
 
 logger = logging.getLogger(__name__)
 
@@ -41,8 +41,9 @@ def enqueue_task(task: Task[..., Any], args: tuple[Hashable, ...]) -> None:
         calls.append((task, args))
         return
     try:
-        task.delay(*args)
-    except (OperationalError, RedisError):
+        with redis_circuit_breaker.guard_call():
+            task.delay(*args)
+    except RedisUnavailableError:
         logger.warning("The broker is unreachable; task %s was not enqueued", task.name)
 
 

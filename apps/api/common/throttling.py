@@ -1,9 +1,10 @@
 import logging
 
-from redis import RedisError
 from rest_framework.request import Request
 from rest_framework.throttling import UserRateThrottle
 from rest_framework.views import APIView
+
+from common.circuit_breaker import RedisUnavailableError, redis_circuit_breaker
 
 logger = logging.getLogger(__name__)
 
@@ -16,7 +17,8 @@ class FailOpenThrottle(UserRateThrottle):
 
     def allow_request(self, request: Request, view: APIView) -> bool:
         try:
-            return super().allow_request(request, view)
-        except RedisError:
+            with redis_circuit_breaker.guard_call():
+                return super().allow_request(request, view)
+        except RedisUnavailableError:
             logger.warning("The cache is unreachable; throttle scope %s was not applied", self.scope)
             return True

@@ -81,7 +81,16 @@ CELERY_WORKER_CANCEL_LONG_RUNNING_TASKS_ON_CONNECTION_LOSS = False
 CELERY_BROKER_CONNECTION_MAX_RETRIES = None
 # A request must not wait for an unreachable broker: the periodic sweeps pick up what was not enqueued.
 CELERY_TASK_PUBLISH_RETRY = False
-CELERY_BROKER_TRANSPORT_OPTIONS = {"socket_connect_timeout": 2, "socket_timeout": 5, "max_retries": 0}
+CELERY_BROKER_TRANSPORT_OPTIONS = {"socket_connect_timeout": 2, "socket_timeout": 2, "max_retries": 0}
+# Mail and push have their own queue and worker, so that a stalled service delays no recomputation.
+# A worker that is started without --queues consumes both.
+CELERY_TASK_QUEUES = {name: {"exchange": name, "routing_key": name} for name in ("celery", "delivery")}
+CELERY_TASK_ROUTES = {
+    "alerts.tasks.deliver_pushes": {"queue": "delivery"},
+    # With Redis, 9 is the lowest priority.
+    "alerts.tasks.process_push_receipts": {"queue": "delivery", "priority": 9},
+    "farms.tasks.send_due_invitations": {"queue": "delivery", "priority": 9},
+}
 
 LOGGING: dict[str, Any] = {
     "version": 1,

@@ -3,7 +3,7 @@
 import os
 
 from celery import Celery
-from celery.beat import PersistentScheduler
+from celery.beat import Scheduler
 
 from common.discovery import collect_declarations
 from common.tasks import PeriodicTask
@@ -19,14 +19,18 @@ def get_periodic_tasks() -> list[PeriodicTask]:
     return collect_declarations("tasks", "PERIODIC_TASKS")
 
 
-class PeriodicTaskScheduler(PersistentScheduler):
-    """Reads the schedule when beat starts, since task modules cannot be imported while settings load."""
+class PeriodicTaskScheduler(Scheduler):
+    """Reads the schedule when beat starts, since task modules cannot be imported while settings load.
+
+    Every task is idempotent and is due at once, so beat needs no state file and a restart postpones nothing.
+    """
 
     def setup_schedule(self) -> None:
         celery_app.conf.beat_schedule = {
             periodic_task.task.name: {
                 "task": periodic_task.task.name,
                 "schedule": periodic_task.interval,
+                "last_run_at": celery_app.now() - periodic_task.interval,
                 # Runs that were queued while no worker was up are discarded, except the last one.
                 "options": {"expires": periodic_task.interval.total_seconds()},
             }

@@ -1,21 +1,32 @@
-"""Log output without user content or station keys."""
+"""Log output without user content, station keys or session tokens."""
 
 import logging
 import re
 import traceback
+from collections.abc import Mapping
 
-STATION_ROUTE_PATTERN = re.compile(r"(/ingest/|/weatherstation/)\S+")
+# Each match is replaced by its first group and a marker.
+REDACTION_PATTERNS = (
+    re.compile(r"(/ingest/|/weatherstation/).+"),
+    # Gunicorn quotes the malformed request line, header or body chunk.
+    re.compile(r"(Invalid request from ip=\S*: ).+", re.DOTALL),
+    # A station key or a session token in any other position, such as a mistyped path.
+    re.compile(r"()[0-9a-f]{32,}"),
+)
 
 
 class RedactingFormatter(logging.Formatter):
-    """Drops exception messages, which may quote a row or a request body, and station route parameters."""
+    """Drops exception messages, which may quote a row or a request body, and applies REDACTION_PATTERNS."""
 
     def format(self, record: logging.LogRecord) -> str:
         exception = record.exc_info[1] if record.exc_info else None
-        message = STATION_ROUTE_PATTERN.sub(r"\1[redacted]", record.getMessage())
+        message = record.getMessage()
+        if isinstance(record.args, Mapping) and "exc" in record.args:
+            # Celery interpolates the repr of the exception into its task failure message.
+            message = message.replace(str(record.args["exc"]), "[redacted]")
+        for pattern in REDACTION_PATTERNS:
+            message = pattern.sub(r"\1[redacted]", message)
         if exception is not None:
-            # Celery interpolates repr(exception) into its task failure message.
-            message = message.replace(repr(exception), type(exception).__name__)
             message += f"\n{format_stack(exception)}"
         return f"{record.levelname} {record.name}: {message}"
 

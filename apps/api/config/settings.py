@@ -1,19 +1,22 @@
-"""Production settings. A variable that is read without a default is required."""
+"""Production settings, read from the environment. ops/rowrose.env.example lists the variables."""
 
 import environ
 
 from config.base_settings import *  # noqa: F403
 from config.base_settings import BASE_DIR, REST_FRAMEWORK
+from config.environment import validate_environment
 from config.sentry import initialize_sentry
 
 env = environ.Env()
 env.read_env(BASE_DIR / ".env")
+validate_environment()
 
 SECRET_KEY = env.str("SECRET_KEY")
 ALLOWED_HOSTS = env.list("ALLOWED_HOSTS")
 MEDIA_ROOT = env.str("MEDIA_ROOT")
 
 DATABASES = {"default": env.db_url("DATABASE_URL") | {"CONN_MAX_AGE": 300, "CONN_HEALTH_CHECKS": True}}
+DATABASES["default"].setdefault("OPTIONS", {}).setdefault("connect_timeout", 5)
 
 REDIS_URL = env.str("REDIS_URL")
 CELERY_BROKER_URL = REDIS_URL

@@ -1,20 +1,45 @@
 import logging
 
+import pytest
+from celery import shared_task
+
 from config.log_formatter import RedactingFormatter
 
-
-def format_record(message, exception=None):
-    exc_info = (type(exception), exception, None) if exception else None
-    return RedactingFormatter().format(logging.LogRecord("api", logging.ERROR, "", 0, message, (), exc_info))
+STATION_KEY = "0123456789abcdef0123456789abcdef"
 
 
-def test_exception_keeps_its_type_and_loses_its_message():
-    exception = ValueError("private note")
-
-    output = format_record(f"Task raised {exception!r}", exception)
-
-    assert output == "ERROR api: Task raised ValueError\nbuiltins.ValueError"
+class UnpicklableError(Exception):
+    def __init__(self, *, text):
+        super().__init__(text)
 
 
-def test_station_key_in_a_path_is_redacted():
-    assert format_record("Not Found: /ingest/0123abcd") == "ERROR api: Not Found: /ingest/[redacted]"
+@shared_task
+def raise_error(error):
+    raise error
+
+
+def format_message(message):
+    return RedactingFormatter().format(logging.LogRecord("api", logging.ERROR, "", 0, message, (), None))
+
+
+@pytest.mark.parametrize("error", [ValueError("private note"), UnpicklableError(text="private note")])
+def test_failed_task_is_logged_with_its_stack_and_without_the_exception_message(caplog, error):
+    raise_error.apply([error], throw=False)
+
+    output = RedactingFormatter().format(caplog.records[-1])
+
+    assert "in raise_error" in output
+    assert "private note" not in output
+
+
+@pytest.mark.parametrize(
+    ("message", "expected_message"),
+    [
+        ("Not Found: /ingest/0123abcd", "Not Found: /ingest/[redacted]"),
+        ("GET /weatherstation/update?dateutc=2026-1-4 21:2:35&PASSWORD=ab", "GET /weatherstation/[redacted]"),
+        (f"Error handling request /data/{STATION_KEY}", "Error handling request /data/[redacted]"),
+        ("Invalid request from ip=::1: Invalid chunk: 'note'", "Invalid request from ip=::1: [redacted]"),
+    ],
+)
+def test_request_content_is_redacted(message, expected_message):
+    assert format_message(message) == f"ERROR api: {expected_message}"
