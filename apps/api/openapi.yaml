@@ -1102,10 +1102,15 @@ components:
           type: string
         hasMore:
           type: boolean
+        isReset:
+          type: boolean
+          description: 'The server does not know the cursor, as after a restore: this
+            is the feed''s first page.'
       required:
       - changes
       - cursor
       - hasMore
+      - isReset
     ChatMessage:
       type: object
       properties:
