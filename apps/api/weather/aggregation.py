@@ -70,7 +70,8 @@ class _ReadingIntervals:
         """Sum `amounts` per hour, spreading each evenly over its interval."""
         partial_amounts = np.append(amounts, 0)[self._ended_counts] * self._fractions
         # Rounding the running total, not each hour, conserves the sum.
-        return np.diff(np.round(self._accumulate_values(amounts) + partial_amounts, STORED_DECIMALS))
+        running_totals: FloatArray = self._accumulate_values(amounts) + partial_amounts
+        return np.diff(running_totals.round(STORED_DECIMALS))
 
     def compute_totals(self, amounts: FloatArray) -> FloatArray:
         """Return hourly totals, NaN where no known amount overlaps the hour."""

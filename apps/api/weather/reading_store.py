@@ -28,8 +28,7 @@ def store_readings(station: Station, readings: ReadingSeries, now: datetime) -> 
     stored_records = STATION_HOURS.load_hours([station.id], hours)[station.id]
     new_records = aggregate_hours(all_readings, hours)
     # An imported or pruned hour has no readings to aggregate again, so it is replaced only as a whole.
-    extent_fields = ["reading_count", "covered_seconds"]
-    has_all_readings = aggregate_hours(stored_readings, hours)[extent_fields] == stored_records[extent_fields]
+    has_all_readings = _match_records(aggregate_hours(stored_readings, hours), stored_records)
     loses_rain = np.nan_to_num(new_records["rain_mm"]) < stored_records["rain_mm"]
     is_replaced = has_all_readings | (_covers_as_much(new_records, stored_records) & ~loses_rain)
     _replace_hours(station, hours, stored_records, np.where(is_replaced, new_records, stored_records))
@@ -81,6 +80,13 @@ def _store_boundary_readings(station: Station, readings: ReadingSeries, hour: in
         )
     if is_kept.any():
         store_readings(station, readings.select_rows(is_kept), now)
+
+
+def _match_records(first: HourRecords, second: HourRecords) -> BoolArray:
+    """Mark the hours that were aggregated from the same readings, allowing for rounding."""
+    names = ("reading_count", "covered_seconds", "rain_mm")
+    matches = [np.isclose(first[name], second[name], atol=0.001, equal_nan=True) for name in names]
+    return np.asarray(np.all(matches, axis=0))
 
 
 def _covers_as_much(new_records: HourRecords, stored_records: HourRecords) -> BoolArray:

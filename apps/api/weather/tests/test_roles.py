@@ -2,6 +2,7 @@ import pytest
 from django.core.files.uploadedfile import SimpleUploadedFile
 from rest_framework.test import APIClient
 
+from farms.tests.actors import NON_MEMBERS
 from weather.imports import create_import
 
 # Method, path and the status on success.
@@ -47,7 +48,7 @@ def test_an_agronomist_only_reads(request_status, create_client, agronomist, met
     assert request_status(create_client(agronomist), method, path) == expected_status
 
 
-@pytest.mark.parametrize("actor", ["pending_invitee", "removed_member", "outsider"], indirect=True)
+@pytest.mark.parametrize("actor", NON_MEMBERS, indirect=True)
 @pytest.mark.parametrize(("method", "path"), ALL_ROUTES)
 def test_a_non_member_learns_nothing(request_status, create_client, actor, method, path):
     assert request_status(create_client(actor), method, path) == 404

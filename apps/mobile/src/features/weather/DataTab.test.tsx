@@ -16,7 +16,7 @@ import type { UnitHour } from './useUnitHours';
 const NOW = '2027-06-09T09:00:00Z';
 
 jest.mock('../../formatting/useNow', () => {
-  const now = new Date('2027-06-09T09:00:00Z');
+  const now = new Date('2027-06-09T09:05:00Z');
   return { useNow: () => now };
 });
 
@@ -87,11 +87,23 @@ test('forecast data links to Open-Meteo', async () => {
   expect(services.linking.openedUrls).toEqual(['https://open-meteo.com/']);
 });
 
+test.each([
+  ['station', '5 mm of rain fell.'],
+  ['forecast', 'No rain was recorded.'],
+] as const)('with %s rain in the running hour the summary reads "%s"', async (source, expectedText) => {
+  await renderDataTab([
+    ...buildHours(24),
+    buildUnitHour({ time: '2027-06-09T10:00:00Z', rainMm: 5, source }),
+  ]);
+
+  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+});
+
 test('missing hours are not called dry', async () => {
   await renderDataTab(buildHours(10));
 
   expect(await screen.findByText('Not all hours are known')).toBeOnTheScreen();
-  expect(screen.getByText(/No data for 14 hours/)).toBeOnTheScreen();
+  expect(screen.getByText(/No data for 13 hours/)).toBeOnTheScreen();
 });
 
 test('values follow the user’s units of measure', async () => {

@@ -25,7 +25,10 @@ export function DataTab({ unitId }: { unitId: string }): ReactNode {
   const hoursQuery = useUnitHours(unitId, { from: start, to: end });
   if (!hoursQuery.data) return <QueryFallback query={hoursQuery} skeletonHeights={SKELETON_HEIGHTS} />;
 
-  const { hours } = hoursQuery.data;
+  // The running hour is shown only once it is measured: its forecast has not happened yet.
+  const hours = hoursQuery.data.hours.filter(
+    (hour) => hour.source === 'station' || Date.parse(hour.time) <= now.getTime(),
+  );
   return (
     <ScrollContent hasActionButton pullToRefresh={pullToRefresh} testID="data-tab">
       {unit && <WeatherSourceCard unit={unit} now={now} />}

@@ -9,7 +9,15 @@ import { SegmentedControl } from '../../components/SegmentedControl';
 import { useFormatters } from '../../formatting/useFormatters';
 import { ForecastAttribution } from '../risk/ForecastAttribution';
 import { LeafWetnessCard } from './LeafWetnessCard';
-import { getPeriod, HOURS_PER_DAY, type Period, PERIOD_OPTIONS, type PeriodName, PERIODS } from './periods';
+import {
+  countMissingHours,
+  getPeriod,
+  HOURS_PER_DAY,
+  type Period,
+  PERIOD_OPTIONS,
+  type PeriodName,
+  PERIODS,
+} from './periods';
 import { StatGrid } from './StatGrid';
 import type { UnitHour } from './useUnitHours';
 import { computeWeatherStatistics, groupWeatherIntervals } from './weatherStatistics';
@@ -35,7 +43,7 @@ function PeriodCards({ hours, period, now }: PeriodWeatherProps & { period: Peri
           statistics.stationHourCount === 0 ? <Badge label="forecast" tone="info" /> : resolutionLabel
         }
       >
-        <ListRow {...summarizePeriod(statistics, period, formatters)} />
+        <ListRow {...summarizePeriod(statistics, countMissingHours(period, hours, now), formatters)} />
         <WeatherChart
           samples={samples}
           start={period.start}

@@ -1,6 +1,8 @@
 import { addDays, startOfDay, subHours } from 'date-fns';
 import { millisecondsInHour } from 'date-fns/constants';
 
+import type { UnitHour } from './useUnitHours';
+
 export const HOURS_PER_DAY = 24;
 
 export const PERIODS = {
@@ -31,4 +33,11 @@ export function getPeriod(name: PeriodName, now: Date): Period {
   const dayEnd = addDays(startOfDay(now), 1);
   const start = name === 'day' ? subHours(end, HOURS_PER_DAY) : addDays(dayEnd, -PERIODS[name].dayCount);
   return { name, start, end, dayEnd };
+}
+
+/** Counts the period's completed hours that are absent from `periodHours`. */
+export function countMissingHours(period: Period, periodHours: readonly UnitHour[], now: Date): number {
+  const countEpochHours = (time: Date): number => Math.floor(time.getTime() / millisecondsInHour);
+  const completedHours = periodHours.filter((hour) => Date.parse(hour.time) <= now.getTime());
+  return countEpochHours(now) - countEpochHours(period.start) - completedHours.length;
 }

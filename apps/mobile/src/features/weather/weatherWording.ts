@@ -1,11 +1,9 @@
-import { differenceInHours } from 'date-fns';
-
 import type { SpriteName } from '../../constants/art';
 import type { Formatters } from '../../formatting/createFormatters';
 import { formatDuration } from '../../formatting/dates';
 import { formatNumber, formatPercent } from '../../formatting/numbers';
 import { formatCount, joinSentences } from '../../formatting/text';
-import { HOURS_PER_DAY, type Period } from './periods';
+import { HOURS_PER_DAY } from './periods';
 import type { Stat } from './StatGrid';
 import type { UnitHour } from './useUnitHours';
 import type { WeatherStatistics } from './weatherStatistics';
@@ -16,11 +14,10 @@ export function formatWetHours(hours: number): string {
 }
 
 export function summarizePeriod(
-  { rainMm, wetHours, hourCount }: WeatherStatistics,
-  period: Period,
+  { rainMm, wetHours }: WeatherStatistics,
+  missingHourCount: number,
   { formatRain }: Formatters,
 ): { sprite: SpriteName; title: string; subtitle: string } {
-  const missingHourCount = differenceInHours(period.end, period.start) - hourCount;
   const isComplete = missingHourCount <= 0 && rainMm !== null && wetHours !== null;
   const wetHourCount = wetHours?.sum ?? 0;
   const drySprite = isComplete ? 'leafHealthy' : 'station';
