@@ -1,12 +1,13 @@
-"""Gunicorn, a Celery worker, beat, a private Redis and an SMTP sink, on production settings."""
+"""Gunicorn, the Celery workers, beat, a private Redis and an SMTP sink, on production settings."""
 
 import os
 import sys
-from collections.abc import Iterator
+from collections.abc import Iterator, Mapping
 from contextlib import ExitStack, contextmanager
 from dataclasses import dataclass
 from pathlib import Path
 from tempfile import TemporaryDirectory
+from typing import IO
 
 from aiosmtpd.controller import Controller
 from aiosmtpd.handlers import Mailbox
@@ -24,8 +25,12 @@ class Stack:
     api_url: str
     redis: ServiceProcess
     worker: ServiceProcess
+    delivery_worker: ServiceProcess
     beat: ServiceProcess
     api: ServiceProcess
+
+    def list_services(self) -> list[ServiceProcess]:
+        return [self.redis, self.worker, self.delivery_worker, self.beat, self.api]
 
 
 @contextmanager
@@ -34,39 +39,65 @@ def run_stack(api_port: int | None = None, mail_directory: Path | None = None) -
 
     Received mail is stored in the Maildir `mail_directory`.
     """
-    with ExitStack() as exit_stack:
-        state_directory = Path(exit_stack.enter_context(TemporaryDirectory()))
-        mailbox = Mailbox(mail_directory or state_directory / "mail")
-        smtp_sink = Controller(mailbox, hostname=LOOPBACK_HOST, port=find_free_port())
-        smtp_sink.start()
-        exit_stack.callback(smtp_sink.stop)
+    with (
+        TemporaryDirectory() as directory,
+        run_smtp_sink(mail_directory or Path(directory, "mail")) as smtp_url,
+    ):
+        service_urls = {setting_name: getattr(settings, setting_name) for setting_name, _, _ in FAKE_SERVICES}
+        stack = define_stack(
+            api_port or find_free_port(), service_urls | {"EMAIL_URL": smtp_url}, Path(directory)
+        )
+        with run_services(stack):
+            yield stack
 
-        stack = define_stack(api_port or find_free_port(), smtp_sink.port, state_directory)
-        for service in (stack.redis, stack.worker, stack.beat, stack.api):
+
+@contextmanager
+def run_smtp_sink(mail_directory: Path) -> Iterator[str]:
+    """Yield the URL of an SMTP server that stores its mail in the Maildir `mail_directory`."""
+    smtp_sink = Controller(Mailbox(mail_directory), hostname=LOOPBACK_HOST, port=find_free_port())
+    smtp_sink.start()
+    try:
+        yield f"smtp://{LOOPBACK_HOST}:{smtp_sink.port}"
+    finally:
+        smtp_sink.stop()
+
+
+@contextmanager
+def run_services(stack: Stack) -> Iterator[None]:
+    with ExitStack() as exit_stack:
+        for service in stack.list_services():
             exit_stack.callback(service.kill_process)
             service.start_process()
-        yield stack
+        yield
 
 
-def define_stack(api_port: int, smtp_port: int, state_directory: Path) -> Stack:
+def define_stack(
+    api_port: int, service_urls: Mapping[str, str], state_directory: Path, log_file: IO[bytes] | None = None
+) -> Stack:
+    """`service_urls` overrides this process's environment. Without `log_file`, output is inherited."""
     redis_port = find_free_port()
     environment = {
         **os.environ,
-        **{setting_name: getattr(settings, setting_name) for setting_name, _, _ in FAKE_SERVICES},
+        **service_urls,
         "DJANGO_SETTINGS_MODULE": "dev.stack.settings",
         "REDIS_URL": f"redis://{LOOPBACK_HOST}:{redis_port}",
-        "EMAIL_URL": f"smtp://{LOOPBACK_HOST}:{smtp_port}",
         "MEDIA_ROOT": str(state_directory / "media"),
+        "SENTRY_DSN": "",
     }
     redis_command = ["redis-server", "--bind", LOOPBACK_HOST, "--port", str(redis_port), "--save", ""]
     redis_command += ["--logfile", str(state_directory / "redis.log")]
-    worker_command = [*CELERY_COMMAND, "worker", "--concurrency", str(WORKER_CONCURRENCY)]
-    beat_command = [*CELERY_COMMAND, "beat", "--schedule", str(state_directory / "schedule")]
+    beat_command = [*CELERY_COMMAND, "beat"]
     api_command = [sys.executable, "-m", "gunicorn", "--bind", f"{LOOPBACK_HOST}:{api_port}"]
     return Stack(
         api_url=f"http://{LOOPBACK_HOST}:{api_port}",
         redis=ServiceProcess(redis_command, environment, redis_port),
-        worker=ServiceProcess(worker_command, environment),
-        beat=ServiceProcess(beat_command, environment),
-        api=ServiceProcess([*api_command, "--log-level", "warning"], environment, api_port),
+        worker=ServiceProcess(build_worker_command("celery"), environment, log_file=log_file),
+        delivery_worker=ServiceProcess(build_worker_command("delivery"), environment, log_file=log_file),
+        beat=ServiceProcess(beat_command, environment, log_file=log_file),
+        api=ServiceProcess([*api_command, "--log-level", "warning"], environment, api_port, log_file),
     )
+
+
+def build_worker_command(queue_name: str) -> list[str]:
+    queue_options = ["--queues", queue_name, "--hostname", f"{queue_name}@%h"]
+    return [*CELERY_COMMAND, "worker", *queue_options, "--concurrency", str(WORKER_CONCURRENCY)]
