@@ -1,7 +1,6 @@
 import { createDateFormatters, type DateFormatters } from './dates';
 import {
   convertFromMetric,
-  convertToMetric,
   formatFieldText,
   formatQuantity,
   getUnitSymbol,
@@ -37,7 +36,6 @@ export interface Formatters extends DateFormatters {
   formatAmount: (amount: number, doseUnit: DoseUnit) => string;
   getUnitSymbol: (quantity: Quantity) => string;
   convertFromMetric: (quantity: Quantity, metricValue: number) => number;
-  convertToMetric: (quantity: Quantity, displayValue: number) => number;
   formatFieldText: (quantity: Quantity, metricValue: number | null | undefined) => string;
   parseFieldText: (quantity: Quantity, text: string, storedMetricValue?: number | null) => number | null;
 }
@@ -65,7 +63,6 @@ export function createFormatters(unitSystem: UnitSystem): Formatters {
     formatAmount: (amount, doseUnit) => formatQuantity(DOSE_QUANTITIES[doseUnit].amount, amount, unitSystem),
     getUnitSymbol: (quantity) => getUnitSymbol(quantity, unitSystem),
     convertFromMetric: (quantity, value) => convertFromMetric(quantity, value, unitSystem),
-    convertToMetric: (quantity, value) => convertToMetric(quantity, value, unitSystem),
     formatFieldText: (quantity, value) => formatFieldText(quantity, value, unitSystem),
     parseFieldText: (quantity, text, storedMetricValue) =>
       parseFieldText(quantity, text, unitSystem, storedMetricValue),

@@ -91,7 +91,7 @@ export function convertFromMetric(quantity: Quantity, metricValue: number, unitS
   return unitSystem === 'us' ? metricValue * usFactor + usOffset : metricValue;
 }
 
-export function convertToMetric(quantity: Quantity, displayValue: number, unitSystem: UnitSystem): number {
+function convertToMetric(quantity: Quantity, displayValue: number, unitSystem: UnitSystem): number {
   const { usFactor, usOffset = 0 }: QuantityDefinition = QUANTITY_DEFINITIONS[quantity];
   return unitSystem === 'us' ? (displayValue - usOffset) / usFactor : displayValue;
 }

@@ -1,5 +1,5 @@
 import { Fragment, memo, type ReactNode } from 'react';
-import Svg, { Line, Rect, Text, type TextProps } from 'react-native-svg';
+import Svg, { G, Line, Rect, Text, type TextProps } from 'react-native-svg';
 
 import { COLORS } from '../../constants/colors';
 import { FONTS } from '../../constants/fonts';
@@ -12,6 +12,7 @@ import {
   selectXLabels,
   type ChartLayerProps,
 } from './chartLayout';
+import type { LaneSpan } from './types';
 
 const BASELINE_OFFSET = 4;
 const X_LABEL_OFFSET = 20;
@@ -116,6 +117,16 @@ function Lanes({ data: { lanes, hasLaneTitles, xAxis }, layout }: ChartLayerProp
   return lanes?.map(({ label, color, spans }, laneIndex) => {
     const { top, height } = layout.getLanePanel(laneIndex);
     const rowProps = { y: top, height, rx: RADIUS.bar };
+    const visibleSpans = spans.filter(({ fromX, toX }) => toX > xAxis.min && fromX < xAxis.max);
+    const renderSpan = ({ fromX, toX }: LaneSpan, spanIndex: number): ReactNode => (
+      <Rect
+        key={spanIndex}
+        {...rowProps}
+        x={getPixelX(fromX)}
+        width={Math.max(getPixelX(toX) - getPixelX(fromX), MIN_SPAN_WIDTH)}
+        fill={color}
+      />
+    );
     return (
       <Fragment key={label}>
         {hasLaneTitles && (
@@ -132,18 +143,11 @@ function Lanes({ data: { lanes, hasLaneTitles, xAxis }, layout }: ChartLayerProp
             />
           </>
         )}
-        {spans
-          .filter(({ fromX, toX }) => toX > xAxis.min && fromX < xAxis.max)
-          .map(({ fromX, toX, isForecast }, spanIndex) => (
-            <Rect
-              key={spanIndex}
-              {...rowProps}
-              x={getPixelX(fromX)}
-              width={Math.max(getPixelX(toX) - getPixelX(fromX), MIN_SPAN_WIDTH)}
-              fill={color}
-              opacity={isForecast ? FORECAST_SPAN_OPACITY : 1}
-            />
-          ))}
+        {/* The opacity is on the group, so that overlapping forecast spans stay pale. */}
+        <G opacity={FORECAST_SPAN_OPACITY}>
+          {visibleSpans.filter((span) => span.isForecast).map(renderSpan)}
+        </G>
+        {visibleSpans.filter((span) => !span.isForecast).map(renderSpan)}
       </Fragment>
     );
   });

@@ -50,7 +50,7 @@ export function SeriesChart({
 
   return (
     <View style={styles.container}>
-      <GestureDetector gesture={gesture} touchAction="pan-y">
+      <GestureDetector gesture={gesture}>
         <View
           accessible
           role="img"

@@ -46,5 +46,5 @@ it('draws the humidity line across the plot once its width is known', async () =
 });
 
 it('labels the heaviest rain with its total and duration', () => {
-  expect(createRainSeries(SAMPLES, 1, createFormatters('metric')).peakLabel).toBe('12 mm in 2 h');
+  expect(createRainSeries(SAMPLES, 1, createFormatters('metric')).peakLabel).toBe('12 mm over 2 h');
 });

@@ -50,7 +50,7 @@ export function getAxisFraction(value: number, { min, max }: Axis): number {
   return max > min ? clampValue((value - min) / (max - min), 0, 1) : 0;
 }
 
-export function estimateLabelWidth(label: string): number {
+function estimateLabelWidth(label: string): number {
   return label.length * CHARACTER_WIDTH + (label.includes('%') ? CHARACTER_WIDTH : 0);
 }
 

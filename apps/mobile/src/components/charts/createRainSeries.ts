@@ -13,13 +13,13 @@ export interface RainSample {
   rainMm: number | null;
 }
 
-/** "14 mm in 8 h": the consecutive rainy hours that contain the wettest one. */
+/** "14 mm over 8 h": the consecutive rainy hours that contain the wettest one. */
 function describeHeaviestRain(hours: readonly RainSample[], formatters: Formatters): string {
   const amountsMm = hours.map(({ rainMm }) => rainMm ?? 0);
   const peakIndex = amountsMm.indexOf(Math.max(...amountsMm));
   const endIndex = [...amountsMm, 0].indexOf(0, peakIndex);
   const runMm = amountsMm.slice(amountsMm.lastIndexOf(0, peakIndex) + 1, endIndex);
-  return `${formatters.formatRain(runMm.reduce((sum, rainMm) => sum + rainMm, 0))} in ${formatDuration(runMm.length)}`;
+  return `${formatters.formatRain(runMm.reduce((sum, rainMm) => sum + rainMm, 0))} over ${formatDuration(runMm.length)}`;
 }
 
 export function createRainSeries(

@@ -28,11 +28,13 @@ export function useChartSelection(): ChartSelection {
 
   const tapGesture = useTapGesture({
     runOnJS: true,
+    touchAction: 'pan-y',
     maxDistance: MAX_TAP_DISTANCE,
     onActivate: selectPosition,
   });
   const dragGesture = usePanGesture({
     runOnJS: true,
+    touchAction: 'pan-y',
     activateAfterLongPress: LONG_PRESS_DURATION_MS,
     onActivate: (event) => {
       setIsDragging(true);

@@ -24,7 +24,12 @@ import type { RiskSnapshot } from '../risk/types';
 import { listMonitoredDiseases } from '../risk/wording/explanation';
 import { OfflineBanner } from '../sync/OfflineBanner';
 import { usePullToRefresh } from '../sync/usePullToRefresh';
-import { createTimelineChart, getTimelinePeriod, selectTimelineEvents } from './createTimelineChart';
+import {
+  createTimelineChart,
+  findFirstKnownDate,
+  getTimelinePeriod,
+  selectTimelineEvents,
+} from './createTimelineChart';
 import { InfectionRow } from './InfectionRow';
 
 const RANGE_OPTIONS = [
@@ -49,7 +54,8 @@ function SeasonTimeline({ snapshot }: { snapshot: RiskSnapshot }): ReactNode {
   const { data: unitEvents } = useRecords('infectionEvent', { unitId });
   const { data: monthlySummaries = [] } = useRecords('riskSummary', { unitId });
 
-  const period = getTimelinePeriod(PAST_DAYS[range], snapshot.seasonStartsOn, context.now);
+  const firstDate = findFirstKnownDate(monthlySummaries, snapshot.seasonStartsOn);
+  const period = getTimelinePeriod(PAST_DAYS[range], firstDate, context.now);
   const events = selectTimelineEvents(unitEvents ?? [], disease, period.start);
   const dateRange = context.formatters.formatDateRange(period.start, period.end);
 

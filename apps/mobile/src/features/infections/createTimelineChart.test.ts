@@ -1,9 +1,10 @@
 import { buildInfectionEvent } from '../../../test/factories/infectionEvent';
 import { buildRiskSnapshot, buildWordingContext, COMPUTED_AT } from '../../../test/factories/riskSnapshot';
-import { createTimelineChart, getTimelinePeriod } from './createTimelineChart';
+import { createTimelineChart, findFirstKnownDate, getTimelinePeriod } from './createTimelineChart';
 import type { InfectionEvent } from './types';
 
 const context = buildWordingContext();
+const RECORD_IDS = { id: 'summary-1', unitId: 'unit-1', farmId: 'farm-1' };
 
 function buildChart(event: InfectionEvent) {
   const days = [{ date: '2027-06-05', rainMm: 18, diseases: [] }];
@@ -13,11 +14,20 @@ function buildChart(event: InfectionEvent) {
     disease: 'downy_mildew',
     period: getTimelinePeriod(14, '2027-01-01', context.now),
     events: [event],
-    monthlySummaries: [{ id: 'summary-1', unitId: 'unit-1', farmId: 'farm-1', month: '2027-06', days }],
+    monthlySummaries: [{ ...RECORD_IDS, month: '2027-06', days }],
   });
 }
 
-it('never starts before the season', () => {
+it('starts the season at its first day with known rain', () => {
+  const days = [
+    { date: '2027-03-09', rainMm: null, diseases: [] },
+    { date: '2027-03-10', rainMm: 0, diseases: [] },
+  ];
+
+  expect(findFirstKnownDate([{ ...RECORD_IDS, month: '2027-03', days }], '2027-01-01')).toBe('2027-03-10');
+});
+
+it('never starts before the first date', () => {
   expect(getTimelinePeriod(42, '2027-06-01', context.now).start).toEqual(new Date('2027-06-01T00:00'));
 });
 

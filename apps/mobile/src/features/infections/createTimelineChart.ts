@@ -15,20 +15,30 @@ import type { InfectionEvent } from './types';
 /** Covers the forecast and most incubations that are running. */
 const FUTURE_DAYS = 10;
 
+type MonthlySummary = EntityRecords['riskSummary'];
+
 export interface TimelinePeriod {
   start: Date;
   end: Date;
 }
 
-/** `pastDays` of null selects the whole season. */
-export function getTimelinePeriod(
-  pastDays: number | null,
+/** Returns the first date of the season with known rain, so that the timeline has no empty start. */
+export function findFirstKnownDate(
+  monthlySummaries: readonly MonthlySummary[],
   seasonStartsOn: string,
-  now: Date,
-): TimelinePeriod {
-  const seasonStart = parseDate(seasonStartsOn);
+): string {
+  const knownDates = monthlySummaries
+    .flatMap((summary) => summary.days)
+    .filter(({ date, rainMm }) => rainMm !== null && date >= seasonStartsOn)
+    .map(({ date }) => date);
+  return knownDates.sort()[0] ?? seasonStartsOn;
+}
+
+/** `pastDays` of null selects the whole season. */
+export function getTimelinePeriod(pastDays: number | null, firstDate: string, now: Date): TimelinePeriod {
+  const firstDay = parseDate(firstDate);
   return {
-    start: pastDays === null ? seasonStart : max([seasonStart, subDays(now, pastDays)]),
+    start: pastDays === null ? firstDay : max([firstDay, subDays(now, pastDays)]),
     end: addDays(now, FUTURE_DAYS),
   };
 }
@@ -58,7 +68,7 @@ interface TimelineInputs extends SnapshotProps {
   disease: Disease;
   period: TimelinePeriod;
   events: readonly InfectionEvent[];
-  monthlySummaries: readonly EntityRecords['riskSummary'][];
+  monthlySummaries: readonly MonthlySummary[];
 }
 
 export function createTimelineChart({

@@ -70,7 +70,7 @@ describe('permission', () => {
     expect(notifications.promptCount).toBe(0);
   });
 
-  it('leads from the alerts to the system settings once denied', async () => {
+  it('is offered through the system settings once denied', async () => {
     const { navigate } = await startApp('denied');
 
     await navigate('Alerts');

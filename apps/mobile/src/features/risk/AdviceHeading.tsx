@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
+import { Glyph } from '../../components/Glyph';
 import { Sprite } from '../../components/Sprite';
 import { SPACING } from '../../constants/spacing';
 import { formatAge } from '../../formatting/dates';
@@ -11,9 +12,14 @@ import type { SnapshotProps } from './types';
 import { formatAdviceHeadline } from './wording/adviceHeadline';
 
 export function AdviceHeading({ snapshot, context }: SnapshotProps): ReactNode {
+  const isAdviceOutdated = isOutdated(snapshot, context.now);
   return (
     <View style={styles.row}>
-      <Sprite name={ADVICE_STYLES[snapshot.advice.state].sprite} size={40} />
+      {isAdviceOutdated ? (
+        <Glyph name="clock-alert-outline" size={36} color="unknown" />
+      ) : (
+        <Sprite name={ADVICE_STYLES[snapshot.advice.state].sprite} size={40} />
+      )}
       <View style={styles.text}>
         <AppText
           role="heading"
@@ -23,9 +29,9 @@ export function AdviceHeading({ snapshot, context }: SnapshotProps): ReactNode {
         >
           {formatAdviceHeadline(snapshot.advice, context)}
         </AppText>
-        {isOutdated(snapshot, context.now) && (
+        {isAdviceOutdated && (
           <AppText variant="captionStrong" color="medium">
-            {`Out of date: this advice is from ${formatAge(snapshot.computedAt, context.now)}`}
+            {`Out of date: from ${formatAge(snapshot.computedAt, context.now)}`}
           </AppText>
         )}
       </View>

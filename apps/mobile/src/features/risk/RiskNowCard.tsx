@@ -15,7 +15,7 @@ import { describeZeroScore, formatDriverLabel } from './wording/drivers';
 import { formatSourceLabel } from './wording/weatherSource';
 
 /** With less room than this, the drivers wrap below the gauge. */
-const MIN_DRIVERS_WIDTH = 150;
+const MIN_DRIVERS_WIDTH = 132;
 
 export function RiskNowCard({
   snapshot,
