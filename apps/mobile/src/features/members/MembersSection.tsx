@@ -57,7 +57,7 @@ export function MembersSection({ farmId }: { farmId: string }): ReactNode {
       {otherMemberships.length === 0 && (
         <AppText color="secondary">Share this farm with your agronomist or technician.</AppText>
       )}
-      {canManageFarm ? (
+      {canManageFarm && (
         <AppButton
           label="Invite a member"
           variant="secondary"
@@ -65,8 +65,6 @@ export function MembersSection({ farmId }: { farmId: string }): ReactNode {
           isCompact
           onPress={() => navigation.navigate('InviteMember', { farmId })}
         />
-      ) : (
-        <AppText variant="caption">Only an owner can invite or remove members.</AppText>
       )}
       {ownMembership && hasOtherOwner && <LeaveFarmButton membershipId={ownMembership.id} />}
       {!hasOtherOwner && otherMemberships.some(({ status }) => status === 'active') && (

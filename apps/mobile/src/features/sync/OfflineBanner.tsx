@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Glyph, type GlyphName } from '../../components/Glyph';
@@ -45,12 +45,14 @@ export function OfflineBanner({ style }: { style?: StyleProp<ViewStyle> }): Reac
       style={[styles.banner, { backgroundColor: TONES[tone].fill }, style]}
     >
       <Glyph name={glyph} size={20} color={tone} />
-      <AppText variant="captionStrong" color={tone} style={styles.title}>
-        {title}
-      </AppText>
-      <AppText variant="caption" color={tone} align="right" style={styles.detail}>
-        {detail}
-      </AppText>
+      <View style={styles.text}>
+        <AppText variant="captionStrong" color={tone}>
+          {title}
+        </AppText>
+        <AppText variant="caption" color={tone}>
+          {detail}
+        </AppText>
+      </View>
       <Glyph name="chevron-right" size={20} color={tone} />
     </Touchable>
   );
@@ -67,6 +69,12 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.xs,
     borderRadius: RADIUS.control,
   },
-  title: { flexShrink: 1, marginLeft: SPACING.xs },
-  detail: { flexGrow: 1, flexShrink: 1 },
+  text: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: SPACING.sm,
+    marginLeft: SPACING.xs,
+  },
 });
