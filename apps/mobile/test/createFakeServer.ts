@@ -70,8 +70,10 @@ export function createFakeServer() {
   });
 
   const handlePull: RouteHandler = ({ params }) => {
+    const isReset: boolean = server.isResetDue;
+    server.isResetDue = false;
     const entries = [...feed.values()]
-      .filter((entry) => entry.version > Number(params.since ?? 0))
+      .filter((entry) => isReset || entry.version > Number(params.since ?? 0))
       .sort((first, second) => first.version - second.version);
     const page = entries.slice(0, server.pageSize);
     return {
@@ -79,6 +81,7 @@ export function createFakeServer() {
         changes: page.map(({ entity, id, record }) => ({ entity, id, deleted: !record, record })),
         cursor: String(page.at(-1)?.version ?? version),
         hasMore: entries.length > page.length,
+        isReset,
       },
     };
   };
@@ -111,6 +114,8 @@ export function createFakeServer() {
     handlePull,
     deleteRecord,
     isReachable: true,
+    /** Makes the next pull restart the feed, as a server that was restored from a backup does. */
+    isResetDue: false,
     pageSize: 1000,
     requests: [] as FakeRequest[],
     getRequests: (route: string): FakeRequest[] =>

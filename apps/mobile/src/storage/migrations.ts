@@ -25,9 +25,12 @@ const INITIAL_SCHEMA = `
     entity TEXT NOT NULL,
     id TEXT NOT NULL,
     ${DERIVED_COLUMNS},
+    -- The server has restarted the change feed and has not delivered this record again yet.
+    is_stale INTEGER NOT NULL DEFAULT 0,
     data TEXT NOT NULL,
     PRIMARY KEY (entity, id)
   );
+  CREATE INDEX stale_server_records ON server_records (entity) WHERE is_stale;
   CREATE INDEX server_records_by_farm ON server_records (farm_id, entity, sort_time);
   CREATE INDEX server_records_by_unit ON server_records (unit_id, entity, sort_time);
 

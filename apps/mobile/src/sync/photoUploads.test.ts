@@ -37,6 +37,17 @@ test('pushes a new unit before it uploads a photo of that unit', async () => {
   ]);
 });
 
+test('keeps a photo on the device while the server fails to create its unit', async () => {
+  const { engine, server } = await createPhotoFixture();
+  server.rejectMutations(500, 'A server error occurred.');
+  await engine.saveRecords('unit', [buildUnit({ id: 'unit-2' })]);
+  await engine.saveRecords('scouting', [{ ...scouting, unitId: 'unit-2' }]);
+
+  await engine.requestSync();
+
+  expect(server.getRequests('POST /photos')).toEqual([]);
+});
+
 test('a failed upload keeps the scouting queued and the file on the device', async () => {
   const { engine, server, photos, listPendingIds } = await createPhotoFixture();
   server.setRoute('POST /photos', () => 'timeout');

@@ -2,6 +2,7 @@ import type { Schemas } from '../api/types';
 import type { ChangeTopic } from '../storage/ChangeTopic';
 import { type Change, isParentEntity, storeChanges } from '../storage/serverRecords';
 import { getSyncState, storeCursor, storeLastSyncedAt } from '../storage/syncState';
+import { finishFeedReset, hasStaleRecords, requeueLostEdits, startFeedReset } from './feedReset';
 import { deleteAcceptedMutations } from './outbox';
 import type { SyncContext } from './SyncContext';
 
@@ -12,12 +13,20 @@ function getChangeTopic({ entity, deleted }: Change): ChangeTopic {
 }
 
 /** Stores the page with its cursor in one transaction, so an interrupted pull resumes after it. */
-async function storePage({ database, getNowMs, notifyChange }: SyncContext, page: ChangePage): Promise<void> {
+async function storePage(context: SyncContext, page: ChangePage): Promise<void> {
+  const { database, getNowMs, notifyChange } = context;
   const topics = page.changes.map(getChangeTopic);
   await database.runTransaction(async (transaction) => {
+    if (page.isReset) await startFeedReset(transaction);
+    const isResetInProgress = await hasStaleRecords(transaction);
+    if (isResetInProgress) {
+      topics.push('all');
+      await requeueLostEdits(context, transaction, page.changes);
+    }
     await storeChanges(transaction, page.changes);
     await storeCursor(transaction, page.cursor);
     if (page.hasMore) return;
+    if (isResetInProgress) await finishFeedReset(context, transaction);
     // Push and pull never overlap, so the feed has now delivered every accepted mutation's result.
     topics.push(...(await deleteAcceptedMutations(transaction)));
     await storeLastSyncedAt(transaction, new Date(getNowMs()).toISOString());

@@ -81,6 +81,18 @@ test.each([408, 429, 500, 503])('status %i keeps the mutation queued', async (st
   expect(engine.statusStore.getState().lastError).toMatchObject({ status });
 });
 
+test('a mutation that keeps failing does not block the later batches', async () => {
+  const { engine, server, listPendingIds } = await createSyncFixture();
+  server.rejectMutations(500, 'A server error occurred.', ({ entity }) => entity === 'unit');
+  await engine.saveRecords('unit', [buildUnit({ name: 'Renamed' })]);
+  const treatments = Array.from({ length: 600 }, (_, index) => buildTreatment({ id: `treatment-${index}` }));
+  await engine.saveRecords('treatment', treatments);
+
+  await engine.requestSync();
+
+  expect(await listPendingIds()).toEqual(['unit-1']);
+});
+
 test('an error status for the whole request rejects no mutation', async () => {
   const { engine, server, listPendingIds } = await createSyncFixture();
   server.setRoute('POST /sync', () => ({ status: 403, data: '<html>Blocked</html>' }));

@@ -12,6 +12,7 @@ type MutationResult = Schemas['MutationResult'];
 
 const isAccepted = ({ status }: MutationResult): boolean => status >= 200 && status < 300;
 const isRejected = ({ status }: MutationResult): boolean => REJECTION_STATUSES.includes(status);
+const isFailed = (result: MutationResult): boolean => !isAccepted(result) && !isRejected(result);
 
 function createResultError({ status, error }: MutationResult): ApiError {
   return new ApiError('http', { status, data: error });
@@ -26,13 +27,22 @@ function getRejectionMessage(result: MutationResult): string {
 
 /**
  * Returns the next mutations to send. A mutation with local photos starts a new batch, because
- * the upload requires its unit, which an earlier mutation may create.
+ * the upload requires its unit, which an earlier mutation may create. `failedMutations` lead every
+ * batch, so that the server defers the mutations that depend on them instead of rejecting them.
  */
-async function prepareBatch(context: SyncContext): Promise<Mutation[]> {
-  const [first, ...others] = await listPendingMutations(context.database, MAX_BATCH_SIZE);
+async function prepareBatch(context: SyncContext, failedMutations: Mutation[]): Promise<Mutation[]> {
+  const pendingMutations = await listPendingMutations(context.database, MAX_BATCH_SIZE);
+  const isDeferred = (mutation: Mutation): boolean =>
+    failedMutations.some(
+      ({ mutationId, record }) =>
+        mutationId === mutation.mutationId ||
+        (record.id === mutation.record.unitId && hasLocalPhotos(mutation)),
+    );
+  const [first, ...others] = pendingMutations.filter((mutation) => !isDeferred(mutation));
   if (!first) return [];
   const endIndex = others.findIndex(hasLocalPhotos);
   return [
+    ...failedMutations,
     hasLocalPhotos(first) ? await uploadPhotos(context, first) : first,
     ...(endIndex === -1 ? others : others.slice(0, endIndex)),
   ];
@@ -73,20 +83,26 @@ async function storeResults({ database }: SyncContext, results: MutationResult[]
   });
 }
 
-/** Sends the outbox in order until it is empty, and returns the number of mutations sent. */
+/**
+ * Sends the outbox in order and returns the number of mutations sent. A mutation that fails stays
+ * queued, and its error is thrown after the others have been sent.
+ */
 export async function pushMutations(context: SyncContext, timeoutMs: number): Promise<number> {
   let sentCount = 0;
-  let batch = await prepareBatch(context);
+  let failures: MutationResult[] = [];
+  let batch = await prepareBatch(context, []);
   while (batch.length > 0) {
     const results = await sendBatch(context, batch, timeoutMs);
     await storeResults(context, results);
     await context.notifyChange(
       results.some(isRejected) ? ['all'] : ['outbox', 'rejections', ...batch.map(({ entity }) => entity)],
     );
-    const failure = results.find((result) => !isAccepted(result) && !isRejected(result));
-    if (failure) throw createResultError(failure);
-    sentCount += batch.length;
-    batch = await prepareBatch(context);
+    failures = results.filter(isFailed);
+    const failedIds = new Set(failures.map(({ mutationId }) => mutationId));
+    const failedMutations = batch.filter(({ mutationId }) => failedIds.has(mutationId));
+    sentCount += batch.length - failures.length;
+    batch = await prepareBatch(context, failedMutations);
   }
+  if (failures[0]) throw createResultError(failures[0]);
   return sentCount;
 }
