@@ -3,6 +3,7 @@ import { openDatabaseAsync } from 'expo-sqlite';
 
 import { version as appVersion } from '../../package.json';
 import type { Services } from '../../src/services/Services';
+import type { SqlDatabase } from '../../src/services/SqlDatabase';
 import { createPreviewPhotoService } from './createPreviewPhotoService';
 import { PreviewDateTimePicker } from './PreviewDateTimePicker';
 import { previewDocumentService } from './previewDocumentService';
@@ -12,10 +13,17 @@ import { previewNetworkService } from './previewNetworkService';
 import { previewNotificationService } from './previewNotificationService';
 import { previewSharingService } from './previewSharingService';
 
+async function openPreviewDatabase(): Promise<SqlDatabase> {
+  const database = await openDatabaseAsync('rowrose-preview.db');
+  // Page reads from browser storage are far slower than a phone's, so up to 64 MiB stay in memory.
+  await database.execAsync('PRAGMA cache_size = -65536');
+  return database;
+}
+
 export function createPreviewServices({ apiUrl }: { apiUrl: string }): Services {
   return {
     config: { apiUrl, appVersion },
-    openDatabase: () => openDatabaseAsync('rowrose-preview.db'),
+    openDatabase: openPreviewDatabase,
     secureStore: {
       getItem: async (key) => localStorage.getItem(key),
       setItem: async (key, value) => localStorage.setItem(key, value),

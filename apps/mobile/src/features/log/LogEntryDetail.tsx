@@ -26,7 +26,7 @@ import { PendingSyncBadge } from '../sync/PendingSyncBadge';
 import { useErrorSnackbar } from '../sync/useErrorSnackbar';
 import { canEditEntry, type LogEntity, type LogEntry, READ_ONLY_MESSAGES } from './LogEntry';
 
-/** A longer title is set in a smaller size. */
+/** A longer title is set in the text typeface. */
 const MAX_LARGE_TITLE_LENGTH = 24;
 
 interface LogEntryDetailProps {
@@ -106,7 +106,7 @@ export function LogEntryDetail(props: LogEntryDetailProps): ReactNode {
           <View style={styles.summaryText}>
             <AppText
               role="heading"
-              variant={title.length > MAX_LARGE_TITLE_LENGTH ? 'title' : 'header'}
+              variant={title.length > MAX_LARGE_TITLE_LENGTH ? 'heading' : 'header'}
               color={titleColor}
             >
               {title}

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { buildFarm } from '../../../test/factories/farm';
 import { buildScouting } from '../../../test/factories/scouting';
@@ -87,7 +87,7 @@ it.each([
 
   await fillField('Search the log', searchText);
 
-  expect(listEntryTitles()).toEqual(expectedTitles);
+  await waitFor(() => expect(listEntryTitles()).toEqual(expectedTitles));
 });
 
 it('resets the filters from the state without matches', async () => {
@@ -96,7 +96,7 @@ it('resets the filters from the state without matches', async () => {
 
   await pressButton('Show all entries');
 
-  expect(listEntryTitles()).toHaveLength(3);
+  await waitFor(() => expect(listEntryTitles()).toHaveLength(3));
 });
 
 it('marks an entry until it is synced', async () => {

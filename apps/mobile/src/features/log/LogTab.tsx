@@ -1,11 +1,15 @@
 import { FlashList } from '@shopify/flash-list';
 import { type ReactNode, useState } from 'react';
+import { ActivityIndicator, StyleSheet } from 'react-native';
+import { useDebounce } from 'use-debounce';
 
 import { EmptyState } from '../../components/EmptyState';
 import { QueryFallback } from '../../components/QueryFallback';
 import { ScrollContent } from '../../components/ScrollContent';
 import { Skeleton } from '../../components/Skeleton';
 import { useContentPadding } from '../../components/useContentPadding';
+import { COLORS } from '../../constants/colors';
+import { SPACING } from '../../constants/spacing';
 import { useNow } from '../../formatting/useNow';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { useDatabaseQuery } from '../../storage/useDatabaseQuery';
@@ -17,6 +21,8 @@ import { LogFilterBar } from './LogFilterBar';
 import { type LogFilter, readLogPage } from './readLogPage';
 
 const INITIAL_ROW_LIMIT = 100;
+/** A search with few matches scans every entry, so it must not run per keystroke. */
+const SEARCH_DEBOUNCE_DELAY_MS = 250;
 const NO_FILTER: LogFilter = { entity: null, unitId: null, searchText: '' };
 const SKELETON_HEIGHTS = [50, 44, 132, 66, 66];
 
@@ -46,17 +52,24 @@ function EmptyLog({ farmId, unitId }: LogTabProps): ReactNode {
 export function LogTab({ farmId, unitId }: LogTabProps): ReactNode {
   const [filter, setFilter] = useState(NO_FILTER);
   const [rowLimit, setRowLimit] = useState(INITIAL_ROW_LIMIT);
+  const [searchText] = useDebounce(filter.searchText, SEARCH_DEBOUNCE_DELAY_MS);
+  const appliedFilter = { ...filter, searchText };
   const now = useNow();
   const pendingRecordIds = usePendingRecordIds();
   const pullToRefresh = usePullToRefresh();
   const contentPadding = useContentPadding({ hasActionButton: true });
   const query = useDatabaseQuery({
-    queryKey: ['log', farmId, unitId, filter, rowLimit],
+    queryKey: ['log', farmId, unitId, appliedFilter, rowLimit],
     topics: ['treatment', 'scouting', 'unit'],
     keepsPreviousData: true,
     readData: async (database) => ({
-      ...(await readLogPage(database, farmId, { ...filter, unitId: unitId ?? filter.unitId }, rowLimit)),
-      isFiltered: Object.values(filter).some(Boolean),
+      ...(await readLogPage(
+        database,
+        farmId,
+        { ...appliedFilter, unitId: unitId ?? filter.unitId },
+        rowLimit,
+      )),
+      isFiltered: Object.values(appliedFilter).some(Boolean),
     }),
   });
 
@@ -101,6 +114,15 @@ export function LogTab({ farmId, unitId }: LogTabProps): ReactNode {
           action={{ label: 'Show all entries', onPress: () => changeFilter(NO_FILTER) }}
         />
       }
+      ListFooterComponent={
+        hasMore ? (
+          <ActivityIndicator
+            aria-label="Loading older entries"
+            color={COLORS.primary}
+            style={styles.spinner}
+          />
+        ) : null
+      }
       // Each page rereads from the top, so doubling keeps the total work linear.
       onEndReached={() => hasMore && setRowLimit(rows.length * 2)}
       onEndReachedThreshold={3}
@@ -113,3 +135,7 @@ export function LogTab({ farmId, unitId }: LogTabProps): ReactNode {
     />
   );
 }
+
+const styles = StyleSheet.create({
+  spinner: { padding: SPACING.lg },
+});

@@ -19,6 +19,9 @@ import { LogEntryDetail } from '../log/LogEntryDetail';
 import { describeFinding } from './describeFinding';
 import { PhotoGrid } from './photos/PhotoGrid';
 
+/** Any finding fills at least one block of its meter. */
+const MIN_VISIBLE_PCT = 5;
+
 interface PercentMeterProps {
   label: string;
   percent: number;
@@ -29,7 +32,13 @@ function PercentMeter({ label, percent, caption }: PercentMeterProps): ReactNode
   return (
     <View style={styles.meter}>
       <DetailRow label={label} value={formatPercent(percent, 1)} />
-      <ProgressBlocks percent={percent} tone="high" accessibilityLabel={label} />
+      <View aria-hidden>
+        <ProgressBlocks
+          percent={percent && Math.max(percent, MIN_VISIBLE_PCT)}
+          tone="high"
+          accessibilityLabel={label}
+        />
+      </View>
       <AppText variant="caption">{caption}</AppText>
     </View>
   );

@@ -3,6 +3,7 @@ import Constants from 'expo-constants';
 
 import { createNativeServices } from './createNativeServices';
 
+jest.mock('@react-native-community/datetimepicker', () => ({}));
 jest.mock('@react-native-community/netinfo', () => ({ configure: jest.fn() }));
 jest.mock('@sentry/react-native', () => ({ init: jest.fn() }));
 jest.mock('axios');

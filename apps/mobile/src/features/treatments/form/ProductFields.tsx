@@ -20,7 +20,7 @@ export function ProductFields({ areaField, ...sectionProps }: ProductFieldsProps
     <>
       <ProductNameField {...sectionProps} />
       <IngredientField {...sectionProps} />
-      <FieldRow>
+      <FieldRow minColumnWidth={150}>
         <DoseField {...sectionProps} />
         {areaField}
       </FieldRow>

@@ -1,4 +1,5 @@
 import { useEffect, useMemo, useState } from 'react';
+import { useDebouncedCallback } from 'use-debounce';
 
 import { parseDecimal } from '../../../formatting/numbers';
 import { useUnitTreatments } from '../treatmentQueries';
@@ -24,22 +25,17 @@ interface FormWarnings {
 
 function useDebouncedValues({ getValues, subscribe }: TreatmentSectionProps['form']): TreatmentFormValues {
   const [values, setValues] = useState(() => getValues());
+  const updateValues = useDebouncedCallback(() => setValues({ ...getValues() }), DEBOUNCE_DELAY_MS);
 
-  useEffect(() => {
-    let timeoutId: ReturnType<typeof setTimeout> | undefined;
-    const unsubscribe = subscribe({
-      name: ['unitIds', 'appliedAt', 'products', 'areas', 'bbchStages'],
-      formState: { values: true },
-      callback: () => {
-        clearTimeout(timeoutId);
-        timeoutId = setTimeout(() => setValues({ ...getValues() }), DEBOUNCE_DELAY_MS);
-      },
-    });
-    return () => {
-      clearTimeout(timeoutId);
-      unsubscribe();
-    };
-  }, [getValues, subscribe]);
+  useEffect(
+    () =>
+      subscribe({
+        name: ['unitIds', 'appliedAt', 'products', 'areas', 'bbchStages'],
+        formState: { values: true },
+        callback: updateValues,
+      }),
+    [subscribe, updateValues],
+  );
 
   return values;
 }
