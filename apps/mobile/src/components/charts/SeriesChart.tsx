@@ -50,27 +50,24 @@ export function SeriesChart({
 
   return (
     <View style={styles.container}>
-      <GestureDetector gesture={gesture}>
-        <View
-          accessible
-          role="img"
-          aria-label={summary}
-          onLayout={onLayout}
-          // During a drag, the chart keeps the touch from the responders around it.
-          onStartShouldSetResponder={() => true}
-          onResponderTerminationRequest={() => !isDragging}
-          style={{ height: layout.height }}
-        >
-          {width > 0 && (
-            <View aria-hidden style={styles.layers}>
+      <View accessible role="img" aria-label={summary} onLayout={onLayout} style={{ height: layout.height }}>
+        {width > 0 && (
+          <GestureDetector gesture={gesture} touchAction="pan-y">
+            <View
+              aria-hidden
+              // During a drag, the chart keeps the touch from the responders around it.
+              onStartShouldSetResponder={() => true}
+              onResponderTerminationRequest={() => !isDragging}
+              style={styles.layers}
+            >
               <ChartBackground data={data} layout={layout} />
               <ChartSeriesLayer data={data} layout={layout} />
               <ChartMarks data={data} layout={layout} selectedX={readout?.x} />
               {readout && <ChartReadout readout={readout} layout={layout} />}
             </View>
-          )}
-        </View>
-      </GestureDetector>
+          </GestureDetector>
+        )}
+      </View>
       {hasLegend && <ChartLegend entries={listLegendEntries(data)} />}
     </View>
   );
@@ -78,5 +75,5 @@ export function SeriesChart({
 
 const styles = StyleSheet.create({
   container: { gap: SPACING.sm },
-  layers: { pointerEvents: 'none' },
+  layers: { pointerEvents: 'box-only' },
 });

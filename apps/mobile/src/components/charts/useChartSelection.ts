@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import {
   useCompetingGestures,
   usePanGesture,
@@ -24,25 +24,26 @@ interface ChartSelection {
 export function useChartSelection(): ChartSelection {
   const [selectedPixelX, setSelectedPixelX] = useState<number | null>(null);
   const [isDragging, setIsDragging] = useState(false);
-  const selectPosition = ({ x }: { x: number }): void => setSelectedPixelX(x);
 
-  const tapGesture = useTapGesture({
-    runOnJS: true,
-    touchAction: 'pan-y',
-    maxDistance: MAX_TAP_DISTANCE,
-    onActivate: selectPosition,
-  });
-  const dragGesture = usePanGesture({
-    runOnJS: true,
-    touchAction: 'pan-y',
-    activateAfterLongPress: LONG_PRESS_DURATION_MS,
-    onActivate: (event) => {
-      setIsDragging(true);
-      selectPosition(event);
-    },
-    onUpdate: selectPosition,
-    onFinalize: () => setIsDragging(false),
-  });
+  // A new configuration object resets its handler, including the options set on the detector.
+  const { tapConfig, dragConfig } = useMemo(() => {
+    const selectPosition = ({ x }: { x: number }): void => setSelectedPixelX(x);
+    return {
+      tapConfig: { runOnJS: true, maxDistance: MAX_TAP_DISTANCE, onActivate: selectPosition },
+      dragConfig: {
+        runOnJS: true,
+        activateAfterLongPress: LONG_PRESS_DURATION_MS,
+        onActivate: (event: { x: number }) => {
+          setIsDragging(true);
+          selectPosition(event);
+        },
+        onUpdate: selectPosition,
+        onFinalize: () => setIsDragging(false),
+      },
+    };
+  }, []);
+  const tapGesture = useTapGesture(tapConfig);
+  const dragGesture = usePanGesture(dragConfig);
 
   useEffect(() => {
     if (selectedPixelX === null || isDragging) return undefined;
