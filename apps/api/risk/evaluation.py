@@ -56,23 +56,28 @@ def evaluate_farm(
 
 
 def _load_units(farm: Farm, units: Sequence[VineyardUnit], now: datetime) -> Iterator[_LoadedUnit]:
-    """Units with the same station and grid cell share one analysis of their weather."""
+    """Units with the same station, grid cell and calendar share one analysis of their weather."""
     start = min(get_weather_start(get_site(unit), now) for unit in units)
     inputs_by_unit_id = load_unit_inputs(farm, units, start)
     weather_by_unit_id = load_unit_weather(units, start, now)
-    analyses: dict[str, WeatherAnalysis] = {}
+    analyses: dict[tuple[str, datetime], WeatherAnalysis] = {}
     for unit in units:
-        weather = weather_by_unit_id[unit.id]
-        if weather.source_key not in analyses:
-            analyses[weather.source_key] = WeatherAnalysis(weather.hourly, get_site(unit), now)
-        yield _LoadedUnit(unit, inputs_by_unit_id[unit.id], weather, analyses[weather.source_key])
+        weather, site = weather_by_unit_id[unit.id], get_site(unit)
+        key = (weather.source_key, get_season_start(site, now))
+        if key not in analyses:
+            analyses[key] = WeatherAnalysis(weather.hourly, site, now)
+        yield _LoadedUnit(unit, inputs_by_unit_id[unit.id], weather, analyses[key])
 
 
 def _summarize_months(loaded: _LoadedUnit, now: datetime, changed_from: datetime) -> list[DailySummary]:
     """Return the days of the season of `now`, from the month that contains `changed_from`."""
     site = get_site(loaded.unit)
     first_date = get_local_date(site, max(changed_from, get_season_start(site, now))).replace(day=1)
-    return summarize_days(loaded.analysis, loaded.inputs, first_date)
+    last_date = get_local_date(site, now)
+    # In a half-hour time zone, the hour that contains `now` can belong to the next day and season.
+    return [
+        day for day in summarize_days(loaded.analysis, loaded.inputs, first_date) if day.date <= last_date
+    ]
 
 
 def _group_by_earlier_season(

@@ -10,12 +10,14 @@ from django.utils import timezone
 from kombu.exceptions import OperationalError
 from redis import RedisError
 
+from alerts.models import PendingPush
 from farms.models import VineyardUnit
-from risk.models import HourlyRun
+from risk.models import HourlyRun, RecomputationRequest
 
 logger = logging.getLogger(__name__)
 
 HOURLY_JOB_STALL_TIMEOUT = timedelta(hours=2)
+QUEUE_STALL_TIMEOUT = timedelta(minutes=15)
 
 
 @dataclass(frozen=True)
@@ -23,15 +25,21 @@ class Health:
     database: bool
     broker: bool
     hourly_job: bool
+    queues: bool
 
 
 def check_health() -> Health:
     is_broker_reachable = _ping_broker()
     try:
-        return Health(database=True, broker=is_broker_reachable, hourly_job=not _is_hourly_job_stalled())
+        return Health(
+            database=True,
+            broker=is_broker_reachable,
+            hourly_job=not _is_hourly_job_stalled(),
+            queues=not _is_any_queue_stalled(),
+        )
     except DatabaseError as error:
         logger.warning("The database health check failed: %s", error)
-        return Health(database=False, broker=is_broker_reachable, hourly_job=False)
+        return Health(database=False, broker=is_broker_reachable, hourly_job=False, queues=False)
 
 
 def _is_hourly_job_stalled() -> bool:
@@ -39,6 +47,15 @@ def _is_hourly_job_stalled() -> bool:
     if HourlyRun.objects.filter(completed_at__gt=cutoff).exists():
         return False
     return VineyardUnit.objects.filter(created_at__lte=cutoff).exists()
+
+
+def _is_any_queue_stalled() -> bool:
+    """Return whether a recomputation is unfinished, or a push unsent, after QUEUE_STALL_TIMEOUT."""
+    cutoff = timezone.now() - QUEUE_STALL_TIMEOUT
+    return (
+        RecomputationRequest.objects.filter(requested_at__lte=cutoff).exists()
+        or PendingPush.objects.filter(ticket_id="", created_at__lte=cutoff).exists()
+    )
 
 
 def _ping_broker() -> bool:

@@ -4,12 +4,14 @@ import logging
 from collections.abc import Sequence
 from uuid import UUID
 
+from django.db import transaction
 from django.db.models import QuerySet
 from django.utils import timezone
 
 from farms.models import Farm, VineyardUnit
 from risk.models import HourlyRun
 from risk.recomputation import recompute_farm
+from sync.feed import lock_scopes
 from weather.forecasts import refresh_forecasts
 
 logger = logging.getLogger(__name__)
@@ -32,9 +34,17 @@ def refresh_farms(farm_ids: Sequence[UUID]) -> None:
     for farm_id in due_farm_ids:
         try:
             recompute_farm(farm_id, wait=True)
-            HourlyRun(farm_id=farm_id, completed_at=timezone.now()).save()
+            _record_run(farm_id)
         except Exception:
             logger.exception("The hourly recomputation of farm %s failed", farm_id)
+
+
+@transaction.atomic
+def _record_run(farm_id: UUID) -> None:
+    # A deletion of the farm holds the same lock.
+    lock_scopes([farm_id])
+    if Farm.objects.filter(id=farm_id).exists():
+        HourlyRun(farm_id=farm_id, completed_at=timezone.now()).save()
 
 
 def _select_due_farms() -> QuerySet[Farm]:

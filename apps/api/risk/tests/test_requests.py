@@ -82,6 +82,13 @@ def test_farm_deleted_during_a_computation_leaves_no_request(farm, unit):
     assert (UnitRiskSnapshot.objects.count(), RecomputationRequest.objects.count()) == (0, 0)
 
 
+def test_farm_deleted_during_the_hourly_job_logs_no_failure(farm, unit, caplog):
+    with write_during_first_evaluation(lambda: delete_farm(farm)):
+        fan_out_hourly_job()
+
+    assert "hourly recomputation" not in caplog.text
+
+
 def test_sweep_serves_a_request_made_while_the_broker_was_unreachable(unit, clock):
     with patch.object(process_recomputation_requests, "apply_async", side_effect=OperationalError):
         request_recomputation(unit.farm_id)

@@ -112,6 +112,30 @@ def test_summary_older_than_the_stored_weather_is_not_rewritten(owner_client, un
     assert [day["rain_mm"] for day in days if day["date"] == "2024-05-20"] == [12]
 
 
+@pytest.mark.parametrize(
+    "positions",
+    [
+        [(20.0, 73.8, "Asia/Kolkata")],
+        [(41.0, -6.93, "Europe/Madrid"), (41.0, -6.931, "Europe/Lisbon")],
+        [(-0.001, 37.0, "Africa/Nairobi"), (0.001, 37.0, "Africa/Nairobi")],
+        [(-41.5, 173.9, "Pacific/Auckland"), (44.6, 7.9, "Europe/Rome")],
+    ],
+    ids=["half-hour time zone", "cell on a time zone border", "cell on the equator", "both hemispheres"],
+)
+def test_turn_of_the_season_summarizes_each_day_once(farm, clock, positions):
+    clock.move_to(datetime(2027, 1, 2, 6, tzinfo=UTC), tick=False)
+    units = [
+        VineyardUnitFactory(farm=farm, name=str(index), lat=lat, lon=lon, time_zone=time_zone)
+        for index, (lat, lon, time_zone) in enumerate(positions)
+    ]
+
+    recompute_farm(farm.id, wait=True)
+
+    for unit in units:
+        summaries = RiskSummary.objects.filter(unit=unit, month__gte="2026-12-01").order_by("month")
+        assert [len(summary.record["days"]) for summary in summaries] == [31, 2]
+
+
 def test_new_season_expires_open_events_and_keeps_the_summaries(owner_client, unit, clock):
     script_showers(unit, build_shower(12))
     run_hourly_jobs(clock, 1)
