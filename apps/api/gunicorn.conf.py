@@ -3,6 +3,8 @@
 import os
 
 wsgi_app = "config.wsgi"
+# The port opens only once the application has loaded, and the workers share its memory.
+preload_app = True
 bind = "127.0.0.1:8000"
 workers = min(os.cpu_count() or 1, 4)
 # An assistant stream occupies one thread, and each thread keeps one PostgreSQL connection.

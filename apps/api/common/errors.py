@@ -54,7 +54,8 @@ def flatten_messages(detail: object) -> list[str]:
         return flatten_messages(list(detail.values()))
     if isinstance(detail, list):
         return [message for item in detail for message in flatten_messages(item)]
-    return [str(detail)]
+    # A message may quote the input, and a lone surrogate in it cannot be encoded as UTF-8.
+    return [str(detail).encode(errors="replace").decode()]
 
 
 def handle_api_exception(exception: Exception, context: dict[str, Any]) -> Response | None:

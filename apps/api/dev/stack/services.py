@@ -99,5 +99,12 @@ def define_stack(
 
 
 def build_worker_command(queue_name: str) -> list[str]:
-    queue_options = ["--queues", queue_name, "--hostname", f"{queue_name}@%h"]
-    return [*CELERY_COMMAND, "worker", *queue_options, "--concurrency", str(WORKER_CONCURRENCY)]
+    options = [
+        "--queues",
+        queue_name,
+        "--hostname",
+        f"{queue_name}@%h",
+        "--without-gossip",
+        "--without-mingle",
+    ]
+    return [*CELERY_COMMAND, "worker", *options, "--concurrency", str(WORKER_CONCURRENCY)]

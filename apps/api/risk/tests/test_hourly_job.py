@@ -85,4 +85,4 @@ def test_health_notices_an_unreachable_broker():
 
 def test_health_notices_an_unreachable_database():
     with patch("django.db.models.QuerySet.exists", side_effect=DatabaseOperationalError):
-        assert fetch_failed_health_checks() == (503, ["database", "hourlyJob"])
+        assert fetch_failed_health_checks() == (503, ["database", "hourlyJob", "queues"])

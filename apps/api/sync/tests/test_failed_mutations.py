@@ -1,6 +1,8 @@
+import json
 from uuid import uuid4
 
 import pytest
+from django.core.serializers.json import DjangoJSONEncoder
 from django.db import OperationalError
 
 from farms.models import VineyardUnit
@@ -70,3 +72,12 @@ def test_database_outage_fails_the_whole_request(client, mutations, monkeypatch)
     fail_unit_writes(monkeypatch, OperationalError)
 
     assert client.post("/sync", {"mutations": mutations}).status_code == 503
+
+
+def test_lone_surrogate_in_a_choice_rejects_only_its_mutation(client, unit):
+    records = [build_treatment_record(unit, doseUnit="\ud800"), build_treatment_record(unit)]
+    body = {"mutations": [build_mutation("treatment", record) for record in records]}
+
+    response = client.post("/sync", json.dumps(body, cls=DjangoJSONEncoder), content_type="application/json")
+
+    assert [result["status"] for result in response.json()["results"]] == [400, 200]
