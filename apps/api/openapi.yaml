@@ -1469,10 +1469,13 @@ components:
           type: boolean
         hourlyJob:
           type: boolean
+        queues:
+          type: boolean
       required:
       - broker
       - database
       - hourlyJob
+      - queues
     InfectionEvent:
       type: object
       properties:
