@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Dialog, Portal } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { COLORS } from '../constants/colors';
 import { RADIUS, SPACING } from '../constants/spacing';
@@ -9,7 +10,7 @@ import { AppText } from './AppText';
 import { getTitleVariant } from './getTitleVariant';
 import { useKeyboardDismissal } from './useKeyboardDismissal';
 
-interface ConfirmDialogProps {
+export interface ConfirmDialogProps {
   isVisible: boolean;
   title: string;
   message?: string;
@@ -35,12 +36,16 @@ export function ConfirmDialog({
   onDismiss,
   children,
 }: ConfirmDialogProps): ReactNode {
+  const { height } = useWindowDimensions();
+  const insets = useSafeAreaInsets();
   useKeyboardDismissal(isVisible);
   if (!isVisible) return null;
+  // On iOS, Paper nests the dialog in a view of the content's height, so a percentage would clip the content.
+  const maxHeight = height - insets.top - insets.bottom - 2 * SPACING.gutter;
 
   return (
     <Portal>
-      <Dialog visible testID="dialog" onDismiss={onDismiss} style={styles.dialog}>
+      <Dialog visible testID="dialog" onDismiss={onDismiss} style={[styles.dialog, { maxHeight }]}>
         <ScrollView contentContainerStyle={styles.content}>
           <AppText role="heading" variant={getTitleVariant(title)}>
             {title}
@@ -64,7 +69,6 @@ export function ConfirmDialog({
 
 const styles = StyleSheet.create({
   dialog: {
-    maxHeight: '90%',
     marginHorizontal: SPACING.gutter,
     borderRadius: RADIUS.sheet,
     backgroundColor: COLORS.surface,

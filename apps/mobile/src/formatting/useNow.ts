@@ -1,5 +1,6 @@
 import { useEffect, useState } from 'react';
-import { AppState } from 'react-native';
+
+import { subscribeToForeground } from '../services/subscribeToForeground';
 
 const REFRESH_INTERVAL_MS = 60_000;
 
@@ -12,12 +13,10 @@ export function useNow(): Date {
       setNow(new Date());
     };
     const intervalId = setInterval(refreshNow, REFRESH_INTERVAL_MS);
-    const subscription = AppState.addEventListener('change', (appState) => {
-      if (appState === 'active') refreshNow();
-    });
+    const unsubscribe = subscribeToForeground(refreshNow);
     return () => {
       clearInterval(intervalId);
-      subscription.remove();
+      unsubscribe();
     };
   }, []);
 

@@ -2,6 +2,7 @@ import { useCallback, useEffect } from 'react';
 import { AppState } from 'react-native';
 import { useStore } from 'zustand';
 
+import { subscribeToForeground } from '../services/subscribeToForeground';
 import { useServices } from '../services/useServices';
 import { useIsOnline, useSession } from './DataContext';
 
@@ -27,12 +28,10 @@ export function useSyncTriggers(): void {
     const intervalId = setInterval(() => {
       if (AppState.currentState !== 'background') startSync();
     }, POLL_INTERVAL_MS);
-    const subscription = AppState.addEventListener('change', (appState) => {
-      if (appState === 'active') startSync();
-    });
+    const unsubscribe = subscribeToForeground(startSync);
     return () => {
       clearInterval(intervalId);
-      subscription.remove();
+      unsubscribe();
     };
   }, [startSync]);
 

@@ -7,9 +7,9 @@ import { getErrorMessage } from '../../api/getErrorMessage';
 import { useServices } from '../../services/useServices';
 import { AppButton } from '../AppButton';
 import { AppText } from '../AppText';
+import { LeavePrompt } from '../LeavePrompt';
 import { Notice } from '../Notice';
 import { Screen } from '../Screen';
-import { DiscardPrompt } from './DiscardPrompt';
 import { KeyboardContent } from './KeyboardContent';
 
 interface FormScreenProps<Values extends FieldValues, Output> {
@@ -24,6 +24,8 @@ interface FormScreenProps<Values extends FieldValues, Output> {
   disabledReason?: string;
   /** Shown above the submit button, so it is visible without scrolling. */
   footerNote?: ReactNode;
+  /** Enables the discard prompt for input that `form` does not hold, such as a parsed file. */
+  hasUnsavedInput?: boolean;
   isDestructive?: boolean;
   headerRight?: ReactNode;
   children: ReactNode;
@@ -37,6 +39,7 @@ export function FormScreen<Values extends FieldValues, Output>({
   onSaved,
   disabledReason,
   footerNote,
+  hasUnsavedInput = false,
   isDestructive = false,
   headerRight,
   children,
@@ -92,7 +95,14 @@ export function FormScreen<Values extends FieldValues, Output>({
   return (
     <Screen title={title} isModal headerRight={headerRight}>
       <KeyboardContent footer={footer}>{children}</KeyboardContent>
-      <DiscardPrompt hasChanges={isDirty && !isSaved} />
+      <LeavePrompt
+        isEnabled={(isDirty || hasUnsavedInput) && !isSaved}
+        isDestructive
+        title="Discard changes?"
+        message="What you entered has not been saved."
+        confirmLabel="Discard"
+        cancelLabel="Keep editing"
+      />
     </Screen>
   );
 }

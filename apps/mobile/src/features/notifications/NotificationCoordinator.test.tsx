@@ -4,7 +4,7 @@ import { createFakeServer } from '../../../test/createFakeServer';
 import type { TestDeviceOptions } from '../../../test/createTestDevice';
 import { buildFarm } from '../../../test/factories/farm';
 import { buildUnit } from '../../../test/factories/unit';
-import { pressButton } from '../../../test/interactions';
+import { fillField, pressButton } from '../../../test/interactions';
 import { renderApp } from '../../../test/renderApp';
 import { createFakeNotificationService } from '../../../test/services/createFakeNotificationService';
 import type { NotificationData, NotificationPermission } from '../../services/NotificationService';
@@ -40,6 +40,18 @@ async function saveFirstUnit() {
   return app;
 }
 
+async function signInOnNewPhone() {
+  const app = await startApp('undetermined', { isSignedIn: false });
+  app.server.setRoute('POST /auth/login', () => ({
+    status: 200,
+    data: { token: 'token-1', user: app.user },
+  }));
+  await fillField('Email', app.user.email);
+  await fillField('Password', 'correct horse');
+  await pressButton('Sign in');
+  return app;
+}
+
 describe('permission', () => {
   it('is not requested on start', async () => {
     const { notifications } = await startApp('undetermined');
@@ -58,6 +70,23 @@ describe('permission', () => {
         { body: { token: 'ExponentPushToken[fake-device]' } },
       ]),
     );
+  });
+
+  it('is requested after a sign-in on a new phone to an account with units', async () => {
+    await signInOnNewPhone();
+
+    expect(await screen.findByText(PROMPT_TITLE)).toBeOnTheScreen();
+  });
+
+  it('is not requested again after "Not now" and a restart', async () => {
+    const { restartApp, syncNow } = await signInOnNewPhone();
+    await pressButton('Not now');
+
+    await restartApp();
+    await syncNow();
+
+    expect(await screen.findByTestId('farm-card')).toBeOnTheScreen();
+    expect(screen.queryByText(PROMPT_TITLE)).toBeNull();
   });
 
   it('keeps the system prompt unused after "Not now"', async () => {

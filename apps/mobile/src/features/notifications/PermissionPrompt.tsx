@@ -5,15 +5,14 @@ import { useRecords } from '../../storage/useRecords';
 import { useSyncStatus } from '../../sync/useSyncStatus';
 import { useNotificationPermission } from './useNotificationPermission';
 
-/** Explains notifications when the user gets their first unit, by saving it or by joining a farm. */
+/** Explains notifications when the device gets its first unit: by a sign-in, a saved unit or a joined farm. */
 export function PermissionPrompt(): ReactNode {
   const { permission, changePermission } = useNotificationPermission();
   const { lastSyncedAt } = useSyncStatus();
   const unitCount = useRecords('unit').data?.length;
-  const [hadNoUnit, setHadNoUnit] = useState(false);
+  const [hadNoUnit, setHadNoUnit] = useState(lastSyncedAt === null);
   const [isDismissed, setIsDismissed] = useState(false);
-  // Before the first pull, an empty database says nothing about the account.
-  if (!hadNoUnit && lastSyncedAt !== null && unitCount === 0) setHadNoUnit(true);
+  if (!hadNoUnit && unitCount === 0) setHadNoUnit(true);
 
   return (
     <ConfirmDialog

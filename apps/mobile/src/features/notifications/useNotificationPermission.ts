@@ -1,8 +1,8 @@
 import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import { AppState } from 'react-native';
 
 import type { NotificationPermission } from '../../services/NotificationService';
+import { subscribeToForeground } from '../../services/subscribeToForeground';
 import { useServices } from '../../services/useServices';
 import { useErrorSnackbar } from '../sync/useErrorSnackbar';
 
@@ -22,12 +22,7 @@ export function useNotificationPermission(): NotificationPermissionState {
     queryFn: () => notifications.getPermission(),
   });
 
-  useEffect(() => {
-    const subscription = AppState.addEventListener('change', (appState) => {
-      if (appState === 'active') void refetch();
-    });
-    return () => subscription.remove();
-  }, [refetch]);
+  useEffect(() => subscribeToForeground(() => void refetch()), [refetch]);
 
   async function changePermission(): Promise<void> {
     await (permission === 'undetermined' ? notifications.requestPermission() : linking.openSettings()).catch(

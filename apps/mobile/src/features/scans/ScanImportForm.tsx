@@ -85,6 +85,7 @@ export function ScanImportForm({ farmId, units, initialUnitId }: ScanImportFormP
       form={form}
       submitLabel="Save scan"
       disabledReason={getDisabledReason()}
+      hasUnsavedInput={fileState.status === 'reading' || fileState.status === 'parsed'}
       onSubmit={saveScan}
     >
       <UnitField

@@ -56,6 +56,25 @@ test('a scan that is saved offline reaches the server later', async () => {
   );
 });
 
+test('closing the form asks before a parsed file is discarded', async () => {
+  const { getCurrentRoute } = await pickFile({ text: buildScanCsv() });
+  await screen.findByText('Preview');
+
+  await pressButton('Close');
+
+  expect(await screen.findByText('Discard changes?')).toBeOnTheScreen();
+  expect(getCurrentRoute().name).toBe('ScanImport');
+});
+
+test('closing the form after a rejected file does not ask', async () => {
+  const { getCurrentRoute } = await pickFile({ text: 'not a scan' });
+  await screen.findByText('File rejected');
+
+  await pressButton('Close');
+
+  expect(getCurrentRoute().name).toBe('FarmList');
+});
+
 test('samples far from the unit get a notice', async () => {
   await pickFile({ text: buildScanCsv(buildSampleRows(LEAF_BANDS, { lat: 44.7 })) });
 

@@ -48,6 +48,12 @@ it('reports the id of a pressed pin', async () => {
   expect(onPressPin).toHaveBeenCalledWith('unit-1');
 });
 
+it('keeps a press on a pin from reaching the map', async () => {
+  await render(<NativeMapView accessibilityLabel="Map" pins={[PIN]} onPickCoordinates={jest.fn()} />);
+
+  expect(screen.getByLabelText('North slope, High')).toHaveProp('stopPropagation', true);
+});
+
 it('pans in pin-picking mode', async () => {
   await render(createPickingMap(null));
 

@@ -49,6 +49,8 @@ export function NativeMapView(props: MapViewProps): ReactNode {
           <Marker
             // Android draws a marker into a bitmap, which it does not refresh for a new colour.
             key={[id, appearance.label, appearance.color, appearance.isEmphasized].join()}
+            // A press would otherwise bubble to the map, which would pick this pin's coordinates.
+            stopPropagation
             accessibilityLabel={pinLabel}
             coordinate={{ latitude: coordinates.lat, longitude: coordinates.lon }}
             centerOffset={PIN_CENTER_OFFSET}

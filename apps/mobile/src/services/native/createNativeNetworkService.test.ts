@@ -1,8 +1,13 @@
-import { addEventListener, configure } from '@react-native-community/netinfo';
+import { addEventListener, configure, refresh } from '@react-native-community/netinfo';
+import { AppState } from 'react-native';
 
 import { createNativeNetworkService } from './createNativeNetworkService';
 
-jest.mock('@react-native-community/netinfo', () => ({ addEventListener: jest.fn(), configure: jest.fn() }));
+jest.mock('@react-native-community/netinfo', () => ({
+  addEventListener: jest.fn(),
+  configure: jest.fn(),
+  refresh: jest.fn(),
+}));
 
 function collectConnectivity(states) {
   const values = [];
@@ -32,4 +37,14 @@ it('reports only changes', () => {
   const states = [true, true, false, false, true].map((isConnected) => ({ isConnected }));
 
   expect(collectConnectivity(states)).toEqual([true, false, true]);
+});
+
+it('reads the network state again when the app returns to the foreground', () => {
+  createNativeNetworkService('https://api.rowrose.test');
+  const [, emitAppState] = AppState.addEventListener.mock.lastCall;
+
+  emitAppState('background');
+  emitAppState('active');
+
+  expect(refresh).toHaveBeenCalledTimes(1);
 });

@@ -1,6 +1,7 @@
-import { addEventListener, configure } from '@react-native-community/netinfo';
+import { addEventListener, configure, refresh } from '@react-native-community/netinfo';
 
 import type { NetworkService } from '../NetworkService';
+import { subscribeToForeground } from '../subscribeToForeground';
 
 export function createNativeNetworkService(apiUrl: string): NetworkService {
   configure({
@@ -10,6 +11,8 @@ export function createNativeNetworkService(apiUrl: string): NetworkService {
     // Any HTTP status proves connectivity; the sync reports server errors separately.
     reachabilityTest: () => Promise.resolve(true),
   });
+  // iOS reports no change to a suspended app, and a probe that the suspension interrupted counts as offline.
+  subscribeToForeground(() => void refresh());
 
   return {
     subscribeToConnectivity(listener) {

@@ -1,13 +1,14 @@
 import { File, Paths } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
+import { captureRef } from 'react-native-view-shot';
 
 import { nativeSharingService } from './nativeSharingService';
 
 jest.mock('expo-file-system', () => jest.requireActual('expo-file-system'));
 jest.mock('expo-print');
 jest.mock('expo-sharing');
-jest.mock('react-native-view-shot', () => ({ captureRef: async () => btoa('png bytes') }));
+jest.mock('react-native-view-shot', () => ({ captureRef: jest.fn(async () => btoa('png bytes')) }));
 
 async function readSharedFile() {
   const [uri, { mimeType }] = shareAsync.mock.lastCall;
@@ -44,4 +45,10 @@ it('shares text as a CSV file whose name contains no path separator', async () =
   await nativeSharingService.shareCsv({ text: 'a,b', fileName: 'Block 1/2.csv' });
 
   expect(await readSharedFile()).toEqual({ name: 'Block-1-2.csv', mimeType: 'text/csv', content: 'a,b' });
+});
+
+it('captures a view with the iOS method that supports tall views', async () => {
+  await nativeSharingService.shareViewImage({ viewRef: { current: null }, fileName: 'Report.png' });
+
+  expect(captureRef.mock.lastCall[1].useRenderInContext).toBe(true);
 });

@@ -22,8 +22,13 @@ export const nativeSharingService: SharingService = {
     await shareAsync(file.uri, { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' });
   },
   async shareViewImage({ viewRef, fileName }) {
-    // The `tmpfile` result has a random name, and on iOS it is a bare path outside the cache directory.
-    const pngBase64 = await captureRef(viewRef, { format: 'png', result: 'base64' });
+    const pngBase64 = await captureRef(viewRef, {
+      format: 'png',
+      // The `tmpfile` result has a random name, and on iOS it is a bare path outside the cache directory.
+      result: 'base64',
+      // The default method of iOS returns a blank image for a view that is several screens tall.
+      useRenderInContext: true,
+    });
     const file = getExportFile(fileName);
     await file.write(pngBase64, { encoding: 'base64' });
     await shareAsync(file.uri, { mimeType: 'image/png', UTI: 'public.png' });

@@ -1,4 +1,4 @@
-import { type NavigationAction, useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -7,7 +7,7 @@ import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
 import { Chip } from '../../../components/Chip';
 import { ChipRow } from '../../../components/ChipRow';
-import { ConfirmDialog } from '../../../components/ConfirmDialog';
+import { LeavePrompt } from '../../../components/LeavePrompt';
 import { Notice } from '../../../components/Notice';
 import { Screen } from '../../../components/Screen';
 import { ScrollContent } from '../../../components/ScrollContent';
@@ -25,9 +25,7 @@ export function StationSetup({ station }: { station: KeyedStation }): ReactNode 
   const navigation = useNavigation();
   const { config } = useServices();
   const [protocol, setProtocol] = useState<StationProtocol>('ecowitt');
-  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
   const { hasArrived, warnings } = useFirstReading(station);
-  usePreventRemove(!hasArrived, ({ data }) => setBlockedAction(data.action));
   const { steps, values } = createSetupGuide(protocol, config.apiUrl, station);
 
   const footer = (
@@ -80,17 +78,13 @@ export function StationSetup({ station }: { station: KeyedStation }): ReactNode 
           ))}
         </Card>
       </ScrollContent>
-      {blockedAction && (
-        <ConfirmDialog
-          isVisible
-          title="Leave before the first reading?"
-          message="The key is not shown again. If you still need it, use Replace key on the station’s page."
-          confirmLabel="Leave"
-          cancelLabel="Keep waiting"
-          onConfirm={() => navigation.dispatch(blockedAction)}
-          onDismiss={() => setBlockedAction(null)}
-        />
-      )}
+      <LeavePrompt
+        isEnabled={!hasArrived}
+        title="Leave before the first reading?"
+        message="The key is not shown again. If you still need it, use Replace key on the station’s page."
+        confirmLabel="Leave"
+        cancelLabel="Keep waiting"
+      />
     </Screen>
   );
 }

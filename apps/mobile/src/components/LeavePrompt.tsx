@@ -1,24 +1,23 @@
 import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 
-import { ConfirmDialog } from '../ConfirmDialog';
+import { ConfirmDialog, type ConfirmDialogProps } from './ConfirmDialog';
 
-/** Asks for confirmation before any navigation removes a screen with unsaved changes. */
-export function DiscardPrompt({ hasChanges }: { hasChanges: boolean }): ReactNode {
+interface LeavePromptProps extends Omit<ConfirmDialogProps, 'isVisible' | 'onConfirm' | 'onDismiss'> {
+  isEnabled: boolean;
+}
+
+/** While `isEnabled`, asks for confirmation before any navigation removes the screen. */
+export function LeavePrompt({ isEnabled, ...dialogProps }: LeavePromptProps): ReactNode {
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
-
-  usePreventRemove(hasChanges, ({ data }) => setBlockedAction(data.action));
-
+  usePreventRemove(isEnabled, ({ data }) => setBlockedAction(data.action));
   if (!blockedAction) return null;
+
   return (
     <ConfirmDialog
+      {...dialogProps}
       isVisible
-      isDestructive
-      title="Discard changes?"
-      message="What you entered has not been saved."
-      confirmLabel="Discard"
-      cancelLabel="Keep editing"
       onConfirm={() => {
         setBlockedAction(null);
         navigation.dispatch(blockedAction);
