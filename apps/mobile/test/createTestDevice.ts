@@ -71,5 +71,3 @@ export async function createTestDevice({
     setOnline: (isConnected: boolean) => act(async () => applyConnectivity(isConnected)),
   };
 }
-
-export type TestDevice = Awaited<ReturnType<typeof createTestDevice>>;

@@ -7,7 +7,7 @@ import { REQUEST_TIMEOUT_MS } from './createApiClient';
 import type { Schemas } from './types';
 
 /** Longer than the server's own 60 s wait for a model that has to be loaded first. */
-export const FIRST_TEXT_TIMEOUT_MS = 70_000;
+const FIRST_TEXT_TIMEOUT_MS = 70_000;
 
 const SERVICE_UNAVAILABLE_STATUS = 503;
 

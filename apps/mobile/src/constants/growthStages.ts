@@ -72,3 +72,8 @@ export function getGrowthPhase(bbchStage: number): GrowthPhase {
 export function describeBbchStage(bbchStage: number): string {
   return BBCH_STAGES.findLast((stage) => stage.bbchStage <= bbchStage)?.description ?? DORMANT_PHASE.name;
 }
+
+/** "Full flowering (BBCH 65)" */
+export function formatBbchLabel(bbchStage: number): string {
+  return `${describeBbchStage(bbchStage)} (BBCH\u00a0${bbchStage})`;
+}

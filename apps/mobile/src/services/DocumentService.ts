@@ -1,3 +1,7 @@
+/** The limit of a scan file and of a station history file. */
+export const MAX_DOCUMENT_MEGABYTES = 50;
+export const MAX_DOCUMENT_BYTES = MAX_DOCUMENT_MEGABYTES * 1024 * 1024;
+
 export interface PickedDocument {
   name: string;
   /** Known without reading the content. */

@@ -4,7 +4,7 @@ import { Pressable, Text, View } from 'react-native';
 import type { Coordinates } from '../../src/services/LocationService';
 import type { MapViewProps } from '../../src/services/MapViewProps';
 
-export const FAKE_MAP_TAP_COORDINATES: Coordinates = { lat: 44.65, lon: 7.95 };
+const FAKE_MAP_TAP_COORDINATES: Coordinates = { lat: 44.65, lon: 7.95 };
 
 /**
  * Pins are buttons with the test id `map-pin-ID`; an emphasised pin is `selected`. In pin-picking mode,

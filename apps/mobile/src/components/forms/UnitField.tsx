@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
 
 import type { VineyardUnit } from '../../api/types';
+import { sortByName } from '../../formatting/sorting';
 import { joinDetails } from '../../formatting/text';
 import { useFormatters } from '../../formatting/useFormatters';
 import { SelectField, type SelectFieldProps } from './SelectField';
@@ -19,12 +20,10 @@ export function UnitField<Values extends FieldValues, Output>({
   ...fieldProps
 }: UnitFieldProps<Values, Output>): ReactNode {
   const { formatArea } = useFormatters();
-  const options = units
-    .map((unit) => ({
-      value: unit.id,
-      label: unit.name,
-      description: joinDetails([unit.variety, formatArea(unit.areaHa)]),
-    }))
-    .sort((first, second) => first.label.localeCompare(second.label));
+  const options = sortByName(units).map((unit) => ({
+    value: unit.id,
+    label: unit.name,
+    description: joinDetails([unit.variety, formatArea(unit.areaHa)]),
+  }));
   return <SelectField {...fieldProps} options={options} />;
 }

@@ -1,4 +1,4 @@
-import { BBCH_STAGES, describeBbchStage, getGrowthPhase } from '../../constants/growthStages';
+import { BBCH_STAGES, formatBbchLabel, getGrowthPhase } from '../../constants/growthStages';
 import type { Option } from '../OptionSheet';
 
 /** Lists the defined stages, and `currentStage`, which may lie in a gap of the scale if it is estimated. */
@@ -8,6 +8,6 @@ export function createGrowthStageOptions(currentStage: number | null): Option<nu
     .sort((first, second) => first - second)
     .map((value) => {
       const { name, sprite } = getGrowthPhase(value);
-      return { value, label: `${describeBbchStage(value)} (BBCH\u00a0${value})`, description: name, sprite };
+      return { value, label: formatBbchLabel(value), description: name, sprite };
     });
 }

@@ -10,6 +10,18 @@ export interface NumberRule {
   parseText?: (text: string) => number | null;
 }
 
+export const PERCENT_RULE: NumberRule = {
+  isValid: (value) => value >= 0 && value <= 100,
+  message: 'Enter 0 to 100',
+};
+
+export function createWholeNumberRule(minValue: number, maxValue: number): NumberRule {
+  return {
+    isValid: (value) => Number.isInteger(value) && value >= minValue && value <= maxValue,
+    message: `Enter a whole number from ${minValue} to ${maxValue}`,
+  };
+}
+
 function parseNumber(
   text: string,
   { isValid, message, parseText = parseDecimal }: NumberRule,

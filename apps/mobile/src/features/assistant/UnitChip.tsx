@@ -1,5 +1,5 @@
 import { type ReactNode, useState } from 'react';
-import { Keyboard, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import type { VineyardUnit } from '../../api/types';
 import { AppText } from '../../components/AppText';
@@ -11,6 +11,7 @@ import { COLORS } from '../../constants/colors';
 import { getGrowthPhase } from '../../constants/growthStages';
 import { LAYOUT } from '../../constants/layout';
 import { RADIUS, SPACING } from '../../constants/spacing';
+import { sortByName } from '../../formatting/sorting';
 
 export const WHOLE_FARM_LABEL = 'Whole farm';
 
@@ -31,24 +32,21 @@ interface UnitChipProps {
 /** Shows and changes what the next question is about. */
 export function UnitChip({ units, unitId, onChange }: UnitChipProps): ReactNode {
   const [isSheetVisible, setIsSheetVisible] = useState(false);
-  const unitOptions = units
-    .map((unit) => ({
-      value: unit.id,
-      label: unit.name,
-      description: unit.variety,
-      sprite: getGrowthPhase(unit.bbchStage).sprite,
-    }))
-    .sort((first, second) => first.label.localeCompare(second.label));
+  const unitOptions = sortByName(units).map((unit) => ({
+    value: unit.id,
+    label: unit.name,
+    description: unit.variety,
+    sprite: getGrowthPhase(unit.bbchStage).sprite,
+  }));
   const { label, sprite } = unitOptions.find((option) => option.value === unitId) ?? FARM_OPTION;
-
-  function openSheet(): void {
-    Keyboard.dismiss();
-    setIsSheetVisible(true);
-  }
 
   return (
     <>
-      <Touchable aria-label={`Ask about, ${label}`} onPress={openSheet} style={styles.chip}>
+      <Touchable
+        aria-label={`Ask about, ${label}`}
+        onPress={() => setIsSheetVisible(true)}
+        style={styles.chip}
+      >
         <Sprite name={sprite} size={24} />
         <AppText variant="label" color="primary" numberOfLines={1} style={styles.label}>
           {label}

@@ -1,7 +1,5 @@
-import type { EntityRecords } from '../../api/types';
 import type { SpriteName } from '../../constants/art';
-
-type AdviceState = EntityRecords['riskSnapshot']['advice']['state'];
+import type { AdviceState } from '../risk/types';
 
 export interface SuggestedQuestion {
   text: string;

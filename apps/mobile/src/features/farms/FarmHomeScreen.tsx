@@ -1,10 +1,8 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { ActionMenu } from '../../components/ActionMenu';
 import { QueryFallback } from '../../components/QueryFallback';
 import { Screen } from '../../components/Screen';
-import { SPACING } from '../../constants/spacing';
 import type { ScreenProps } from '../../navigation/routes';
 import { SwipeTabs } from '../../navigation/SwipeTabs';
 import { useRecords } from '../../storage/useRecords';
@@ -33,7 +31,7 @@ export function FarmHomeScreen({ route }: ScreenProps<'FarmHome'>): ReactNode {
   return (
     <>
       <FarmHeader farm={farm} />
-      <OfflineBanner style={styles.banner} />
+      <OfflineBanner hasMargins />
       <SwipeTabs
         key={farmId}
         routeParams={route.params}
@@ -47,7 +45,3 @@ export function FarmHomeScreen({ route }: ScreenProps<'FarmHome'>): ReactNode {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  banner: { marginHorizontal: SPACING.gutter, marginBottom: SPACING.sm },
-});

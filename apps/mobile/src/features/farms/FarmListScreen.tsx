@@ -16,6 +16,7 @@ import { Skeleton } from '../../components/Skeleton';
 import { Sprite } from '../../components/Sprite';
 import { useContentPadding } from '../../components/useContentPadding';
 import { SPACING } from '../../constants/spacing';
+import { sortByName } from '../../formatting/sorting';
 import type { ScreenProps } from '../../navigation/routes';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { useRecords } from '../../storage/useRecords';
@@ -71,7 +72,7 @@ function FarmList(): ReactNode {
     <>
       <FlashList
         {...pullToRefresh}
-        data={[...farmsQuery.data].sort((first, second) => first.name.localeCompare(second.name))}
+        data={sortByName(farmsQuery.data)}
         keyExtractor={(farm) => farm.id}
         renderItem={({ item: farm }) => (
           <FarmCard farm={farm} onPress={() => navigation.navigate('FarmHome', { farmId: farm.id })} />
@@ -115,14 +116,13 @@ export function FarmListScreen({ navigation }: ScreenProps<'FarmList'>): ReactNo
       headerLeft={<Sprite name="logo" size={40} style={styles.logo} />}
       headerRight={headerButtons}
     >
-      <OfflineBanner style={styles.banner} />
+      <OfflineBanner hasMargins />
       <FarmList />
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  banner: { marginHorizontal: SPACING.gutter, marginBottom: SPACING.sm },
   logo: { marginRight: SPACING.xs },
   invitations: { gap: SPACING.md, marginBottom: SPACING.md },
 });

@@ -82,8 +82,8 @@ export function createTimelineChart({
   const { formatters, now } = context;
   const dailyRain = monthlySummaries
     .flatMap((summary) => summary.days)
-    .sort((first, second) => first.date.localeCompare(second.date))
-    .map(({ date, rainMm }) => ({ time: addDays(parseDate(date), 1), rainMm }));
+    .map(({ date, rainMm }) => ({ time: addDays(parseDate(date), 1).getTime(), rainMm }))
+    .sort((first, second) => first.time - second.time);
   const occurredEvents = events.filter((event) => event.outcome !== 'cancelled');
   const isStopped = (event: InfectionEvent): boolean => event.protected || event.outcome === 'cured';
   const infectingEvents = occurredEvents.filter((event) => !isStopped(event));

@@ -21,6 +21,6 @@ export function selectOpenEvents(events: readonly InfectionEvent[]): InfectionEv
       (first, second) =>
         Number(isThreat(second)) - Number(isThreat(first)) ||
         STAGE_URGENCY_RANKS[first.stage] - STAGE_URGENCY_RANKS[second.stage] ||
-        first.startedAt.localeCompare(second.startedAt),
+        Date.parse(first.startedAt) - Date.parse(second.startedAt),
     );
 }

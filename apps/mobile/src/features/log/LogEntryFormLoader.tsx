@@ -5,13 +5,14 @@ import { EmptyState } from '../../components/EmptyState';
 import { QueryFallback } from '../../components/QueryFallback';
 import { Screen } from '../../components/Screen';
 import { ScrollContent } from '../../components/ScrollContent';
+import { sortByName } from '../../formatting/sorting';
 import type { DatabaseReader } from '../../storage/LocalDatabase';
 import { getRecord, listRecords } from '../../storage/recordQueries';
 import { useDatabaseQuery } from '../../storage/useDatabaseQuery';
 import { useFarmPermissions } from '../members/useFarmPermissions';
 import { getCurrentGrowthStage } from '../units/getCurrentGrowthStage';
+import { NoUnitsState } from '../units/NoUnitsState';
 import { canEditEntry, type LogEntity, READ_ONLY_MESSAGES } from './LogEntry';
-import { NoUnitsState } from './NoUnitsState';
 
 const FORM_SKELETON_HEIGHTS = [72, 72, 72, 72, 120];
 
@@ -43,7 +44,7 @@ async function readFormData<Entity extends LogEntity>(
   const snapshots = await listRecords(database, 'riskSnapshot', { farmId });
   const snapshotsByUnitId = new Map(snapshots.map((snapshot) => [snapshot.unitId, snapshot]));
   return {
-    units: units.sort((first, second) => first.name.localeCompare(second.name)),
+    units: sortByName(units),
     entry,
     defaultUnitId: units.find((unit) => unit.id === unitId || units.length === 1)?.id,
     currentBbchStages: Object.fromEntries(
@@ -97,7 +98,7 @@ export function LogEntryFormLoader<Entity extends LogEntity>({
         {isReadOnly ? (
           <EmptyState sprite={entity} title="Read only" message={READ_ONLY_MESSAGES[entity]} />
         ) : (
-          <NoUnitsState farmId={farmId} />
+          <NoUnitsState farmId={farmId} reason="Treatments and scoutings belong to a vineyard unit." />
         )}
       </ScrollContent>
     </Screen>

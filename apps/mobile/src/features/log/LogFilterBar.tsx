@@ -10,6 +10,7 @@ import { Glyph } from '../../components/Glyph';
 import { GlyphButton } from '../../components/GlyphButton';
 import { type Option, OptionSheet } from '../../components/OptionSheet';
 import { SPACING } from '../../constants/spacing';
+import { sortByName } from '../../formatting/sorting';
 import { useRecords } from '../../storage/useRecords';
 import type { LogFilter } from './readLogPage';
 
@@ -31,9 +32,7 @@ interface LogFilterBarProps {
 export function LogFilterBar({ farmId, filter, offersUnits, onChange }: LogFilterBarProps): ReactNode {
   const [isUnitSheetOpen, setIsUnitSheetOpen] = useState(false);
   const units = useRecords('unit', { farmId }).data ?? [];
-  const unitOptions = units
-    .map((unit) => ({ value: unit.id, label: unit.name }))
-    .sort((first, second) => first.label.localeCompare(second.label));
+  const unitOptions = sortByName(units).map((unit) => ({ value: unit.id, label: unit.name }));
   const options = [ALL_UNITS_OPTION, ...unitOptions];
 
   function clearSearch(): void {

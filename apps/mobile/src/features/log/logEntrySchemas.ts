@@ -1,7 +1,6 @@
 import { isEqual, isFuture } from 'date-fns';
 import { z } from 'zod';
 
-import type { NumberRule } from '../../components/forms/numberSchemas';
 import { parseDate } from '../../formatting/dates';
 import { DISEASES, getDiseaseLabel } from '../../formatting/diseases';
 
@@ -15,11 +14,6 @@ export const DISEASE_OPTIONS = diseaseSchema.options.map((value) => ({
 }));
 
 export const notesSchema = z.string().trim().max(4000, 'Use at most 4,000 characters');
-
-export const PERCENT_RULE: NumberRule = {
-  isValid: (value) => value >= 0 && value <= 100,
-  message: 'Enter 0 to 100',
-};
 
 /** `storedDate` is always valid, because another device's clock may be ahead of this one. */
 export function createPastDateSchema(storedDate: string | undefined): z.ZodDate {

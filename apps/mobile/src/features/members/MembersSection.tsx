@@ -7,6 +7,7 @@ import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { ErrorState } from '../../components/ErrorState';
 import { Skeleton } from '../../components/Skeleton';
+import { compareNames } from '../../formatting/sorting';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { useRecords } from '../../storage/useRecords';
 import { useCurrentUser } from '../../stores/useCurrentUser';
@@ -26,7 +27,7 @@ function compareMemberships(first: Membership, second: Membership): number {
   return (
     Number(isActiveOwner(second)) - Number(isActiveOwner(first)) ||
     Number(first.status === 'pending') - Number(second.status === 'pending') ||
-    getMemberName(first).localeCompare(getMemberName(second))
+    compareNames(getMemberName(first), getMemberName(second))
   );
 }
 

@@ -6,6 +6,7 @@ import type { VineyardUnit } from '../../api/types';
 import { DateTimeField } from '../../components/forms/DateTimeField';
 import { FieldRow } from '../../components/forms/FieldRow';
 import { SelectField } from '../../components/forms/SelectField';
+import { sortByName } from '../../formatting/sorting';
 import { RANGE_PRESETS, type RangePreset } from './dateRanges';
 
 export const WHOLE_FARM = 'wholeFarm';
@@ -29,9 +30,7 @@ interface ReportFiltersProps {
 
 export function ReportFilters({ control, units, now }: ReportFiltersProps): ReactNode {
   const period = useWatch({ control, name: 'period' });
-  const unitOptions = units
-    .map((unit) => ({ value: unit.id, label: unit.name }))
-    .sort((first, second) => first.label.localeCompare(second.label));
+  const unitOptions = sortByName(units).map((unit) => ({ value: unit.id, label: unit.name }));
   const dateProps = {
     control,
     mode: 'date',

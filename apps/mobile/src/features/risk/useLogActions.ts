@@ -1,14 +1,13 @@
 import type { ButtonAction } from '../../components/AppButton';
 import type { Disease } from '../../formatting/diseases';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
-
-export type LogEntryKind = 'treatment' | 'scouting';
+import type { LogEntity } from '../log/LogEntry';
 
 /** Returns the actions that open the treatment and scouting forms for one unit and disease. */
 export function useLogActions(
   { farmId, unitId }: { farmId: string; unitId: string },
   disease: Disease | undefined,
-): Record<LogEntryKind, ButtonAction> {
+): Record<LogEntity, ButtonAction> {
   const navigation = useAppNavigation();
   return {
     treatment: {

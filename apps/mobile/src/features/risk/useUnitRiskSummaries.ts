@@ -1,6 +1,7 @@
 import { useMemo } from 'react';
 
 import type { VineyardUnit } from '../../api/types';
+import { compareNames } from '../../formatting/sorting';
 import { useWordingContext } from '../../formatting/useWordingContext';
 import { useRecords } from '../../storage/useRecords';
 import { LEVEL_RANKS } from './displayLevel';
@@ -14,7 +15,7 @@ function compareByUrgency(first: UnitWithRisk, second: UnitWithRisk): number {
   return (
     first.urgencyRank - second.urgencyRank ||
     LEVEL_RANKS[second.level] - LEVEL_RANKS[first.level] ||
-    first.unit.name.localeCompare(second.unit.name)
+    compareNames(first.unit.name, second.unit.name)
   );
 }
 

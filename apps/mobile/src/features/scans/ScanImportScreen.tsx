@@ -6,6 +6,7 @@ import { Screen } from '../../components/Screen';
 import type { ScreenProps } from '../../navigation/routes';
 import { useRecords } from '../../storage/useRecords';
 import { useFarmPermissions } from '../members/useFarmPermissions';
+import { NoUnitsState } from '../units/NoUnitsState';
 import { ScanImportForm } from './ScanImportForm';
 
 export function ScanImportScreen({ route }: ScreenProps<'ScanImport'>): ReactNode {
@@ -22,11 +23,7 @@ export function ScanImportScreen({ route }: ScreenProps<'ScanImport'>): ReactNod
     <Screen title="Import scan" isModal>
       {!units && <QueryFallback query={unitsQuery} />}
       {units && canManageDataSources && (
-        <EmptyState
-          sprite="location"
-          title="No units yet"
-          message="A scan belongs to a unit. Map one first."
-        />
+        <NoUnitsState farmId={farmId} reason="A scan belongs to a vineyard unit." />
       )}
       {units && !canManageDataSources && !isLoading && (
         <EmptyState

@@ -1,13 +1,10 @@
+import type { Coordinates } from '../../services/LocationService';
+
 const EARTH_RADIUS_KM = 6371;
 const RADIANS_PER_DEGREE = Math.PI / 180;
 
-interface Position {
-  lat: number;
-  lon: number;
-}
-
 /** Great-circle distance by the haversine formula. */
-export function computeDistanceKm(first: Position, second: Position): number {
+export function computeDistanceKm(first: Coordinates, second: Coordinates): number {
   const computeHaversine = (degrees: number): number => Math.sin((degrees * RADIANS_PER_DEGREE) / 2) ** 2;
   const latitudeFactor = Math.cos(first.lat * RADIANS_PER_DEGREE) * Math.cos(second.lat * RADIANS_PER_DEGREE);
   const haversine =

@@ -1,12 +1,13 @@
 import { useState } from 'react';
 
-import type { PickedDocument } from '../../services/DocumentService';
+import {
+  MAX_DOCUMENT_BYTES,
+  MAX_DOCUMENT_MEGABYTES,
+  type PickedDocument,
+} from '../../services/DocumentService';
 import { useServices } from '../../services/useServices';
 import { parseScanCsvWithProgress } from './parseScanCsv';
 import type { ParsedScan, ScanFileError } from './parsing/types';
-
-const MAX_FILE_MEGABYTES = 50;
-const BYTES_PER_MEGABYTE = 1024 * 1024;
 
 export type ScanFileState =
   | { status: 'empty' }
@@ -21,8 +22,8 @@ export function useScanFile(): { fileState: ScanFileState; pickFile: () => Promi
 
   async function readDocument(pickedDocument: PickedDocument): Promise<ScanFileState> {
     const fileName = pickedDocument.name;
-    if (pickedDocument.sizeBytes > MAX_FILE_MEGABYTES * BYTES_PER_MEGABYTE) {
-      const message = `The file is larger than the limit of ${MAX_FILE_MEGABYTES} MB. Export fewer samples or wavelengths.`;
+    if (pickedDocument.sizeBytes > MAX_DOCUMENT_BYTES) {
+      const message = `The file is larger than the limit of ${MAX_DOCUMENT_MEGABYTES} MB. Export fewer samples or wavelengths.`;
       return { status: 'unreadable', fileName, message };
     }
     const showProgress = (progress: number): void => setFileState({ status: 'reading', fileName, progress });

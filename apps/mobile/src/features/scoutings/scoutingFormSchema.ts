@@ -2,10 +2,10 @@ import { startOfDay, startOfToday } from 'date-fns';
 import { z } from 'zod';
 
 import type { Scouting } from '../../api/types';
-import { createNumberSchema } from '../../components/forms/numberSchemas';
+import { createNumberSchema, PERCENT_RULE } from '../../components/forms/numberSchemas';
 import { formatIsoDate, parseDate } from '../../formatting/dates';
 import type { DiseaseTarget } from '../../formatting/diseases';
-import { createPastDateSchema, diseaseSchema, notesSchema, PERCENT_RULE } from '../log/logEntrySchemas';
+import { createPastDateSchema, diseaseSchema, notesSchema } from '../log/logEntrySchemas';
 
 export const MAX_PHOTO_COUNT = 3;
 

@@ -57,7 +57,7 @@ test('a wetness threshold outside 1 to 100 is refused', async () => {
   await fillField('Leaves count as wet from', '0');
   await pressButton('Save station');
 
-  expect(await screen.findByText('Enter a whole number from 1 to 100.')).toBeOnTheScreen();
+  expect(await screen.findByText('Enter a whole number from 1 to 100')).toBeOnTheScreen();
 });
 
 test('replacing the key shows the new one and waits for a newer reading', async () => {

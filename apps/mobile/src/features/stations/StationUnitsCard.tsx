@@ -5,6 +5,7 @@ import { Card } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { useRecords } from '../../storage/useRecords';
+import { listStationUnits } from './listStationUnits';
 import { describeCalibration } from './stationWording';
 import type { Station } from './types';
 
@@ -18,20 +19,17 @@ export function StationUnitsCard({ station }: { station: Station }): ReactNode {
           ? 'RowRose corrects each unit’s forecast with this station’s humidity of the last 14 days.'
           : 'No unit uses this station.'}
       </AppText>
-      {units
-        .filter((unit) => station.unitIds.includes(unit.id))
-        .sort((first, second) => first.name.localeCompare(second.name))
-        .map((unit) => {
-          const calibration = station.calibrations.find(({ unitId }) => unitId === unit.id);
-          return (
-            <ListRow
-              key={unit.id}
-              title={unit.name}
-              subtitle={calibration && describeCalibration(calibration)}
-              onPress={() => navigation.navigate('UnitDetail', { unitId: unit.id, tab: 'Data' })}
-            />
-          );
-        })}
+      {listStationUnits(station, units).map((unit) => {
+        const calibration = station.calibrations.find(({ unitId }) => unitId === unit.id);
+        return (
+          <ListRow
+            key={unit.id}
+            title={unit.name}
+            subtitle={calibration && describeCalibration(calibration)}
+            onPress={() => navigation.navigate('UnitDetail', { unitId: unit.id, tab: 'Data' })}
+          />
+        );
+      })}
     </Card>
   );
 }

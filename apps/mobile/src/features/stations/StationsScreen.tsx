@@ -5,6 +5,7 @@ import { EmptyState } from '../../components/EmptyState';
 import { QueryFallback } from '../../components/QueryFallback';
 import { Screen } from '../../components/Screen';
 import { ScrollContent } from '../../components/ScrollContent';
+import { sortByName } from '../../formatting/sorting';
 import { formatList, joinSentences } from '../../formatting/text';
 import { useNow } from '../../formatting/useNow';
 import type { ScreenProps } from '../../navigation/routes';
@@ -12,6 +13,7 @@ import { useRecords } from '../../storage/useRecords';
 import { useFarmPermissions } from '../members/useFarmPermissions';
 import { OfflineBanner } from '../sync/OfflineBanner';
 import { usePullToRefresh } from '../sync/usePullToRefresh';
+import { listStationUnits } from './listStationUnits';
 import { StationCard } from './StationCard';
 import type { Station } from './types';
 
@@ -32,14 +34,14 @@ export function StationsScreen({ route, navigation }: ScreenProps<'Stations'>): 
     );
   }
 
-  const stations = [...stationsQuery.data].sort((first, second) => first.name.localeCompare(second.name));
+  const stations = sortByName(stationsQuery.data);
   const linkAction = canManageDataSources
     ? { label: 'Link station', onPress: () => navigation.navigate('StationLink', { farmId }) }
     : undefined;
 
   function describeUnits(station: Station): string {
-    const names = units.filter((unit) => station.unitIds.includes(unit.id)).map((unit) => unit.name);
-    return names.length > 0 ? `Serves ${formatList(names.sort())}` : 'No unit uses it';
+    const names = listStationUnits(station, units).map((unit) => unit.name);
+    return names.length > 0 ? `Serves ${formatList(names)}` : 'No unit uses it';
   }
 
   return (

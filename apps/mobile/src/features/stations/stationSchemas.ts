@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { createNumberSchema } from '../../components/forms/numberSchemas';
+import { createNumberSchema, createWholeNumberRule } from '../../components/forms/numberSchemas';
 
 const nameSchema = z.string().trim().max(120, 'Use at most 120 characters.');
 
@@ -20,8 +20,5 @@ export const stationSettingsSchema = z.object({
   unitIds: z.array(z.string()),
   preferredRainGauge: z.enum(['bucket', 'piezo']),
   leafWetnessScale: z.enum(['percent', 'davis']),
-  leafWetThresholdPct: createNumberSchema({
-    isValid: (value) => Number.isInteger(value) && value >= 1 && value <= 100,
-    message: 'Enter a whole number from 1 to 100.',
-  }),
+  leafWetThresholdPct: createNumberSchema(createWholeNumberRule(1, 100)),
 });

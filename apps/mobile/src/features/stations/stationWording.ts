@@ -3,11 +3,11 @@ import { differenceInMinutes } from 'date-fns';
 import type { Tone } from '../../constants/colors';
 import { formatAge } from '../../formatting/dates';
 import { formatNumber, formatPercent } from '../../formatting/numbers';
+import { getForecastWetThresholdPct } from '../weather/getForecastWetThresholdPct';
 import type { Station, StationWarning } from './types';
 
 const STALE_AFTER_MINUTES = 120;
 const MIN_PAIRED_HOUR_COUNT = 72;
-const WET_HUMIDITY_PCT = 90;
 
 export const OFFLINE_REASON = 'Changing a station needs a connection.';
 
@@ -61,7 +61,7 @@ export function describeCalibration({
     points === '0'
       ? 'Station and forecast agree.'
       : `Forecast humidity is ${humidityBiasPct > 0 ? 'raised' : 'lowered'} by ${points} ${points === '1' ? 'point' : 'points'}.`;
-  return `${correction} Forecast hours count as wet from ${formatPercent(WET_HUMIDITY_PCT - humidityBiasPct, 1)}.`;
+  return `${correction} Forecast hours count as wet from ${formatPercent(getForecastWetThresholdPct(humidityBiasPct), 1)}.`;
 }
 
 export const WARNING_WORDINGS: Record<StationWarning, { title: string; message: string }> = {

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Glyph, type GlyphName } from '../../components/Glyph';
@@ -29,8 +29,13 @@ function getBannerContent(status: SyncStatus, rejectionCount: number, now: Date)
   return title === null ? null : { tone: 'high', glyph: 'alert-circle-outline', title, detail: 'See why' };
 }
 
+interface OfflineBannerProps {
+  /** Adds the screen's gutters, for a banner outside the scrolling content. */
+  hasMargins?: boolean;
+}
+
 /** Links to the sync status while the device is offline, the last sync failed, or a change was rejected. */
-export function OfflineBanner({ style }: { style?: StyleProp<ViewStyle> }): ReactNode {
+export function OfflineBanner({ hasMargins = false }: OfflineBannerProps): ReactNode {
   const navigation = useAppNavigation();
   const rejectionCount = useRejections().data?.length ?? 0;
   const content = getBannerContent(useSyncStatus(), rejectionCount, useNow());
@@ -42,7 +47,7 @@ export function OfflineBanner({ style }: { style?: StyleProp<ViewStyle> }): Reac
       aria-label={joinDetails([title, detail])}
       aria-live="polite"
       onPress={() => navigation.navigate('SyncStatus')}
-      style={[styles.banner, { backgroundColor: TONES[tone].fill }, style]}
+      style={[styles.banner, { backgroundColor: TONES[tone].fill }, hasMargins && styles.margins]}
     >
       <Glyph name={glyph} size={20} color={tone} />
       <View style={styles.text}>
@@ -69,6 +74,7 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.xs,
     borderRadius: RADIUS.control,
   },
+  margins: { marginHorizontal: SPACING.gutter, marginBottom: SPACING.sm },
   text: {
     flex: 1,
     flexDirection: 'row',

@@ -1,16 +1,15 @@
 import { isAfter } from 'date-fns';
 import type { ReactNode } from 'react';
 
-import type { Schemas, Treatment } from '../../api/types';
+import type { Treatment } from '../../api/types';
 import { Notice } from '../../components/Notice';
 import { getDiseaseName } from '../../formatting/diseases';
 import { useFormatters } from '../../formatting/useFormatters';
 import { useRecord } from '../../storage/useRecord';
 import { useIsOnline } from '../../sync/DataContext';
 import { usePendingRecordIds } from '../../sync/usePendingRecordIds';
+import type { ProtectionWindow } from '../risk/types';
 import { getReEntryTime } from './labelIntervals';
-
-type ProtectionWindow = Schemas['ProtectionWindow'];
 
 const LIMIT_DESCRIPTIONS: Record<Exclude<ProtectionWindow['limit'], 'area'>, string> = {
   time: 'for its full protection days',

@@ -1,4 +1,5 @@
 import type { Treatment } from '../../api/types';
+import { compareNames } from '../../formatting/sorting';
 
 type ProductUse = Pick<Treatment, 'product' | 'dose' | 'doseUnit' | 'areaHa'>;
 
@@ -28,5 +29,5 @@ export function computeProductTotals(treatments: readonly ProductUse[]): Product
     total.treatmentCount += 1;
     totals.set(key, total);
   }
-  return [...totals.values()].sort((first, second) => first.product.localeCompare(second.product));
+  return [...totals.values()].sort((first, second) => compareNames(first.product, second.product));
 }

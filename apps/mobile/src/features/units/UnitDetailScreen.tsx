@@ -1,11 +1,9 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { ActionMenu } from '../../components/ActionMenu';
 import { AskButton } from '../../components/AskButton';
 import { QueryFallback } from '../../components/QueryFallback';
 import { Screen } from '../../components/Screen';
-import { SPACING } from '../../constants/spacing';
 import type { ScreenProps } from '../../navigation/routes';
 import { SwipeTabs } from '../../navigation/SwipeTabs';
 import { useRecord } from '../../storage/useRecord';
@@ -32,7 +30,7 @@ export function UnitDetailScreen({ route }: ScreenProps<'UnitDetail'>): ReactNod
   return (
     <>
       <Screen title={unit.name} headerRight={<AskButton farmId={farmId} unitId={unitId} />}>
-        <OfflineBanner style={styles.banner} />
+        <OfflineBanner hasMargins />
         <SwipeTabs
           key={unitId}
           routeParams={route.params}
@@ -48,7 +46,3 @@ export function UnitDetailScreen({ route }: ScreenProps<'UnitDetail'>): ReactNod
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  banner: { marginHorizontal: SPACING.gutter, marginBottom: SPACING.sm },
-});

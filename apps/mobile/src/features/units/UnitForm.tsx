@@ -14,8 +14,6 @@ import { useFormatters } from '../../formatting/useFormatters';
 import { useServices } from '../../services/useServices';
 import { useSaveRecords } from '../../sync/useSaveRecords';
 import {
-  applyUnitChanges,
-  createUnit,
   createUnitFormSchema,
   getInitialUnitValues,
   MAX_NAME_LENGTH,
@@ -24,6 +22,7 @@ import {
 } from './unitFormSchema';
 import { UnitLocationFields } from './UnitLocationFields';
 import { createTextOptions, SOIL_TEXTURES, TRAINING_SYSTEMS } from './unitOptions';
+import { applyUnitChanges, createUnit } from './unitRecords';
 
 interface UnitFormProps {
   farmId: string;

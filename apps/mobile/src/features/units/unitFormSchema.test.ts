@@ -2,12 +2,8 @@ import * as fc from 'fast-check';
 
 import { buildUnit } from '../../../test/factories/unit';
 import { createFormatters } from '../../formatting/createFormatters';
-import {
-  applyUnitChanges,
-  createUnitFormSchema,
-  getInitialUnitValues,
-  type UnitFormValues,
-} from './unitFormSchema';
+import { createUnitFormSchema, getInitialUnitValues, type UnitFormValues } from './unitFormSchema';
+import { applyUnitChanges } from './unitRecords';
 
 const METRIC_FORMATTERS = createFormatters('metric');
 const US_FORMATTERS = createFormatters('us');

@@ -1,7 +1,11 @@
 import { z } from 'zod';
 
 import type { VineyardUnit } from '../../api/types';
-import { createNumberSchema, createOptionalNumberSchema } from '../../components/forms/numberSchemas';
+import {
+  createNumberSchema,
+  createOptionalNumberSchema,
+  PERCENT_RULE,
+} from '../../components/forms/numberSchemas';
 import type { Formatters } from '../../formatting/createFormatters';
 import type { Coordinates } from '../../services/LocationService';
 
@@ -64,10 +68,7 @@ export function createUnitFormSchema(
     trainingSystem: z.string(),
     soilTexture: z.string(),
     soilPh: createOptionalNumberSchema({ isValid: (ph) => ph >= 0 && ph <= 14, message: 'Enter 0 to 14' }),
-    organicMatterPct: createOptionalNumberSchema({
-      isValid: (percent) => percent >= 0 && percent <= 100,
-      message: 'Enter 0 to 100',
-    }),
+    organicMatterPct: createOptionalNumberSchema(PERCENT_RULE),
     bbchStage: z
       .number()
       .nullable()
@@ -103,26 +104,5 @@ export function getInitialUnitValues(
     // No default: an unnoticed "dormant" would suppress the spray advice.
     bbchStage: unit?.bbchStage ?? null,
     shootLengthCm: formatFieldText('shootLength', unit?.shootLengthCm || null),
-  };
-}
-
-/** Dates the growth stage `now` only if the stage or the shoot length changed. */
-export function applyUnitChanges(unit: VineyardUnit, values: UnitFormOutput, now: Date): VineyardUnit {
-  const isStageChanged = values.bbchStage !== unit.bbchStage || values.shootLengthCm !== unit.shootLengthCm;
-  return { ...unit, ...values, stageObservedAt: isStageChanged ? now.toISOString() : unit.stageObservedAt };
-}
-
-export function createUnit(id: string, farmId: string, values: UnitFormOutput, now: Date): VineyardUnit {
-  const timestamp = now.toISOString();
-  return {
-    ...values,
-    id,
-    farmId,
-    stationId: null,
-    // The server replaces the device's time zone with that of the coordinates.
-    timeZone: Intl.DateTimeFormat().resolvedOptions().timeZone,
-    stageObservedAt: timestamp,
-    createdAt: timestamp,
-    updatedAt: timestamp,
   };
 }

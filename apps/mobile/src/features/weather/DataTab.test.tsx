@@ -10,8 +10,8 @@ import { buildUnitHour, serveUnitHours } from '../../../test/factories/unitHour'
 import { buildUser } from '../../../test/factories/user';
 import { pressButton } from '../../../test/interactions';
 import { renderWithProviders } from '../../../test/renderWithProviders';
+import type { UnitHour } from '../../storage/weatherHours';
 import { DataTab } from './DataTab';
-import type { UnitHour } from './useUnitHours';
 
 const NOW = '2027-06-09T09:00:00Z';
 

@@ -9,8 +9,8 @@ import type { ChartData } from '../../components/charts/types';
 import { TONES } from '../../constants/colors';
 import type { Formatters } from '../../formatting/createFormatters';
 import { useFormatters } from '../../formatting/useFormatters';
+import type { UnitHour } from '../../storage/weatherHours';
 import type { Period } from './periods';
-import type { UnitHour } from './useUnitHours';
 import { groupWeatherIntervals, type WeatherStatistics } from './weatherStatistics';
 import { formatWetHours } from './weatherWording';
 

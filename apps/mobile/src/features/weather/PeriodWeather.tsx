@@ -6,20 +6,20 @@ import { Card } from '../../components/Card';
 import { WeatherChart } from '../../components/charts/WeatherChart';
 import { ListRow } from '../../components/ListRow';
 import { SegmentedControl } from '../../components/SegmentedControl';
+import { HOURS_PER_DAY } from '../../formatting/dates';
 import { useFormatters } from '../../formatting/useFormatters';
+import type { UnitHour } from '../../storage/weatherHours';
 import { ForecastAttribution } from '../risk/ForecastAttribution';
 import { LeafWetnessCard } from './LeafWetnessCard';
 import {
   countMissingHours,
   getPeriod,
-  HOURS_PER_DAY,
   type Period,
   PERIOD_OPTIONS,
   type PeriodName,
   PERIODS,
 } from './periods';
 import { StatGrid } from './StatGrid';
-import type { UnitHour } from './useUnitHours';
 import { computeWeatherStatistics, groupWeatherIntervals } from './weatherStatistics';
 import { describeSources, listPeriodStats, summarizePeriod } from './weatherWording';
 

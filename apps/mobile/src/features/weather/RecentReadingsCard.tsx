@@ -11,7 +11,7 @@ import type { Formatters } from '../../formatting/createFormatters';
 import { formatNumber } from '../../formatting/numbers';
 import { joinDetails } from '../../formatting/text';
 import { useFormatters } from '../../formatting/useFormatters';
-import type { UnitHour } from './useUnitHours';
+import type { UnitHour } from '../../storage/weatherHours';
 
 const COLLAPSED_ROW_COUNT = 6;
 const EXPANDED_ROW_COUNT = 24;

@@ -1,9 +1,8 @@
 import { addDays, startOfDay, subHours } from 'date-fns';
 import { millisecondsInHour } from 'date-fns/constants';
 
-import type { UnitHour } from './useUnitHours';
-
-export const HOURS_PER_DAY = 24;
+import { HOURS_PER_DAY } from '../../formatting/dates';
+import type { UnitHour } from '../../storage/weatherHours';
 
 export const PERIODS = {
   day: { label: 'Day', title: 'Last 24 hours', dayCount: 1 },

@@ -1,6 +1,6 @@
 import type { AxiosInstance } from 'axios';
 
-import { ApiError } from '../../api/ApiError';
+import { hasHttpStatus } from '../../api/ApiError';
 import type { Schemas } from '../../api/types';
 import type { LocalDatabase } from '../../storage/LocalDatabase';
 import {
@@ -42,7 +42,7 @@ async function pullSource(
     if (past.data.sourceKey !== source.sourceKey) return;
     await storeWeatherHours(database, source, past.data, forecast.data);
   } catch (error) {
-    const isUnitDeleted = error instanceof ApiError && error.status === 404;
+    const isUnitDeleted = hasHttpStatus(error, [404]);
     if (!isUnitDeleted) throw error;
   }
 }

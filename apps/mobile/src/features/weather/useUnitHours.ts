@@ -4,8 +4,6 @@ import { millisecondsInHour } from 'date-fns/constants';
 import { useDatabaseQuery } from '../../storage/useDatabaseQuery';
 import { getUnitHours, type UnitHours } from '../../storage/weatherHours';
 
-export type { UnitHour } from '../../storage/weatherHours';
-
 /** Reads the unit's stored hours that end within the range: 31 past days and 48 forecast hours exist. */
 export function useUnitHours(unitId: string, range: { from: Date; to: Date }): UseQueryResult<UnitHours> {
   // Whole hours keep the query key stable while the clock advances.

@@ -1,7 +1,7 @@
 import { addDays, startOfDay } from 'date-fns';
 import { minutesInHour } from 'date-fns/constants';
 
-import type { UnitHour } from './useUnitHours';
+import type { UnitHour } from '../../storage/weatherHours';
 
 export interface ValueStatistics {
   min: number;

@@ -1,11 +1,10 @@
 import type { SpriteName } from '../../constants/art';
 import type { Formatters } from '../../formatting/createFormatters';
-import { formatDuration } from '../../formatting/dates';
+import { formatDuration, HOURS_PER_DAY } from '../../formatting/dates';
 import { formatNumber, formatPercent } from '../../formatting/numbers';
 import { formatCount, joinSentences } from '../../formatting/text';
-import { HOURS_PER_DAY } from './periods';
+import type { UnitHour } from '../../storage/weatherHours';
 import type { Stat } from './StatGrid';
-import type { UnitHour } from './useUnitHours';
 import type { WeatherStatistics } from './weatherStatistics';
 
 /** Wetness is counted in hours even where `formatDuration` would switch to days. */
@@ -46,7 +45,7 @@ export function describeSources(hours: readonly UnitHour[]): string {
   ]);
 }
 
-export function describeWetnessSource({ hourCount, wetnessSensorHourCount }: WeatherStatistics): string {
+function describeWetnessSource({ hourCount, wetnessSensorHourCount }: WeatherStatistics): string {
   if (wetnessSensorHourCount === 0) return 'Estimated';
   return wetnessSensorHourCount === hourCount ? 'Leaf sensor' : 'Partly estimated';
 }

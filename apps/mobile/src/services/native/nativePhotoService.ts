@@ -9,6 +9,7 @@ import {
   requestCameraPermissionsAsync,
 } from 'expo-image-picker';
 
+import { getAuthorizationHeaders } from '../../api/createApiClient';
 import { createLocalPhotoUri, getLocalPhotoId, isLocalPhotoUri } from '../localPhotoUri';
 import {
   MAX_PHOTO_EDGE_PX,
@@ -86,6 +87,6 @@ export const nativePhotoService: PhotoService = {
     Promise.resolve(
       isLocalPhotoUri(uri)
         ? { uri: getPhotoFile(uri).uri }
-        : { uri, headers: { Authorization: `Bearer ${token}` } },
+        : { uri, headers: getAuthorizationHeaders(token) },
     ),
 };

@@ -1,14 +1,14 @@
 import { parseDate } from '../../../formatting/dates';
 import { joinSentences } from '../../../formatting/text';
 import { formatClockPhrase, type WordingContext } from '../../../formatting/timePhrases';
-import type { LogEntryKind } from '../../risk/useLogActions';
+import type { LogEntity } from '../../log/LogEntry';
 import type { InfectionEvent, InfectionOutcome } from '../types';
 import { SYMPTOM_TERMS } from './symptomTerms';
 
 export interface InfectionGuidance {
   text: string;
   /** The form that records the advised work. */
-  entryKind: LogEntryKind | null;
+  entryKind: LogEntity | null;
 }
 
 const OUTCOME_GUIDANCE: Record<InfectionOutcome, InfectionGuidance> = {

@@ -5,6 +5,7 @@ import { getDiseaseLabel, type Disease } from '../../../formatting/diseases';
 import { formatPercent } from '../../../formatting/numbers';
 import { joinDetails } from '../../../formatting/text';
 import type { WordingContext } from '../../../formatting/timePhrases';
+import { getForecastWetThresholdPct } from '../../weather/getForecastWetThresholdPct';
 import type { RiskSnapshot } from '../types';
 import { describeProtection } from './protection';
 
@@ -12,8 +13,6 @@ export interface ExplanationRow {
   label: string;
   value: string;
 }
-
-const WET_HUMIDITY_PCT = 90;
 
 function createRows(entries: readonly [label: string, value: string | false | null][]): ExplanationRow[] {
   return entries.flatMap(([label, value]) => (value ? [{ label, value }] : []));
@@ -75,7 +74,7 @@ export function listWeatherInputs(
     [
       'Calibration',
       humidityBiasPct !== null &&
-        `Forecast hours are wet from ${formatPercent(WET_HUMIDITY_PCT - humidityBiasPct)} humidity`,
+        `Forecast hours are wet from ${formatPercent(getForecastWetThresholdPct(humidityBiasPct))} humidity`,
     ],
     ['Advice updated', formatAge(snapshot.computedAt, now)],
   ]);

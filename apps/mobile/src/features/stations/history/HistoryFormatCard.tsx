@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
 import { DetailRow } from '../../../components/DetailRow';
+import { MAX_DOCUMENT_MEGABYTES } from '../../../services/DocumentService';
 
 const COLUMN_EXAMPLES = {
   time: '2027-05-31 14:30',
@@ -14,7 +15,7 @@ const COLUMN_EXAMPLES = {
 
 export function HistoryFormatCard(): ReactNode {
   return (
-    <Card title="Expected format" accessory="CSV, up to 50 MB">
+    <Card title="Expected format" accessory={`CSV, up to ${MAX_DOCUMENT_MEGABYTES} MB`}>
       <AppText>
         One row for each reading, at most an hour apart, with the time and any of these columns:
       </AppText>

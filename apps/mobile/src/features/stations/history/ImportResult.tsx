@@ -1,18 +1,15 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 
 import { AppButton } from '../../../components/AppButton';
 import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
 import { DetailRow } from '../../../components/DetailRow';
+import { FileProblemList } from '../../../components/FileProblemList';
 import { formatNumber } from '../../../formatting/numbers';
 import { capitalizeFirstLetter, formatCount } from '../../../formatting/text';
 import { useFormatters } from '../../../formatting/useFormatters';
-import { formatLineNumbers } from '../../scans/formatLineNumbers';
 import type { ImportOptions, StationImport } from '../types';
 import { AMBIGUITY_QUESTIONS } from './ambiguityQuestions';
-
-const MAX_EXPLAINED_PROBLEM_COUNT = 5;
 
 type ImportSummary = NonNullable<StationImport['summary']>;
 
@@ -23,25 +20,6 @@ const VARIABLE_NAMES: Record<ImportSummary['variables'][number], string> = {
   rainMm: 'rain',
   leafWetnessMin: 'leaf wetness',
 };
-
-function ProblemList({ problems }: Pick<StationImport, 'problems'>): ReactNode {
-  const otherLineNumbers = problems
-    .slice(MAX_EXPLAINED_PROBLEM_COUNT)
-    .flatMap(({ lineNumber }) => lineNumber ?? []);
-  return (
-    <>
-      {problems.slice(0, MAX_EXPLAINED_PROBLEM_COUNT).map(({ lineNumber, message }) => (
-        <View key={`${lineNumber} ${message}`} accessible>
-          {lineNumber !== null && <AppText variant="bodyStrong">Line {lineNumber}</AppText>}
-          <AppText color="secondary">{message}</AppText>
-        </View>
-      ))}
-      {otherLineNumbers.length > 0 && (
-        <AppText variant="caption">Further lines include {formatLineNumbers(otherLineNumbers)}.</AppText>
-      )}
-    </>
-  );
-}
 
 function SummaryCard({ summary }: { summary: ImportSummary }): ReactNode {
   const { formatDateTime, formatRain } = useFormatters();
@@ -76,7 +54,7 @@ export function ImportResult({
             <AppText variant="title" color="medium">
               {formatCount(summary.droppedCount, 'value')} left out
             </AppText>
-            <ProblemList problems={problems} />
+            <FileProblemList problems={problems} />
           </Card>
         )}
       </>
@@ -90,7 +68,7 @@ export function ImportResult({
         {question?.title ?? 'File rejected'}
       </AppText>
       {!question && <AppText>Nothing was saved. Correct the file and choose it again.</AppText>}
-      <ProblemList problems={problems} />
+      <FileProblemList problems={problems} />
       {question?.answers.map(({ label, options }) => (
         <AppButton key={label} label={label} variant="secondary" onPress={() => onAnswer(options)} />
       ))}

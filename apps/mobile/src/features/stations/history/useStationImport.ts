@@ -3,12 +3,15 @@ import { useEffect, useState } from 'react';
 
 import { getErrorMessage } from '../../../api/getErrorMessage';
 import { useApiClient } from '../../../api/useApiClient';
-import type { PickedDocument } from '../../../services/DocumentService';
+import {
+  MAX_DOCUMENT_BYTES,
+  MAX_DOCUMENT_MEGABYTES,
+  type PickedDocument,
+} from '../../../services/DocumentService';
 import { useServices } from '../../../services/useServices';
 import { useRequestSync } from '../../../sync/useRequestSync';
 import type { ImportOptions, StationImport } from '../types';
 
-const MAX_FILE_BYTES = 50 * 1024 * 1024;
 const UPLOAD_TIMEOUT_MS = 15 * 60_000;
 const POLL_INTERVAL_MS = 1000;
 
@@ -71,7 +74,7 @@ export function useStationImport(stationId: string): StationImportControls {
     const pickedFile = await documents.pickCsvDocument();
     if (!pickedFile) return;
     setFile(pickedFile);
-    if (pickedFile.sizeBytes <= MAX_FILE_BYTES) uploadMutation.mutate({ file: pickedFile, options: {} });
+    if (pickedFile.sizeBytes <= MAX_DOCUMENT_BYTES) uploadMutation.mutate({ file: pickedFile, options: {} });
   }
 
   function resendFile(options: ImportOptions): void {
@@ -81,11 +84,11 @@ export function useStationImport(stationId: string): StationImportControls {
   function getState(): ImportState {
     if (!file) return { phase: 'idle' };
     const fileName = file.name;
-    if (file.sizeBytes > MAX_FILE_BYTES) {
+    if (file.sizeBytes > MAX_DOCUMENT_BYTES) {
       return {
         phase: 'error',
         fileName,
-        message: 'The file is larger than 50 MB. Split it into several files.',
+        message: `The file is larger than ${MAX_DOCUMENT_MEGABYTES} MB. Split it into several files.`,
       };
     }
     const error = uploadMutation.error ?? importQuery.error;

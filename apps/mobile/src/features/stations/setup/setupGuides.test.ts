@@ -14,7 +14,7 @@ test.each([
 });
 
 test('a logger gets the address of the JSON endpoint', () => {
-  expect(createSetupGuide('json', 'https://api.example.com/', STATION).values).toEqual({
+  expect(createSetupGuide('json', 'https://api.example.com', STATION).values).toEqual({
     Address: 'https://api.example.com/stations/WS-1/readings',
     Key: 'abc123',
   });

@@ -64,7 +64,7 @@ export function createSetupGuide(
           'Send the key in the header “Authorization: Bearer KEY”.',
           'Send a list named “readings”, each with time, airTempC, relHumidityPct, rainMm and, if measured, leafWetnessMin.',
         ],
-        values: { Address: `${apiUrl.replace(/\/$/, '')}/stations/${externalId}/readings`, Key: key },
+        values: { Address: `${apiUrl}/stations/${externalId}/readings`, Key: key },
       };
   }
 }

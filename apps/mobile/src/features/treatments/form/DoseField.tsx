@@ -1,6 +1,6 @@
 import { type ReactNode, useState } from 'react';
 import { useController } from 'react-hook-form';
-import { Keyboard, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
 import { NumberField } from '../../../components/forms/NumberField';
@@ -22,11 +22,6 @@ export function DoseField({ form: { control }, context, index }: ProductSectionP
     { value: 'L/ha', label: getUnitSymbol('volumeDose'), description: 'Liquid' },
   ];
 
-  function openUnitSheet(): void {
-    Keyboard.dismiss();
-    setIsUnitSheetOpen(true);
-  }
-
   return (
     <>
       <NumberField
@@ -36,7 +31,7 @@ export function DoseField({ form: { control }, context, index }: ProductSectionP
         suffix={
           <Touchable
             aria-label={`Dose unit, ${unitSymbol}`}
-            onPress={openUnitSheet}
+            onPress={() => setIsUnitSheetOpen(true)}
             style={styles.unitButton}
           >
             <AppText variant="caption">{unitSymbol}</AppText>

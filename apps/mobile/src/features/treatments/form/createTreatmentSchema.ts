@@ -4,9 +4,10 @@ import { z } from 'zod';
 import {
   createNumberSchema,
   createOptionalNumberSchema,
-  type NumberRule,
+  createWholeNumberRule,
+  PERCENT_RULE,
 } from '../../../components/forms/numberSchemas';
-import { createPastDateSchema, diseaseSchema, notesSchema, PERCENT_RULE } from '../../log/logEntrySchemas';
+import { createPastDateSchema, diseaseSchema, notesSchema } from '../../log/logEntrySchemas';
 import {
   formatAreaLimit,
   listSelectedUnits,
@@ -24,15 +25,8 @@ function createTextSchema(maxLength: number): z.ZodString {
   return z.string().trim().max(maxLength, `Use at most ${maxLength} characters`);
 }
 
-function createWholeNumberRule(maxValue: number): NumberRule {
-  return {
-    isValid: (value) => Number.isInteger(value) && value >= 0 && value <= maxValue,
-    message: `Enter a whole number from 0 to ${maxValue}`,
-  };
-}
-
-export const protectionDaysSchema = createNumberSchema(createWholeNumberRule(60));
-export const preHarvestDaysSchema = createOptionalNumberSchema(createWholeNumberRule(365));
+export const protectionDaysSchema = createNumberSchema(createWholeNumberRule(0, 60));
+export const preHarvestDaysSchema = createOptionalNumberSchema(createWholeNumberRule(0, 365));
 
 function createProductSchema({ formatters }: TreatmentFormContext) {
   return z
@@ -46,7 +40,7 @@ function createProductSchema({ formatters }: TreatmentFormContext) {
       protectionDays: protectionDaysSchema,
       authorisationNumber: createTextSchema(60),
       copperContentPct: createOptionalNumberSchema(PERCENT_RULE),
-      reEntryHours: createOptionalNumberSchema(createWholeNumberRule(1000)),
+      reEntryHours: createOptionalNumberSchema(createWholeNumberRule(0, 1000)),
       preHarvestDays: preHarvestDaysSchema,
     })
     .refine((values) => parseDose(values, formatters) > 0, {
