@@ -17,14 +17,14 @@ test('sends the mutations in the order of the writes', async () => {
   ]);
 });
 
-test('splits the outbox into batches of 500', async () => {
+test('splits the outbox into batches of 100', async () => {
   const { engine, server, listPendingIds } = await createSyncFixture();
-  const treatments = Array.from({ length: 1001 }, (_, index) => buildTreatment({ id: `treatment-${index}` }));
+  const treatments = Array.from({ length: 201 }, (_, index) => buildTreatment({ id: `treatment-${index}` }));
   await engine.saveRecords('treatment', treatments);
 
   await engine.requestSync();
 
-  expect(server.getRequests('POST /sync').map(({ body }) => body.mutations.length)).toEqual([500, 500, 1]);
+  expect(server.getRequests('POST /sync').map(({ body }) => body.mutations.length)).toEqual([100, 100, 1]);
   expect(await listPendingIds()).toEqual([]);
 });
 

@@ -6,6 +6,9 @@ import { hasLocalPhotos, uploadPhotos } from './photoUploads';
 import { REJECTION_STATUSES, storeRejections } from './rejections';
 import type { SyncContext } from './SyncContext';
 
+/** Small enough for a busy server to apply within the request timeout. */
+const BATCH_SIZE = 100;
+/** The server's limit, which a batch reaches only together with the failed mutations. */
 const MAX_BATCH_SIZE = 500;
 
 type MutationResult = Schemas['MutationResult'];
@@ -31,7 +34,8 @@ function getRejectionMessage(result: MutationResult): string {
  * batch, so that the server defers the mutations that depend on them instead of rejecting them.
  */
 async function prepareBatch(context: SyncContext, failedMutations: Mutation[]): Promise<Mutation[]> {
-  const pendingMutations = await listPendingMutations(context.database, MAX_BATCH_SIZE);
+  const maxCount = Math.min(failedMutations.length + BATCH_SIZE, MAX_BATCH_SIZE);
+  const pendingMutations = await listPendingMutations(context.database, maxCount);
   const isDeferred = (mutation: Mutation): boolean =>
     failedMutations.some(
       ({ mutationId, record }) =>
