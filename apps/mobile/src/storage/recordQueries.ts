@@ -6,6 +6,12 @@ export interface RecordFilter {
   unitId?: string;
 }
 
+/** Bounds on a record's date or time, compared as ISO 8601 text. */
+export interface SortTimeRange {
+  from: string;
+  before: string;
+}
+
 /** Parses the `data` column of a row of `_entity`. */
 export function parseRecord<Entity extends EntityName>(_entity: Entity, data: string): EntityRecords[Entity] {
   return JSON.parse(data) as EntityRecords[Entity];
@@ -28,6 +34,7 @@ export async function listRecords<Entity extends EntityName>(
   database: DatabaseReader,
   entity: Entity,
   { farmId, unitId }: RecordFilter = {},
+  sortTimeRange?: SortTimeRange,
 ): Promise<EntityRecords[Entity][]> {
   const conditions = ['entity = ?'];
   const parameters: string[] = [entity];
@@ -38,6 +45,10 @@ export async function listRecords<Entity extends EntityName>(
   if (unitId !== undefined) {
     conditions.push('unit_id = ?');
     parameters.push(unitId);
+  }
+  if (sortTimeRange !== undefined) {
+    conditions.push('sort_time >= ? AND sort_time < ?');
+    parameters.push(sortTimeRange.from, sortTimeRange.before);
   }
   const rows = await database.selectRows<{ data: string }>(
     `SELECT data FROM records WHERE ${conditions.join(' AND ')} ORDER BY sort_time DESC, id`,

@@ -40,25 +40,28 @@ export function ReportScreen({ route }: ScreenProps<'Report'>): ReactNode {
   });
 
   const { data: farmUnits = [] } = useRecords('unit', { farmId });
-  const recordsQuery = useDatabaseQuery({
-    queryKey: ['report', farmId, unitId],
-    topics: REPORT_ENTITIES,
-    readData: (database) =>
-      loadReportRecords(database, { farmId, unitId: unitId === WHOLE_FARM ? undefined : unitId }),
-    keepsPreviousData: true,
-  });
-  const records = recordsQuery.data;
-  const { from, to } =
+  const seasonUnit = farmUnits.find((unit) => unitId === WHOLE_FARM || unit.id === unitId);
+  const range =
     period === 'custom'
       ? createDateRange(customFrom, customTo)
-      : getPresetRange(period, now, records?.units[0]?.lat ?? 0);
-  const report = useMemo(() => records && buildReport(records, { from, to }), [records, from, to]);
+      : getPresetRange(period, now, seasonUnit?.lat ?? 0);
+  const reportQuery = useDatabaseQuery({
+    queryKey: ['report', farmId, unitId, range],
+    topics: REPORT_ENTITIES,
+    readData: async (database) => {
+      const scope = { farmId, unitId: unitId === WHOLE_FARM ? undefined : unitId };
+      const records = await loadReportRecords(database, scope, range);
+      return records && buildReport(records, range);
+    },
+    keepsPreviousData: true,
+  });
+  const report = reportQuery.data;
   const text = useMemo(() => report && describeReport(report, formatters), [report, formatters]);
 
   if (!report || !text) {
     return (
       <Screen title="Report">
-        <QueryFallback query={recordsQuery} subject="farm" />
+        <QueryFallback query={reportQuery} subject="farm" />
       </Screen>
     );
   }

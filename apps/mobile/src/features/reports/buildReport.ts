@@ -3,11 +3,12 @@ import { endOfDay, parseISO } from 'date-fns';
 import type { EntityRecords, Farm, Scouting, Treatment, VineyardUnit } from '../../api/types';
 import { getEpochMs } from '../../formatting/dates';
 import type { Disease } from '../../formatting/diseases';
+import { sortByName } from '../../formatting/sorting';
 import { computeSeasonCopperKgHa, isCopperContentMissing } from '../treatments/copperTotals';
 import { getSeasonYear } from '../treatments/getSeasonYear';
 import type { IngredientCatalogue } from '../treatments/ingredients';
 import { getEarliestHarvestDate } from '../treatments/labelIntervals';
-import { isInRange, type DateRange } from './dateRanges';
+import { createRangePredicate, type DateRange } from './dateRanges';
 import type { ReportRecords } from './loadReportRecords';
 import { computeRiskDays, type RiskDays } from './riskDays';
 
@@ -77,13 +78,19 @@ function countInfections(
   };
 }
 
+function groupByUnitId(treatments: readonly Treatment[]): Map<string, Treatment[]> {
+  const treatmentsByUnitId = new Map<string, Treatment[]>(treatments.map(({ unitId }) => [unitId, []]));
+  for (const treatment of treatments) treatmentsByUnitId.get(treatment.unitId)?.push(treatment);
+  return treatmentsByUnitId;
+}
+
 function computeSeasonLimits(
-  { treatments, catalogue }: ReportRecords,
   unit: VineyardUnit,
+  unitTreatments: readonly Treatment[],
+  catalogue: IngredientCatalogue | null,
   range: DateRange,
 ): SeasonLimits {
   const rangeEnd = endOfDay(parseISO(range.to)).toISOString();
-  const unitTreatments = treatments.filter((treatment) => treatment.unitId === unit.id);
   const seasonTreatments = unitTreatments.filter(
     ({ appliedAt }) => getSeasonYear(appliedAt, unit.lat) === getSeasonYear(rangeEnd, unit.lat),
   );
@@ -101,10 +108,12 @@ function computeSeasonLimits(
 
 export function buildReport(records: ReportRecords, range: DateRange): Report {
   const { farm, catalogue } = records;
-  const units = [...records.units].sort((first, second) => first.name.localeCompare(second.name));
-  const events = records.infectionEvents.filter((event) => isInRange(event.infectedAt, range));
-  const treatments = records.treatments.filter((treatment) => isInRange(treatment.appliedAt, range));
-  const scoutings = records.scoutings.filter((scouting) => isInRange(scouting.date, range));
+  const units = sortByName(records.units);
+  const treatmentsByUnitId = groupByUnitId(records.treatments);
+  const isInRange = createRangePredicate(range);
+  const events = records.infectionEvents.filter((event) => isInRange(event.infectedAt));
+  const treatments = records.treatments.filter((treatment) => isInRange(treatment.appliedAt));
+  const scoutings = records.scoutings.filter((scouting) => isInRange(scouting.date));
   return {
     farm,
     units,
@@ -114,6 +123,8 @@ export function buildReport(records: ReportRecords, range: DateRange): Report {
     infectionCounts: farm.monitoredDiseases.map((disease) => countInfections(events, disease)),
     treatments: attachUnits(treatments, units),
     scoutings: attachUnits(scoutings, units),
-    seasonLimits: units.map((unit) => computeSeasonLimits(records, unit, range)),
+    seasonLimits: units.map((unit) =>
+      computeSeasonLimits(unit, treatmentsByUnitId.get(unit.id) ?? [], catalogue, range),
+    ),
   };
 }

@@ -1,6 +1,6 @@
-import { subDays } from 'date-fns';
+import { endOfDay, subDays } from 'date-fns';
 
-import { formatIsoDate, type DateInput } from '../../formatting/dates';
+import { formatIsoDate, getEpochMs, parseDate, type DateInput } from '../../formatting/dates';
 import { getSeasonStart } from '../treatments/getSeasonStart';
 
 /** Inclusive ISO dates. */
@@ -39,7 +39,11 @@ export function getPresetRange(preset: RangePreset, now: Date, latitude: number)
   }
 }
 
-export function isInRange(time: DateInput, { from, to }: DateRange): boolean {
-  const date = formatIsoDate(time);
-  return date >= from && date <= to;
+export function createRangePredicate({ from, to }: DateRange): (time: DateInput) => boolean {
+  const firstMs = getEpochMs(from);
+  const lastMs = endOfDay(parseDate(to)).getTime();
+  return (time) => {
+    const epochMs = getEpochMs(time);
+    return epochMs >= firstMs && epochMs <= lastMs;
+  };
 }

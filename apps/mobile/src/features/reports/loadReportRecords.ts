@@ -1,7 +1,10 @@
+import { addDays, addMonths, format, parseISO, subDays } from 'date-fns';
+
 import type { EntityRecords, Farm, Scouting, Treatment, VineyardUnit } from '../../api/types';
 import type { DatabaseReader } from '../../storage/LocalDatabase';
-import { getRecord, listRecords } from '../../storage/recordQueries';
+import { getRecord, listRecords, type SortTimeRange } from '../../storage/recordQueries';
 import type { IngredientCatalogue } from '../treatments/ingredients';
+import type { DateRange } from './dateRanges';
 
 /** One unit, or the whole farm when `unitId` is absent. */
 export interface ReportScope {
@@ -29,20 +32,36 @@ export const REPORT_ENTITIES = [
   'ingredientCatalogue',
 ] as const;
 
-/** Returns the records of every season, or null if the farm is no longer on the device. */
+/** An infection event is sorted by the start of its wet period and reported by the time of infection. */
+const MAX_DAYS_TO_INFECTION = 14;
+
+/** Returns whole months, because daily summaries are sorted by month. The extra day covers any UTC offset. */
+function getCoveringMonths({ from, to }: DateRange): SortTimeRange {
+  return {
+    from: format(subDays(parseISO(from), MAX_DAYS_TO_INFECTION), 'yyyy-MM'),
+    before: format(addMonths(addDays(parseISO(to), 1), 1), 'yyyy-MM'),
+  };
+}
+
+/**
+ * Returns the records that cover `range`, or null if the farm is no longer on the device.
+ * Treatments are those of every season, because the copper limit spans several years.
+ */
 export async function loadReportRecords(
   database: DatabaseReader,
   scope: ReportScope,
+  range: DateRange,
 ): Promise<ReportRecords | null> {
   const farm = await getRecord(database, 'farm', scope.farmId);
   if (farm === null) return null;
+  const months = getCoveringMonths(range);
   return {
     farm,
     units: await listRecords(database, 'unit', scope),
     treatments: await listRecords(database, 'treatment', scope),
-    scoutings: await listRecords(database, 'scouting', scope),
-    infectionEvents: await listRecords(database, 'infectionEvent', scope),
-    riskSummaries: await listRecords(database, 'riskSummary', scope),
+    scoutings: await listRecords(database, 'scouting', scope, months),
+    infectionEvents: await listRecords(database, 'infectionEvent', scope, months),
+    riskSummaries: await listRecords(database, 'riskSummary', scope, months),
     catalogue: await getRecord(database, 'ingredientCatalogue', 'current'),
   };
 }
