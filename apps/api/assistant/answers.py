@@ -5,14 +5,13 @@ from collections.abc import Iterator, Mapping
 from contextlib import closing, contextmanager
 from threading import BoundedSemaphore
 
-from djangorestframework_camel_case.render import CamelCaseJSONRenderer
-
 from assistant.chat_client import ChatServiceError, stream_completion
 from assistant.history import find_answer, store_exchange
 from assistant.library import search_articles
 from assistant.prompt import build_prompt
 from assistant.questions import Question
 from assistant.serializers import ChatMessageSerializer
+from common.renderers import JsonBodyRenderer
 
 logger = logging.getLogger(__name__)
 
@@ -69,4 +68,4 @@ def _acquire_stream_slot() -> Iterator[None]:
 
 
 def _encode_event(name: str, data: Mapping[str, object]) -> bytes:
-    return b"event: %b\ndata: %b\n\n" % (name.encode(), CamelCaseJSONRenderer().render(data))
+    return b"event: %b\ndata: %b\n\n" % (name.encode(), JsonBodyRenderer().render(data))

@@ -1,7 +1,11 @@
+from collections.abc import Callable, Iterable
 from copy import copy
+from functools import cached_property
+from operator import attrgetter
 from typing import Any
 from uuid import UUID
 
+import msgspec
 from rest_framework import serializers
 from rest_framework.exceptions import NotFound
 
@@ -24,6 +28,18 @@ class FieldRecordEntity(WritableSyncEntity[FieldRecordT]):
 
     own_record_permission = Permission.WRITE_OWN_LOG_ENTRIES
     any_record_permission: Permission
+
+    @cached_property
+    def _getters_by_field_name(self) -> dict[str, Callable[[FieldRecordT], object]]:
+        return {name: attrgetter(str(field.source)) for name, field in self.serializer_class().fields.items()}
+
+    def serialize_records(self, instances: Iterable[FieldRecordT]) -> list[Record]:
+        """Give the serializer's output several times faster. Every field is a plain model attribute."""
+        getters = self._getters_by_field_name.items()
+        return [
+            msgspec.to_builtins({name: get_value(instance) for name, get_value in getters})
+            for instance in instances
+        ]
 
     def get_scope_id(self, instance: FieldRecordT) -> UUID:
         return instance.unit.farm_id
