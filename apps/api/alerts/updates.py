@@ -1,10 +1,11 @@
 """Applies a farm's new results to its members' alerts, and queues their pushes."""
 
-from collections.abc import Mapping
+from collections.abc import Iterable, Mapping
 from datetime import datetime
 from uuid import UUID
 
 import msgspec
+from django.db.models import F
 
 from accounts.models import User
 from alerts.advice_pushes import AdviceHistory, decide_advice_push
@@ -15,6 +16,8 @@ from alerts.models import AdviceAnnouncement, Alert
 from alerts.notices import AlertTransition, UnitUpdate, collect_notices
 from alerts.pushes import enqueue_user_pushes
 from alerts.triggers import DiseaseRisk, split_by_disease
+from epidemiology.diseases import Disease
+from epidemiology.results.advice import SprayAdvice
 from epidemiology.results.assessment import RiskLevel
 from epidemiology.results.unit_risk import UnitEvaluation
 from farms.models import Farm, VineyardUnit
@@ -26,20 +29,23 @@ def update_farm_alerts(farm: Farm, evaluations: Mapping[VineyardUnit, UnitEvalua
     """Call this in the transaction that stores `evaluations`, with the farm's scope locked."""
     members = list(User.objects.filter(memberships__farm=farm))
     lock_scopes(member.id for member in members)
-    changes = AlertChanges(Alert.objects.filter(unit__in=evaluations, resolved_at=None), now)
+    changes = AlertChanges(Alert.objects.filter(unit__farm=farm, resolved_at=None), now)
     advised_unit_ids = _announce_advice(evaluations, now)
     risks_by_unit = {unit: split_by_disease(evaluation) for unit, evaluation in evaluations.items()}
+    advice_by_unit = {unit: evaluation.risk.advice for unit, evaluation in evaluations.items()}
+    # Pushes are grouped by the alerts of the whole farm, including units that were not recomputed.
+    advice_by_unit |= _load_stored_advice(farm, excluded_units=evaluations)
 
     messages_by_user_id = {}
     for member in members:
         updates = [
             UnitUpdate(
                 unit,
-                evaluation.risk.advice,
+                advice,
                 is_advice_push_due=unit.id in advised_unit_ids,
-                transitions=_update_unit_alerts(changes, member, unit, risks_by_unit[unit]),
+                transitions=_update_unit_alerts(changes, member, unit, risks_by_unit.get(unit, [])),
             )
-            for unit, evaluation in evaluations.items()
+            for unit, advice in advice_by_unit.items()
         ]
         if notices := collect_notices(updates, now):
             messages_by_user_id[member.id] = build_push_message(farm, notices, member.unit_system, now)
@@ -47,14 +53,27 @@ def update_farm_alerts(farm: Farm, evaluations: Mapping[VineyardUnit, UnitEvalua
     enqueue_user_pushes(messages_by_user_id)
 
 
+def _load_stored_advice(
+    farm: Farm, excluded_units: Iterable[VineyardUnit]
+) -> dict[VineyardUnit, SprayAdvice]:
+    units = farm.units.filter(risk_snapshot__isnull=False).exclude(
+        id__in=[unit.id for unit in excluded_units]
+    )
+    return {
+        unit: msgspec.convert(unit.advice, SprayAdvice)
+        for unit in units.annotate(advice=F("risk_snapshot__record__advice"))
+    }
+
+
 def _update_unit_alerts(
     changes: AlertChanges, member: User, unit: VineyardUnit, risks: list[DiseaseRisk]
 ) -> list[AlertTransition]:
+    risks_by_disease = {risk.assessment.disease: risk for risk in risks}
     transitions = []
-    for risk in risks:
-        alert = changes.find_alert(member.id, unit.id, risk.assessment.disease)
+    for disease in Disease:
+        risk, alert = risks_by_disease.get(disease), changes.find_alert(member.id, unit.id, disease)
         previous = read_alert_state(alert) if alert else None
-        if decision := decide_alert(previous, risk, RiskLevel(member.alert_threshold)):
+        if risk and (decision := decide_alert(previous, risk, RiskLevel(member.alert_threshold))):
             alert = changes.apply_decision(member.id, unit.id, risk.assessment, decision)
             transitions.append(AlertTransition(alert.id, previous, decision.state, decision))
         elif alert and previous:

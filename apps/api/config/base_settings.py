@@ -28,6 +28,7 @@ MIDDLEWARE = [
     "django.middleware.common.CommonMiddleware",
     "django.middleware.csrf.CsrfViewMiddleware",
     "django.middleware.clickjacking.XFrameOptionsMiddleware",
+    "common.middleware.disable_caching",
 ]
 
 ROOT_URLCONF = "config.urls"
@@ -51,7 +52,7 @@ REST_FRAMEWORK: dict[str, Any] = {
     "DEFAULT_AUTHENTICATION_CLASSES": ["accounts.authentication.BearerTokenAuthentication"],
     "DEFAULT_PERMISSION_CLASSES": ["rest_framework.permissions.IsAuthenticated"],
     "DEFAULT_PARSER_CLASSES": ["common.parsers.JsonBodyParser"],
-    "DEFAULT_RENDERER_CLASSES": ["djangorestframework_camel_case.render.CamelCaseJSONRenderer"],
+    "DEFAULT_RENDERER_CLASSES": ["common.renderers.JsonBodyRenderer"],
     "DEFAULT_METADATA_CLASS": None,
     "DEFAULT_SCHEMA_CLASS": "drf_spectacular.openapi.AutoSchema",
     "EXCEPTION_HANDLER": "common.errors.handle_api_exception",
@@ -73,10 +74,13 @@ SPECTACULAR_SETTINGS = {
 }
 
 CELERY_BEAT_SCHEDULER = "config.celery:PeriodicTaskScheduler"
+CELERY_IMPORTS = ["config.broker"]
 CELERY_TASK_IGNORE_RESULT = True
 CELERY_TASK_ACKS_LATE = True
 CELERY_TASK_TIME_LIMIT = 15 * 60
 CELERY_WORKER_PREFETCH_MULTIPLIER = 1
+# Tasks per PostgreSQL connection. By default, Celery reconnects for every task.
+CELERY_DB_REUSE_MAX = 10_000
 CELERY_WORKER_CANCEL_LONG_RUNNING_TASKS_ON_CONNECTION_LOSS = False
 CELERY_BROKER_CONNECTION_MAX_RETRIES = None
 # A request must not wait for an unreachable broker: the periodic sweeps pick up what was not enqueued.
@@ -90,6 +94,9 @@ CELERY_TASK_ROUTES = {
     # With Redis, 9 is the lowest priority.
     "alerts.tasks.process_push_receipts": {"queue": "delivery", "priority": 9},
     "farms.tasks.send_due_invitations": {"queue": "delivery", "priority": 9},
+    # Urgent recomputations overtake these two. They share one priority, so neither starves the other.
+    "risk.tasks.process_routine_request": {"queue": "celery", "priority": 9},
+    "risk.tasks.run_hourly_batch": {"queue": "celery", "priority": 9},
 }
 
 LOGGING: dict[str, Any] = {

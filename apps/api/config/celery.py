@@ -1,9 +1,12 @@
 """The Celery application. Beat's schedule is the PERIODIC_TASKS list of every app's tasks module."""
 
 import os
+from typing import Any
 
 from celery import Celery
 from celery.beat import Scheduler
+from celery.signals import task_prerun
+from django.db import close_old_connections
 
 from common.discovery import collect_declarations
 from common.tasks import PeriodicTask
@@ -13,6 +16,13 @@ os.environ.setdefault("DJANGO_SETTINGS_MODULE", "config.settings")
 celery_app = Celery("rowrose")
 celery_app.config_from_object("django.conf:settings", namespace="CELERY")
 celery_app.autodiscover_tasks()
+
+
+@task_prerun.connect
+def close_unusable_connections(task: Any, **_arguments: Any) -> None:
+    """Apply CONN_MAX_AGE and CONN_HEALTH_CHECKS before each task, as Django does before each request."""
+    if not task.request.is_eager:
+        close_old_connections()
 
 
 def get_periodic_tasks() -> list[PeriodicTask]:

@@ -16,6 +16,10 @@ def _encode_numpy_scalar(value: object) -> object:
 _ENCODER = msgspec.json.Encoder(enc_hook=_encode_numpy_scalar)
 
 
+def encode_json(value: object) -> str:
+    return _ENCODER.encode(value).decode()
+
+
 def convert_to_json(value: object) -> dict[str, Any]:
     """Return a dataclass or dictionary as it will be read back from a JSON column."""
     return msgspec.json.decode(_ENCODER.encode(value), type=dict)

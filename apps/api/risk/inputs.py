@@ -31,7 +31,7 @@ def get_site(unit: VineyardUnit) -> Site:
 def load_unit_inputs(farm: Farm, units: Sequence[VineyardUnit], start: datetime) -> dict[UUID, UnitInputs]:
     """Return each unit's records from `start` onwards, by unit id."""
     treatments = _load_treatments(units, start)
-    visits, observations = _load_scoutings(units, start)
+    visits, observations = _load_scoutings(farm, units, start)
     scans = _load_scans(units, start)
     previous_events = _load_previous_events(units, start)
     return {
@@ -60,7 +60,18 @@ def _parse_disease(name: str) -> Disease | None:
 
 def _load_treatments(units: Sequence[VineyardUnit], start: datetime) -> dict[UUID, list[AppliedTreatment]]:
     treatments = defaultdict(list)
-    for treatment in Treatment.objects.filter(unit__in=units, applied_at__gte=start).order_by("id"):
+    stored_treatments = Treatment.objects.filter(unit__in=units, applied_at__gte=start).order_by("id")
+    for treatment in stored_treatments.values_list(
+        "id",
+        "unit_id",
+        "applied_at",
+        "active_ingredient",
+        "target_disease",
+        "area_ha",
+        "protection_days",
+        "re_entry_hours",
+        named=True,
+    ):
         treatments[treatment.unit_id].append(
             AppliedTreatment(
                 applied_at=treatment.applied_at,
@@ -76,16 +87,19 @@ def _load_treatments(units: Sequence[VineyardUnit], start: datetime) -> dict[UUI
 
 
 def _load_scoutings(
-    units: Sequence[VineyardUnit], start: datetime
+    farm: Farm, units: Sequence[VineyardUnit], start: datetime
 ) -> tuple[list[ScoutingVisit], dict[UUID, list[GrowthObservation]]]:
+    """Return the visits to the whole farm, and the growth observations of `units` by unit id."""
     sites = {unit.id: get_site(unit) for unit in units}
-    scoutings = Scouting.objects.filter(unit__in=units, date__gte=start.date()).order_by("date", "created_at")
+    scoutings = Scouting.objects.filter(unit__farm=farm, date__gte=start.date()).order_by(
+        "date", "created_at"
+    )
     visits, observations = [], defaultdict(list)
     for unit_id, date, disease, symptoms, bbch_stage in scoutings.values_list(
         "unit_id", "date", "disease", "symptoms", "bbch_stage"
     ):
         visits.append(ScoutingVisit(unit_id, date, _parse_disease(disease), symptoms))
-        if bbch_stage is not None:
+        if bbch_stage is not None and unit_id in sites:
             observations[unit_id].append(
                 GrowthObservation(get_local_midnight(sites[unit_id], date), bbch_stage)
             )

@@ -13,6 +13,9 @@ class RecomputationRequest(models.Model):
     farm_id = models.UUIDField(db_index=True)
     requested_at = models.DateTimeField(default=timezone.now)
     changed_from = models.DateTimeField(null=True)
+    # If set, only the units of this station are affected.
+    station_id = models.UUIDField(null=True)
+    is_urgent = models.BooleanField(default=True)
 
 
 class HourlyRun(models.Model):

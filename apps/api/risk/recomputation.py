@@ -19,26 +19,30 @@ from weather.forecasts import refresh_forecasts
 CHANGE_MARGIN = timedelta(days=2)
 
 
-def recompute_farm(farm_id: UUID, *, wait: bool) -> bool:
+def recompute_farm(farm_id: UUID, *, wait: bool, only_requested: bool = False) -> bool:
     """Recompute the farm and return True. Unless `wait`, return False if another worker is doing so.
+
+    With `only_requested`, units that no pending request affects are skipped.
 
     One transaction holds the farm's advisory lock from before the inputs are read until the results
     are committed, so an older computation can never overwrite a newer one. Only other recomputations
     wait for that lock. The same transaction deletes the requests that were visible beforehand: a request
     that arrives meanwhile, or whose worker is killed, stays pending.
     """
-    requests = RecomputationRequest.objects.filter(farm_id=farm_id)
-    change_times_by_request_id = dict(requests.values_list("id", "changed_from"))
+    requests = list(RecomputationRequest.objects.filter(farm_id=farm_id))
+    station_ids = {request.station_id for request in requests}
     farm_units = VineyardUnit.objects.filter(farm_id=farm_id)
+    if only_requested and None not in station_ids:
+        farm_units = farm_units.filter(station_link__station_id__in=station_ids)
     refresh_forecasts(farm_units.only("lat", "lon"), timezone.now(), only_missing=True)
     with transaction.atomic():
         if not _acquire_farm_lock(farm_id, wait=wait):
             return False
         if units := list(farm_units.select_related("farm").order_by("name", "id")):
             farm, now = units[0].farm, timezone.now()
-            changed_from = _find_earliest_change(units, change_times_by_request_id.values(), now)
+            changed_from = _find_earliest_change(units, [request.changed_from for request in requests], now)
             store_farm_results(farm, evaluate_farm(farm, units, now, changed_from), now)
-        requests.filter(id__in=change_times_by_request_id).delete()
+        RecomputationRequest.objects.filter(id__in=[request.id for request in requests]).delete()
     return True
 
 

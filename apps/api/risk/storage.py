@@ -5,12 +5,14 @@ from datetime import datetime, timedelta
 from typing import TypeVar
 
 from django.db import transaction
-from django.db.models import Q, QuerySet
+from django.db.models import JSONField, Q, QuerySet, Value
+from django.db.models.functions import Cast
 from django.utils import timezone
 
 from alerts.updates import update_farm_alerts
 from epidemiology.results.infection import InfectionOutcome
 from farms.models import Farm
+from risk.encoding import encode_json
 from risk.evaluation import UnitResult
 from risk.models import ComputedRecord, RiskSummary, StoredInfectionEvent, UnitRiskSnapshot
 from risk.records import build_changed_events, build_changed_summaries, build_snapshot, close_event
@@ -88,6 +90,9 @@ def _collect_changed_summaries(farm: Farm, results: Sequence[UnitResult], now: d
 
 
 def _publish_rows(farm: Farm, entity: str, model: type[ComputedRecordT], rows: list[ComputedRecordT]) -> None:
+    for row in rows:
+        # Django would send plain values as one array, in which psycopg escapes every quote in Python.
+        row.record = Cast(Value(encode_json(row.record)), JSONField())
     model._default_manager.bulk_create(
         rows,
         update_conflicts=True,

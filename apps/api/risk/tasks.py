@@ -14,16 +14,21 @@ from risk.storage import delete_old_events
 REQUEST_SWEEP_INTERVAL = timedelta(seconds=30)
 # Shorter than an hour, so that a batch lost with a worker or the broker is enqueued again soon.
 HOURLY_FAN_OUT_INTERVAL = timedelta(minutes=5)
-# With Redis, 9 is the lowest priority: requested recomputations and pushes overtake hourly batches.
-HOURLY_BATCH_PRIORITY = 9
 
 
 @shared_task
 def process_recomputation_requests(farm_id: str) -> None:
     """Serve the farm's pending requests together, or leave them to the worker that holds the farm."""
     requests = RecomputationRequest.objects.filter(farm_id=farm_id)
-    if requests.exists() and recompute_farm(UUID(farm_id), wait=False):
+    if requests.exists() and recompute_farm(UUID(farm_id), wait=False, only_requested=True):
         _enqueue_requests(requests)
+
+
+@shared_task
+def process_routine_request(request_id: int) -> None:
+    """Do nothing if another task has served the request. Under overload, that keeps the queue bounded."""
+    if request := RecomputationRequest.objects.filter(id=request_id).first():
+        process_recomputation_requests(str(request.farm_id))
 
 
 @shared_task
@@ -37,9 +42,7 @@ def sweep_recomputation_requests() -> None:
 def fan_out_hourly_job() -> None:
     for farm_ids in list_due_batches():
         run_hourly_batch.apply_async(
-            ([str(farm_id) for farm_id in farm_ids],),
-            priority=HOURLY_BATCH_PRIORITY,
-            expires=HOURLY_FAN_OUT_INTERVAL.total_seconds(),
+            ([str(farm_id) for farm_id in farm_ids],), expires=HOURLY_FAN_OUT_INTERVAL.total_seconds()
         )
 
 
@@ -54,9 +57,17 @@ def prune_infection_events() -> None:
     delete_old_events()
 
 
+def enqueue_request(request: RecomputationRequest) -> None:
+    if request.is_urgent:
+        enqueue_on_commit(process_recomputation_requests, str(request.farm_id))
+    else:
+        enqueue_on_commit(process_routine_request, request.id)
+
+
 def _enqueue_requests(requests: QuerySet[RecomputationRequest]) -> None:
-    for farm_id in requests.values_list("farm_id", flat=True).distinct():
-        enqueue_on_commit(process_recomputation_requests, str(farm_id))
+    """Enqueue one task per farm, at the priority of its most urgent request."""
+    for request in requests.order_by("farm_id", "-is_urgent").distinct("farm_id"):
+        enqueue_request(request)
 
 
 PERIODIC_TASKS = [

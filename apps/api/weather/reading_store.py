@@ -6,6 +6,7 @@ from datetime import UTC, datetime, timedelta
 import numpy as np
 
 from epidemiology.arrays import BoolArray
+from epidemiology.microclimate.season_weather import WET_HUMIDITY_PCT, WET_SENSOR_MINUTES
 from weather.aggregation import MAX_INTERVAL_SECONDS, aggregate_hours
 from weather.hour_store import STATION_HOURS
 from weather.hours import SECONDS_PER_HOUR, HourRecords, get_hour_end, get_hour_range
@@ -14,11 +15,15 @@ from weather.readings import READING_VARIABLES, ReadingSeries, combine_readings
 
 READING_RETENTION = timedelta(days=7)
 _MAX_INTERVAL = timedelta(seconds=MAX_INTERVAL_SECONDS)
+_ROUNDING_TOLERANCE = 0.001
 _VALUE_FIELDS = [variable.name for variable in READING_VARIABLES]
 
 
-def store_readings(station: Station, readings: ReadingSeries, now: datetime) -> None:
-    """Upsert sorted, non-empty `readings` and aggregate again every hour that they can affect."""
+def store_readings(station: Station, readings: ReadingSeries, now: datetime) -> bool:
+    """Upsert sorted, non-empty `readings` and aggregate again every hour that they can affect.
+
+    Return whether an hour gained rain or became wet.
+    """
     hours = _find_affected_hours(station, readings)
     stored_readings = _load_readings(station, hours)
     all_readings = combine_readings(stored_readings, readings)
@@ -31,7 +36,10 @@ def store_readings(station: Station, readings: ReadingSeries, now: datetime) -> 
     has_all_readings = _match_records(aggregate_hours(stored_readings, hours), stored_records)
     loses_rain = np.nan_to_num(new_records["rain_mm"]) < stored_records["rain_mm"]
     is_replaced = has_all_readings | (_covers_as_much(new_records, stored_records) & ~loses_rain)
-    _replace_hours(station, hours, stored_records, np.where(is_replaced, new_records, stored_records))
+    records = np.where(is_replaced, new_records, stored_records)
+    _replace_hours(station, hours, stored_records, records)
+    gains_rain = records["rain_mm"] > np.nan_to_num(stored_records["rain_mm"]) + _ROUNDING_TOLERANCE
+    return bool(np.any(gains_rain | (_mark_wet_hours(records) & ~_mark_wet_hours(stored_records))))
 
 
 def store_history(station: Station, readings: ReadingSeries, now: datetime) -> None:
@@ -82,10 +90,17 @@ def _store_boundary_readings(station: Station, readings: ReadingSeries, hour: in
         store_readings(station, readings.select_rows(is_kept), now)
 
 
+def _mark_wet_hours(records: HourRecords) -> BoolArray:
+    is_humid = records["rel_humidity_pct"] >= WET_HUMIDITY_PCT
+    return np.asarray(is_humid | (records["leaf_wetness_min"] >= WET_SENSOR_MINUTES))
+
+
 def _match_records(first: HourRecords, second: HourRecords) -> BoolArray:
     """Mark the hours that were aggregated from the same readings, allowing for rounding."""
     names = ("reading_count", "covered_seconds", "rain_mm")
-    matches = [np.isclose(first[name], second[name], atol=0.001, equal_nan=True) for name in names]
+    matches = [
+        np.isclose(first[name], second[name], atol=_ROUNDING_TOLERANCE, equal_nan=True) for name in names
+    ]
     return np.asarray(np.all(matches, axis=0))
 
 
