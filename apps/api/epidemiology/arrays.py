@@ -22,7 +22,7 @@ SUM_TOLERANCE = 10.0**-SUM_DECIMALS
 def compute_prefix_sums(values: FloatArray | BoolArray) -> FloatArray:
     """Return the sum of `values` up to each offset from 0 to `len(values)`."""
     sums = np.zeros(len(values) + 1)
-    np.cumsum(values, out=sums[1:])
+    values.cumsum(out=sums[1:])
     return sums
 
 

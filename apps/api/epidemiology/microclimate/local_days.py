@@ -1,6 +1,6 @@
 """The division of an hourly series into local calendar days."""
 
-from datetime import date, datetime, time, timedelta
+from datetime import date, timedelta
 from zoneinfo import ZoneInfo
 
 import numpy as np
@@ -19,10 +19,9 @@ class LocalDays:
     """
 
     def __init__(self, hourly: HourlyWeather, first_date: date, time_zone: str) -> None:
-        first_midnight = datetime.combine(first_date, time.min, ZoneInfo(time_zone))
         max_day_count = hourly.hour_count // HOURS_PER_DAY + 2
-        timestamps = [(first_midnight + DAY * index).timestamp() for index in range(max_day_count)]
-        offsets = (np.array(timestamps) - hourly.start.timestamp()) // HOUR.total_seconds()
+        timestamps = _compute_midnight_timestamps(first_date, max_day_count, ZoneInfo(time_zone))
+        offsets = (timestamps - hourly.start.timestamp()) // HOUR.total_seconds()
         self.first_date = first_date
         self.start_offsets: IntArray = offsets[offsets < hourly.hour_count].astype(np.int64)
         self.hour_counts: IntArray = np.diff(self.start_offsets, append=hourly.hour_count)
@@ -58,3 +57,12 @@ class LocalDays:
     def spread_over_hours(self, daily_amounts: FloatArray) -> FloatArray:
         """Return an hourly array in which each hour has 1/24 of its day's amount."""
         return np.repeat(daily_amounts / HOURS_PER_DAY, self.hour_counts)
+
+
+def _compute_midnight_timestamps(first_date: date, day_count: int, zone: ZoneInfo) -> FloatArray:
+    """Return the Unix time of `day_count` consecutive local midnights."""
+    wall_times = (np.datetime64(first_date) + np.arange(day_count)).astype("datetime64[s]")
+    utc_offsets = [
+        offset.total_seconds() if offset else 0.0 for offset in map(zone.utcoffset, wall_times.tolist())
+    ]
+    return wall_times.astype(np.float64) - np.array(utc_offsets, dtype=np.float64)
