@@ -1,12 +1,14 @@
 from collections.abc import Mapping
+from functools import cache
 from typing import IO, Any
 
-from djangorestframework_camel_case.util import underscoreize
+from djangorestframework_camel_case.util import camel_to_underscore
 from rest_framework.exceptions import ParseError
 from rest_framework.parsers import JSONParser
 from rest_framework.request import Request
 
 from common.errors import PayloadTooLargeError
+from common.key_conversion import convert_keys
 
 
 def require_content_length(request: Request, max_byte_count: int) -> None:
@@ -23,6 +25,7 @@ class JsonBodyParser(JSONParser):
         self, stream: IO[Any], media_type: str | None = None, parser_context: Mapping[str, Any] | None = None
     ) -> Any:
         try:
-            return underscoreize(super().parse(stream, media_type, parser_context))
+            # The cache lasts for one request, since the client chooses the keys.
+            return convert_keys(super().parse(stream, media_type, parser_context), cache(camel_to_underscore))
         except RecursionError as error:
             raise ParseError("The JSON body is nested too deeply.") from error

@@ -5,7 +5,7 @@ from typing import Any
 from djangorestframework_camel_case.util import camelize
 from rest_framework.renderers import JSONRenderer
 
-CONTAINER_TYPES = (dict, list, tuple)
+from common.key_conversion import convert_keys
 
 
 class JsonBodyRenderer(JSONRenderer):
@@ -23,18 +23,7 @@ class JsonBodyRenderer(JSONRenderer):
         accepted_media_type: str | None = None,
         renderer_context: Mapping[str, Any] | None = None,
     ) -> bytes:
-        return super().render(_camelize_keys(data), accepted_media_type, renderer_context)
-
-
-def _camelize_keys(data: Any) -> Any:
-    if isinstance(data, dict):
-        return {
-            _camelize_key(key): _camelize_keys(value) if isinstance(value, CONTAINER_TYPES) else value
-            for key, value in data.items()
-        }
-    if isinstance(data, CONTAINER_TYPES):
-        return [_camelize_keys(item) for item in data]
-    return data
+        return super().render(convert_keys(data, _camelize_key), accepted_media_type, renderer_context)
 
 
 @lru_cache(maxsize=4096)
