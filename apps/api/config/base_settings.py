@@ -74,7 +74,6 @@ SPECTACULAR_SETTINGS = {
 }
 
 CELERY_BEAT_SCHEDULER = "config.celery:PeriodicTaskScheduler"
-CELERY_IMPORTS = ["config.broker"]
 CELERY_TASK_IGNORE_RESULT = True
 CELERY_TASK_ACKS_LATE = True
 CELERY_TASK_TIME_LIMIT = 15 * 60
@@ -85,7 +84,13 @@ CELERY_WORKER_CANCEL_LONG_RUNNING_TASKS_ON_CONNECTION_LOSS = False
 CELERY_BROKER_CONNECTION_MAX_RETRIES = None
 # A request must not wait for an unreachable broker: the periodic sweeps pick up what was not enqueued.
 CELERY_TASK_PUBLISH_RETRY = False
-CELERY_BROKER_TRANSPORT_OPTIONS = {"socket_connect_timeout": 2, "socket_timeout": 2, "max_retries": 0}
+CELERY_BROKER_TRANSPORT_OPTIONS = {
+    "socket_connect_timeout": 2,
+    "socket_timeout": 2,
+    "max_retries": 0,
+    # The sweeps also replace redelivery. With it, Celery 5.7 exits if it loses Redis during a task.
+    "ack_emulation": False,
+}
 # Mail and push have their own queue and worker, so that a stalled service delays no recomputation.
 # A worker that is started without --queues consumes both.
 CELERY_TASK_QUEUES = {name: {"exchange": name, "routing_key": name} for name in ("celery", "delivery")}
