@@ -1,9 +1,10 @@
 import type { ExpoConfig } from 'expo/config';
-import { withAndroidManifest } from 'expo/config-plugins';
+import { AndroidConfig, withAndroidManifest } from 'expo/config-plugins';
 
 import { version } from './package.json';
 
 const APPLICATION_ID = process.env.APPLICATION_ID || 'app.rowrose';
+const BUILD_NUMBER = process.env.BUILD_NUMBER || '1';
 const API_URL = process.env.EXPO_PUBLIC_API_URL || undefined;
 const GOOGLE_MAPS_API_KEY = process.env.GOOGLE_MAPS_API_KEY || undefined;
 const BACKGROUND_COLOR = '#FAFFF0';
@@ -11,6 +12,10 @@ const PRIMARY_COLOR = '#1F5D01';
 
 if (process.env.NODE_ENV === 'production' && !API_URL?.startsWith('https://')) {
   throw new Error(`EXPO_PUBLIC_API_URL must be an https:// URL in a release build; received ${API_URL}`);
+}
+
+if (!/^[1-9]\d*$/.test(BUILD_NUMBER)) {
+  throw new Error(`BUILD_NUMBER must be a positive integer; received ${BUILD_NUMBER}`);
 }
 
 /** Fails when the Android project is generated, because a map without an API key crashes the app. */
@@ -23,7 +28,16 @@ function withGoogleMapsKeyCheck(expoConfig: ExpoConfig): ExpoConfig {
   });
 }
 
-export default withGoogleMapsKeyCheck({
+/** Under a right-to-left locale, Android would mirror the views but not the charts' coordinates. */
+function withLeftToRightLayout(expoConfig: ExpoConfig): ExpoConfig {
+  return withAndroidManifest(expoConfig, (manifestConfig) => {
+    const application = AndroidConfig.Manifest.getMainApplicationOrThrow(manifestConfig.modResults);
+    application.$['android:supportsRtl'] = 'false';
+    return manifestConfig;
+  });
+}
+
+const appConfig: ExpoConfig = {
   name: 'RowRose',
   slug: 'rowrose',
   scheme: 'rowrose',
@@ -36,10 +50,16 @@ export default withGoogleMapsKeyCheck({
   primaryColor: PRIMARY_COLOR,
   ios: {
     bundleIdentifier: APPLICATION_ID,
+    buildNumber: BUILD_NUMBER,
     config: { usesNonExemptEncryption: false },
+    // Required by the share sheet's Save Image action.
+    infoPlist: {
+      NSPhotoLibraryAddUsageDescription: 'RowRose saves a report to your photos when you ask it to.',
+    },
   },
   android: {
     package: APPLICATION_ID,
+    versionCode: Number(BUILD_NUMBER),
     adaptiveIcon: { foregroundImage: './assets/brand/adaptive-icon.png', backgroundColor: BACKGROUND_COLOR },
     googleServicesFile: process.env.GOOGLE_SERVICES_FILE || undefined,
     // A backup would restore the database and its outbox without the session token.
@@ -87,4 +107,6 @@ export default withGoogleMapsKeyCheck({
     sentryDsn: process.env.EXPO_PUBLIC_SENTRY_DSN || undefined,
     eas: { projectId: process.env.EAS_PROJECT_ID || undefined },
   },
-});
+};
+
+export default withLeftToRightLayout(withGoogleMapsKeyCheck(appConfig));
