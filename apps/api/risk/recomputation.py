@@ -30,9 +30,9 @@ def recompute_farm(farm_id: UUID, *, wait: bool, only_requested: bool = False) -
     that arrives meanwhile, or whose worker is killed, stays pending.
     """
     requests = list(RecomputationRequest.objects.filter(farm_id=farm_id))
-    station_ids = {request.station_id for request in requests}
+    station_ids = [request.station_id for request in requests if request.station_id]
     farm_units = VineyardUnit.objects.filter(farm_id=farm_id)
-    if only_requested and None not in station_ids:
+    if only_requested and len(station_ids) == len(requests):
         farm_units = farm_units.filter(station_link__station_id__in=station_ids)
     refresh_forecasts(farm_units.only("lat", "lon"), timezone.now(), only_missing=True)
     with transaction.atomic():

@@ -45,14 +45,14 @@ def publish_station(station_id: UUID, now: datetime) -> Station:
     return station
 
 
+def has_unpublished_change(station: Station, now: datetime) -> bool:
+    """Return whether `station` has new data, or its status has changed with time."""
+    return station.is_publication_due or station.compute_status(now) != station.status
+
+
 def list_unpublished_station_ids(now: datetime) -> list[UUID]:
-    """Return the stations with new data, and those whose status has changed with time."""
     stations = Station.objects.only("is_publication_due", "last_reading_at", "status")
-    return [
-        station.id
-        for station in stations.iterator()
-        if station.is_publication_due or station.compute_status(now) != station.status
-    ]
+    return [station.id for station in stations.iterator() if has_unpublished_change(station, now)]
 
 
 def _load_last_day(station: Station, now: datetime) -> HourRecords:

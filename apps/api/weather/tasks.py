@@ -4,21 +4,24 @@ from uuid import UUID
 
 from celery import shared_task
 from django.http import Http404
+from django.shortcuts import get_object_or_404
 from django.utils import timezone
 
 from common.tasks import PeriodicTask, enqueue_on_commit
 from weather.grid_maintenance import prune_forecasts, retry_unfetched_cells
 from weather.imports import expire_imports, process_import
-from weather.models import StationImport
-from weather.publication import list_unpublished_station_ids, publish_station
+from weather.models import Station, StationImport
+from weather.publication import has_unpublished_change, list_unpublished_station_ids, publish_station
 from weather.reading_store import prune_readings
 
 
 @shared_task
 def publish_station_change(station_id: str) -> None:
-    # The station may have been deleted since the task was enqueued.
+    now = timezone.now()
+    # The station may have been published or deleted since the task was enqueued.
     with suppress(Http404):
-        publish_station(UUID(station_id), timezone.now())
+        if has_unpublished_change(get_object_or_404(Station, id=station_id), now):
+            publish_station(UUID(station_id), now)
 
 
 @shared_task
@@ -32,7 +35,7 @@ def sweep_weather() -> None:
     """Publish status changes, and pick up the work that a broker or service outage left undone."""
     now = timezone.now()
     for station_id in list_unpublished_station_ids(now):
-        publish_station_change(str(station_id))
+        publish_station_change.delay(str(station_id))
     expire_imports(now)
     for import_id in StationImport.objects.filter(started_at=None).values_list("id", flat=True):
         enqueue_on_commit(import_station_file, str(import_id))

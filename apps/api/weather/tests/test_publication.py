@@ -5,7 +5,7 @@ from dev.generated_weather import Scenario, Shower
 from dev.station_simulator import generate_readings
 from sync.tests.helpers import pull_records
 from weather.forecasts import refresh_forecasts
-from weather.tasks import sweep_weather
+from weather.tasks import publish_station_change, sweep_weather
 from weather.tests.factories import build_series, store_series
 from weather.tests.helpers import DAY, HOUR, MINUTE, NOW, build_reading, post_readings
 
@@ -106,3 +106,14 @@ def test_the_record_carries_each_units_calibration(station, unit, forecast_servi
     assert sweep_at(NOW)["calibrations"] == [
         {"unitId": str(unit.id), "humidityBiasPct": pytest.approx(2, abs=0.2), "pairedHourCount": 96}
     ]
+
+
+def test_a_duplicate_task_does_not_publish_the_station_again(station, sweep_at, clock):
+    post_readings(station, [build_reading()])
+    sweep_at(NOW + MINUTE)
+
+    clock.move_to(NOW + 2 * MINUTE)
+    publish_station_change(str(station.id))
+
+    station.refresh_from_db()
+    assert station.published_at == NOW + MINUTE
