@@ -32,6 +32,7 @@ def use_disposable_database() -> Iterator[None]:
 
 
 def drop_database(name: str) -> None:
-    parameters = connection.get_connection_params() | {"dbname": MAINTENANCE_DATABASE}
+    parameters = connection.get_connection_params()
+    parameters["dbname"] = MAINTENANCE_DATABASE
     with psycopg.connect(**parameters, autocommit=True) as server:
         server.execute(sql.SQL("DROP DATABASE {} WITH (FORCE)").format(sql.Identifier(name)))
