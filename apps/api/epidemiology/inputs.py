@@ -24,7 +24,7 @@ class Site:
 class GrowthObservation:
     """A dated growth stage, from the unit form or from a scouting."""
 
-    observed_at: datetime  # For a scouting, the start of its local date.
+    observed_at: datetime  # For a scouting, a time within its local date.
     bbch_stage: int  # 0 to 97.
     shoot_length_cm: float | None = None  # None for a scouting.
 

@@ -44,21 +44,24 @@ def create_replay_unit(season: RecordedSeason, monitored_diseases: tuple[Disease
 def replay_sprays(season: RecordedSeason) -> list[datetime]:
     """Return when a grower who follows the downy mildew advice sprays a non-curative product.
 
-    The grower sprays as the advised window opens. A spray is advised 48 h ahead, so a daily
-    evaluation suffices unless one is pending or measured rain may have changed the advice.
+    The grower sprays as the advised window opens, and not again until the advice has ended or it has
+    rained. A spray is advised 48 h ahead, so a daily evaluation suffices unless one is pending or
+    measured rain may have changed the advice.
     """
     unit = create_replay_unit(season, (Disease.DOWNY_MILDEW,))
-    is_spray_pending = False
+    is_spray_pending = has_sprayed = False
     for now in season.iterate_steps(ADVICE_INTERVAL):
         is_scheduled = now == season.start or now.hour == DAILY_HOUR_UTC
-        is_due = is_scheduled or is_spray_pending or season.has_measured_rain(now - ADVICE_INTERVAL, now)
-        if not is_due or now.date() < season.budburst_date:
+        has_rained = season.has_measured_rain(now - ADVICE_INTERVAL, now)
+        if not (is_scheduled or is_spray_pending or has_rained) or now.date() < season.budburst_date:
             continue
         advice = evaluate_unit(season.analyze_weather(now), unit).risk.advice
         is_spray_pending = advice.state is AdviceState.SPRAY_PREVENTIVE
-        if is_spray_pending and advice.best_window and advice.best_window.starts_at < now + ADVICE_INTERVAL:
-            treatment = _create_treatment(advice.best_window.starts_at)
-            unit = replace(unit, treatments=(*unit.treatments, treatment))
+        has_sprayed = has_sprayed and is_spray_pending and not has_rained
+        window = advice.best_window
+        if is_spray_pending and not has_sprayed and window and window.starts_at < now + ADVICE_INTERVAL:
+            unit = replace(unit, treatments=(*unit.treatments, _create_treatment(window.starts_at)))
+            has_sprayed = True
     return [treatment.applied_at for treatment in unit.treatments]
 
 

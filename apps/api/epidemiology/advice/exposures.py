@@ -11,6 +11,7 @@ from epidemiology.diseases import Disease
 from epidemiology.host.protection import find_effective_deposit
 from epidemiology.results.advice import AdviceReason, AdviceReasonCode, SprayWindow
 from epidemiology.results.infection import InfectionEvent, InfectionStage
+from epidemiology.results.protection import ProtectionLimit
 from epidemiology.unit_disease import UnitDisease
 
 SPRAY_NOTICE = timedelta(hours=48)  # A spray is advised once its window is this near.
@@ -24,9 +25,12 @@ class Exposure:
     reason: AdviceReason
     window: SprayWindow | None  # When to spray against it; None if no hour is fit.
     event: InfectionEvent | None = None  # None for disease pressure without a wet period.
+    awaits_wash_off: bool = False  # The rain that causes it would also remove an earlier spray.
 
     @property
     def advised_from(self) -> datetime:
+        if self.awaits_wash_off:
+            return self.starts_at
         return (self.window.starts_at if self.window else self.starts_at) - SPRAY_NOTICE
 
 
@@ -79,4 +83,5 @@ def _find_pressure_exposure(situation: UnitSituation, unit_disease: UnitDisease)
         reason=reason,
         # Unlike a wet period, the pressure lasts, so a spray after its start still protects.
         window=timely_window or situation.spray_hours.find_earliest_window(starts_at + SPRAY_NOTICE),
+        awaits_wash_off=deposit is not None and deposit.window.limit is ProtectionLimit.RAIN,
     )

@@ -5,7 +5,8 @@ from datetime import datetime, timedelta
 
 import numpy as np
 
-from epidemiology.arrays import find_runs, mark_preceding, round_known
+from epidemiology.arrays import SUM_TOLERANCE, find_runs, mark_preceding, round_known
+from epidemiology.ingredients.deposit_limits import MINERAL_RAIN_LIMIT_MM
 from epidemiology.microclimate.season_weather import SeasonWeather
 from epidemiology.results.advice import SprayHourCondition, SprayHourStrip, SprayWindow
 
@@ -45,9 +46,18 @@ class SprayHours:
         return next(iter(self.find_spray_windows(deadline)), None)
 
     def find_preventive_window(self, deadline: datetime) -> SprayWindow | None:
-        """Return the last window at least 6 h before `deadline`, or else the earliest before it."""
+        """Return the last window at least 6 h before `deadline`, or else the earliest before it.
+
+        A window whose deposit is washed off before `deadline` is returned only if all are.
+        """
         safe_windows = self.find_spray_windows(deadline - RAIN_TIMING_MARGIN)
-        return safe_windows[-1] if safe_windows else self.find_earliest_window(deadline)
+        ranked_windows = safe_windows[-1:] + self.find_spray_windows(deadline)
+        return min(ranked_windows, key=lambda window: self.is_washed_off(window, deadline), default=None)
+
+    def is_washed_off(self, window: SprayWindow, time: datetime) -> bool:
+        """Return whether the rain between `window` and `time` removes the least rainfast deposit."""
+        offsets = map(self._weather.hourly.get_offset_hours, (window.ends_at, time))
+        return self._weather.cumulative_rain_mm.get_amount(*offsets) >= MINERAL_RAIN_LIMIT_MM - SUM_TOLERANCE
 
     def create_strip(self, deadline: datetime) -> SprayHourStrip:
         """Return the conditions from the running hour to a few hours after `deadline`."""

@@ -1,7 +1,7 @@
 """The two advice states that ask for a spray."""
 
 from collections.abc import Sequence
-from operator import attrgetter
+from datetime import datetime
 
 from epidemiology.advice.exposures import Exposure
 from epidemiology.advice.reasons import (
@@ -41,7 +41,6 @@ def advise_preventive_spray(situation: UnitSituation, exposures: Sequence[Exposu
     if first.event:
         reasons += describe_data_caveats(first.event)
 
-    is_rain_heavy = first.event is not None and first.event.rain_mm >= CONTACT_RAIN_LIMIT_MM
     return SprayAdvice(
         state=AdviceState.SPRAY_PREVENTIVE,
         diseases=sort_diseases(exposure.disease for exposure in due_exposures),
@@ -49,16 +48,16 @@ def advise_preventive_spray(situation: UnitSituation, exposures: Sequence[Exposu
         deadline=first.deadline,
         best_window=window,
         hour_strip=situation.spray_hours.create_strip(first.deadline or (window.ends_at if window else now)),
-        product_class=ProductClass.RAINFAST if is_rain_heavy else ProductClass.PROTECTANT,
+        product_class=_select_preventive_class(situation, first),
     )
 
 
 def advise_curative_spray(situation: UnitSituation) -> SprayAdvice | None:
-    """Advise the earliest window before the first curative deadline."""
+    """Advise the earliest window before the first curative deadline that can be met."""
     events = _select_curable_events(situation)
     if not events:
         return None
-    deadline = min(event.curative_deadline for event in events if event.curative_deadline)
+    deadline = _get_curative_deadline(situation, events[0])
     window = situation.spray_hours.find_earliest_window(deadline)
 
     reasons = []
@@ -82,12 +81,38 @@ def advise_curative_spray(situation: UnitSituation) -> SprayAdvice | None:
     )
 
 
+def _select_preventive_class(situation: UnitSituation, exposure: Exposure) -> ProductClass:
+    """Require a rainfast product for heavy rain, or if a washed-off one could not be renewed in time."""
+    if exposure.event and exposure.event.rain_mm >= CONTACT_RAIN_LIMIT_MM:
+        return ProductClass.RAINFAST
+    hours = situation.spray_hours
+    for event in situation.select_actionable_events(InfectionStage.FORECAST):
+        window = hours.find_preventive_window(event.started_at)
+        if (
+            window
+            and window.starts_at <= exposure.starts_at
+            and hours.is_washed_off(window, event.started_at)
+        ):
+            return ProductClass.RAINFAST
+    return ProductClass.PROTECTANT
+
+
+def _get_curative_deadline(situation: UnitSituation, event: InfectionEvent) -> datetime:
+    """Return now for a disease that no ingredient cures."""
+    return event.curative_deadline or situation.weather.now
+
+
 def _select_curable_events(situation: UnitSituation) -> list[InfectionEvent]:
-    """Return each disease's actionable infection whose curative deadline is next, soonest first."""
+    """Return each disease's most urgent curable infection. One without a spray window ranks last."""
+
+    def rank_event(event: InfectionEvent) -> tuple[bool, datetime]:
+        deadline = _get_curative_deadline(situation, event)
+        return situation.spray_hours.find_earliest_window(deadline) is None, deadline
+
     now = situation.weather.now
     events = situation.select_actionable_events(InfectionStage.IN_PROGRESS, InfectionStage.INCUBATING)
-    curable_events = [event for event in events if event.curative_deadline and event.curative_deadline > now]
-    return select_first_per_disease(sorted(curable_events, key=attrgetter("curative_deadline")))
+    curable_events = [event for event in events if _get_curative_deadline(situation, event) > now]
+    return select_first_per_disease(sorted(curable_events, key=rank_event))
 
 
 def _describe_curable_event(event: InfectionEvent) -> AdviceReason:

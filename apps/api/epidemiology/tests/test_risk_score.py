@@ -108,8 +108,8 @@ def test_the_humidity_bias_shifts_the_threshold_of_forecast_hours_only(
     assert scenario.get_assessment().score == expected
 
 
-def test_the_running_hour_counts():
-    evaluation = Scenario().add_rain(0, 1, 10.0).evaluate_unit(hours=0.25)
+def test_the_measured_part_of_the_running_hour_counts():
+    evaluation = Scenario().add_rain(0, 1, 10.0, source=HourSource.STATION).evaluate_unit(hours=0.25)
 
     assert evaluation.risk.assessments[0].primary_infection
 
@@ -160,3 +160,15 @@ def test_the_forward_score_is_unknown_without_a_forecast():
     scores = Scenario().remove_weather(0, 120).evaluate_unit().risk.score_series[0].scores
 
     assert scores[168:] == (0, *[None] * 48)
+
+
+def test_forecast_for_the_running_hour_does_not_count_in_the_current_score():
+    scenario = Scenario().add_rain(0, hour_count=1, rain_mm=12)
+
+    assert scenario.evaluate_unit(hours=0.1).risk.assessments[0].score == 0
+
+
+def test_score_keeps_48_measured_hours_until_the_station_reports_again():
+    scenario = Scenario().add_rain(-48, hour_count=48, rain_mm=10)
+
+    assert scenario.evaluate_unit(hours=0.7).risk.assessments[0].primary_infection

@@ -46,6 +46,12 @@ def test_a_washed_off_spray_is_renewed_before_the_next_rain(tmp_path):
     assert run_json_replay(path)["sprays"] == ["2024-05-06T05:00:00Z", "2024-05-08T05:00:00Z"]
 
 
+def test_the_grower_sprays_once_before_two_rains_without_a_window_between_them(tmp_path):
+    path = write_weather_file(tmp_path / "weather.csv", (RAIN_START, RAIN_START + timedelta(hours=12)))
+
+    assert run_json_replay(path)["sprays"] == ["2024-05-06T05:00:00Z"]
+
+
 def test_nothing_is_sprayed_if_no_hour_is_fit(tmp_path):
     report = run_json_replay(write_weather_file(tmp_path / "weather.csv", dry_temp_c=29))
 

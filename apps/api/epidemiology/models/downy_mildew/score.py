@@ -19,6 +19,7 @@ from epidemiology.arrays import (
 from epidemiology.host.growth import GrowthTimeline
 from epidemiology.host.phenology import BBCH_LEAF_FALL
 from epidemiology.host.scouting_history import ScoutingHistory
+from epidemiology.hourly_weather import HourSource
 from epidemiology.inputs import CanopyScan
 from epidemiology.microclimate.season_weather import SeasonWeather
 from epidemiology.models.disease_model import RiskScores
@@ -58,11 +59,16 @@ def summarize_score_weather(weather: SeasonWeather) -> ScoreWeather:
     """Unlike the infection models, the score counts humid hours beside a dry sensor, not rain."""
     hourly = weather.hourly
     is_wet = weather.is_humid | weather.is_sensor_wet
-    return ScoreWeather(
-        compute_trailing_means(hourly.air_temp_c, TEMP_WINDOW_HOURS).round(SUM_DECIMALS),
-        compute_trailing_sums(replace_unknown(hourly.rain_mm, 0.0), RAIN_WINDOW_HOURS),
-        compute_trailing_sums(is_wet, WETNESS_WINDOW_HOURS).astype(np.int64),
-    )
+    mean_temp_c = compute_trailing_means(hourly.air_temp_c, TEMP_WINDOW_HOURS).round(SUM_DECIMALS)
+    rain_mm = compute_trailing_sums(replace_unknown(hourly.rain_mm, 0.0), RAIN_WINDOW_HOURS)
+    wet_hours = compute_trailing_sums(is_wet, WETNESS_WINDOW_HOURS).astype(np.int64)
+
+    # Until a station reports in the running hour, the current windows end with the last complete one.
+    index = weather.now_index
+    if weather.now_offset < index + 1 and hourly.source.item(index) != HourSource.STATION:
+        for values in (mean_temp_c, rain_mm, wet_hours):
+            values[index] = values[index - 1]
+    return ScoreWeather(mean_temp_c, rain_mm, wet_hours)
 
 
 def compute_risk_score(
