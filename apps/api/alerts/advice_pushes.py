@@ -2,7 +2,9 @@
 
 from dataclasses import dataclass, field
 from datetime import datetime, timedelta
+from zoneinfo import ZoneInfo
 
+from alerts.quiet_hours import is_in_quiet_hours
 from alerts.triggers import EVENT_HORIZON
 from epidemiology.results.advice import AdviceState, SprayAdvice
 
@@ -24,9 +26,14 @@ class AdviceDecision:
     is_push_due: bool
 
 
-def decide_advice_push(history: AdviceHistory, advice: SprayAdvice, now: datetime) -> AdviceDecision:
-    pushed_at = dict(history.pushed_at)
+def decide_advice_push(
+    history: AdviceHistory, advice: SprayAdvice, now: datetime, time_zone: str
+) -> AdviceDecision:
+    """Advice that is due during the quiet hours of `time_zone` stays due until its push can make a sound."""
     is_push_due = _is_push_due(history, advice, now)
+    if is_push_due and is_in_quiet_hours(now.astimezone(ZoneInfo(time_zone))):
+        return AdviceDecision(history, is_push_due=False)
+    pushed_at = dict(history.pushed_at)
     if is_push_due:
         pushed_at[advice.state] = now
     elif advice.state == AdviceState.PROTECTED:

@@ -1,18 +1,16 @@
 """Builds the one push that a member receives from a recomputation."""
 
 from collections.abc import Sequence
-from datetime import datetime, time
+from datetime import datetime
 from zoneinfo import ZoneInfo
 
 from alerts.advice_pushes import SPRAY_STATES
 from alerts.formatting import PushFormatter
 from alerts.notices import UnitNotice
 from alerts.pushes import PushMessage
+from alerts.quiet_hours import find_quiet_hours_start
 from alerts.wording import format_push_text
 from farms.models import Farm
-
-QUIET_HOURS_START = time(22)
-QUIET_HOURS_END = time(6)
 
 
 def build_push_message(
@@ -26,7 +24,7 @@ def build_push_message(
         body=body,
         data={"farmId": str(farm.id), **_build_destination(notices)},
         collapse_id=f"{farm.id}:{_get_topic(notices[0])}",
-        audible_until=_find_quiet_hours_start(now.astimezone(time_zone)) if is_audible else None,
+        audible_until=find_quiet_hours_start(now.astimezone(time_zone)) if is_audible else None,
     )
 
 
@@ -43,10 +41,3 @@ def _get_topic(notice: UnitNotice) -> str:
     if notice.unprotected_event or notice.advice.state in SPRAY_STATES:
         return "infection"
     return "score" if notice.cause else "scouting"
-
-
-def _find_quiet_hours_start(local_time: datetime) -> datetime | None:
-    """Return when the next quiet hours start, or None if `local_time` lies within them."""
-    if QUIET_HOURS_END <= local_time.time() < QUIET_HOURS_START:
-        return datetime.combine(local_time.date(), QUIET_HOURS_START, local_time.tzinfo)
-    return None

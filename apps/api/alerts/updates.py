@@ -90,7 +90,7 @@ def _announce_advice(evaluations: Mapping[VineyardUnit, UnitEvaluation], now: da
     advised_unit_ids, changed_announcements = set(), []
     for unit, evaluation in evaluations.items():
         history = histories.get(unit.id, AdviceHistory())
-        decision = decide_advice_push(history, evaluation.risk.advice, now)
+        decision = decide_advice_push(history, evaluation.risk.advice, now, unit.time_zone)
         if decision.is_push_due:
             advised_unit_ids.add(unit.id)
         if decision.history != history:

@@ -8,7 +8,7 @@ from alerts.causes import AlertCause, AlertCauseCode
 from alerts.episodes import InfectionPhase, get_infection_phase
 from alerts.formatting import DISEASE_NAMES, PushFormatter, capitalize_first, format_diseases, join_names
 from alerts.notices import UnitNotice
-from epidemiology.results.advice import AdviceReasonCode, AdviceState, MissingData, SprayAdvice
+from epidemiology.results.advice import AdviceReasonCode, AdviceState, MissingData, SprayAdvice, SprayWindow
 from epidemiology.results.infection import InfectionEvent
 from epidemiology.results.protection import ProtectionLimit, ProtectionState, ProtectionStatus
 
@@ -113,8 +113,32 @@ def _format_spray_advice(advice: SprayAdvice, diseases: str, formatter: PushForm
     if advice.state == AdviceState.SPRAY_CURATIVE:
         return f"A curative spray against {diseases} can still work{deadline}{caveat}."
     if advice.best_window is None:
-        return f"A spray against {diseases} is needed{deadline}{caveat}."
-    return f"Spray against {diseases} before {formatter.format_time(advice.best_window.ends_at)}."
+        action = f"A spray against {diseases} is needed{deadline}{caveat}."
+    else:
+        action = f"Spray against {diseases} {_format_spray_window(advice, advice.best_window, formatter)}."
+    return f"{action} {_format_curative_note(advice, formatter)}".strip()
+
+
+def _format_spray_window(advice: SprayAdvice, window: SprayWindow, formatter: PushFormatter) -> str:
+    """Name the start of `window` too if a spray before it would be washed off."""
+    start, end = formatter.format_time(window.starts_at), formatter.format_time(window.ends_at)
+    follows_wash_off = any(
+        reason.code == AdviceReasonCode.PROTECTION_ENDING and reason.time <= window.starts_at
+        for reason in advice.reasons
+        if reason.limit == ProtectionLimit.RAIN and reason.time
+    )
+    return f"after the next rain, between {start} and {end}" if follows_wash_off else f"before {end}"
+
+
+def _format_curative_note(advice: SprayAdvice, formatter: PushFormatter) -> str:
+    """Preventive `advice` outranks curative advice, but its spray does not stop an earlier infection."""
+    for reason in advice.reasons:
+        if reason.code == AdviceReasonCode.INFECTION_IN_PROGRESS:
+            return "Only a curative product also stops the infection under way."
+        if reason.code == AdviceReasonCode.INFECTION_CURABLE and reason.end_time:
+            deadline = formatter.format_time(reason.end_time)
+            return f"Only a curative product, before {deadline}, also stops the recent infection."
+    return ""
 
 
 def _format_scouting_advice(advice: SprayAdvice, diseases: str, formatter: PushFormatter) -> str:

@@ -3,11 +3,13 @@ import pytest
 from alerts.advice_pushes import AdviceHistory, decide_advice_push
 from alerts.tests.factories import build_advice, get_time
 
+TIME_ZONE = "Europe/Rome"  # Hour 0 is 10:00 there.
+
 
 def list_push_hours(states_by_hour):
     history, push_hours = AdviceHistory(), []
     for hour, state in states_by_hour.items():
-        decision = decide_advice_push(history, build_advice(state), get_time(hour))
+        decision = decide_advice_push(history, build_advice(state), get_time(hour), TIME_ZONE)
         history = decision.history
         if decision.is_push_due:
             push_hours.append(hour)
@@ -20,6 +22,11 @@ def test_standing_spray_advice_is_repeated_after_72_hours():
 
 def test_spray_advice_that_comes_and_goes_with_the_forecast_is_pushed_once():
     assert list_push_hours({0: "spray_preventive", 1: "monitor", 2: "spray_preventive"}) == [0]
+
+
+@pytest.mark.parametrize("state", ["spray_preventive", "spray_curative", "scouting_due"])
+def test_advice_that_arises_at_night_is_pushed_at_6(state):
+    assert list_push_hours({0: "monitor"} | dict.fromkeys([12, 19, 20, 21], state)) == [20]
 
 
 def test_spray_advice_after_a_wash_off_is_new():
@@ -56,4 +63,4 @@ def test_spray_advice_waits_for_its_alert_unless_the_window_is_within_a_day(
 ):
     advice = build_advice("spray_preventive", deadline_offset_hours, window_offset_hours)
 
-    assert decide_advice_push(AdviceHistory(), advice, get_time(0)).is_push_due == is_push_due
+    assert decide_advice_push(AdviceHistory(), advice, get_time(0), TIME_ZONE).is_push_due == is_push_due

@@ -81,7 +81,7 @@ def test_acceptance_5_and_6_with_two_workers_at_once(
     owner, owner_client, unit, station, push_service, monkeypatch, treatment_count, expected_level
 ):
     PushTokenFactory(user=owner)
-    monkeypatch.setattr("risk.requests.enqueue_on_commit", lambda *_: None)
+    monkeypatch.setattr("risk.tasks.enqueue_on_commit", lambda *_: None)
     for _ in range(treatment_count):
         push_upsert(owner_client, "treatment", build_treatment_record(unit))
     post_high_risk_readings(station)

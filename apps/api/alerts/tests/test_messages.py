@@ -9,6 +9,7 @@ from alerts.tests.factories import build_advice, build_event, build_risk, get_ti
 from epidemiology.diseases import Disease
 from epidemiology.results.advice import AdviceReason, AdviceReasonCode
 from epidemiology.results.assessment import RiskLevel
+from epidemiology.results.protection import ProtectionLimit
 from farms.models import Farm, VineyardUnit
 
 FARM = Farm(id=UUID(int=1), name="Colle Alto")
@@ -139,3 +140,24 @@ def test_score_push_does_not_replace_a_call_to_spray():
     score_message = build_message(build_notice(build_risk("high", protection="effective")))
 
     assert score_message.collapse_id != build_message(build_notice(advice=SPRAY_ADVICE)).collapse_id
+
+
+def test_push_names_the_start_of_a_window_that_follows_a_wash_off():
+    reason = AdviceReason(
+        code=AdviceReasonCode.PROTECTION_ENDING, limit=ProtectionLimit.RAIN, time=get_time(14)
+    )
+    advice = build_advice("spray_preventive", 36, 24, reasons=(reason,))
+
+    assert build_message(build_notice(advice=advice)).body == (
+        "Spray against downy mildew after the next rain, between Thu 10:00 and Thu 13:00."
+    )
+
+
+def test_preventive_push_gives_the_curative_deadline_of_a_recent_infection():
+    reason = AdviceReason(code=AdviceReasonCode.INFECTION_CURABLE, end_time=get_time(8))
+    advice = build_advice("spray_preventive", 36, 24, reasons=(reason,))
+
+    assert build_message(build_notice(advice=advice)).body == (
+        "Spray against downy mildew before Thu 13:00. "
+        "Only a curative product, before Wed 18:00, also stops the recent infection."
+    )

@@ -115,6 +115,7 @@ def test_one_alert_follows_an_infection_from_forecast_to_oil_spots(unit, push_to
         ("downy mildew infection likely", True),
         ("downy mildew infection under way", False),
         ("downy mildew infection complete", False),
+        ("spray against downy mildew", True),  # The curative advice of the night.
         ("check for downy mildew", True),
     ]
 
@@ -168,3 +169,16 @@ def test_infection_from_before_the_unit_existed_raises_nothing(unit, push_servic
     run_hourly_jobs(clock, 1)
 
     assert (list_alert_states(), push_service.messages) == ([], [])
+
+
+def test_alert_raised_at_night_is_followed_by_an_audible_push_at_6(unit, push_token, push_service, clock):
+    # The rain starts on Saturday at 04:00, so its alert is raised on Thursday at 04:00.
+    script_showers(unit, build_shower(66))
+    clock.shift(timedelta(hours=17))
+
+    run_hourly_jobs(clock, 4)
+
+    assert list_pushes(push_service, push_token) == [
+        ("downy mildew infection likely", False),
+        ("spray against downy mildew", True),
+    ]
