@@ -3,7 +3,7 @@ from django.db import models
 from django.utils import timezone
 
 from accounts.models import User
-from epidemiology.diseases import Disease
+from epidemiology.diseases import DEFAULT_MONITORED_DISEASES
 from sync.models import SyncedModel
 
 
@@ -19,7 +19,7 @@ class MembershipStatus(models.TextChoices):
 
 
 def get_default_monitored_diseases() -> list[str]:
-    return [Disease.DOWNY_MILDEW.value, Disease.POWDERY_MILDEW.value]
+    return [disease.value for disease in DEFAULT_MONITORED_DISEASES]
 
 
 class Farm(SyncedModel):

@@ -1,5 +1,6 @@
 from datetime import UTC, date, datetime, time
 from typing import Any, TypeVar
+from zoneinfo import ZoneInfo
 
 from rest_framework import serializers
 
@@ -11,6 +12,7 @@ from common.fields import (
     validate_positive,
 )
 from epidemiology.diseases import Disease
+from farms.models import VineyardUnit
 from field_logs.models import OTHER_DISEASE, FieldRecord, Scan, Scouting, Treatment
 
 DISEASE_CHOICES = [*(disease.value for disease in Disease), OTHER_DISEASE]
@@ -24,6 +26,10 @@ class FieldRecordSerializer(serializers.ModelSerializer[FieldRecordT]):
     unit_id = serializers.UUIDField()
     farm_id = serializers.UUIDField(source="unit.farm_id", read_only=True)
     author_id = serializers.UUIDField(read_only=True, allow_null=True)
+
+    def to_internal_value(self, data: dict[str, Any]) -> Any:
+        """Treat null as an absent field, so that an optional one takes its default."""
+        return super().to_internal_value({name: value for name, value in data.items() if value is not None})
 
 
 class TreatmentSerializer(FieldRecordSerializer[Treatment]):
@@ -46,7 +52,23 @@ class TreatmentSerializer(FieldRecordSerializer[Treatment]):
         exclude = ["unit", "author"]
 
 
+class DateOrInstantField(serializers.DateField):
+    """Also accepts an ISO 8601 datetime, which stays a datetime if it has a UTC offset."""
+
+    def to_internal_value(self, value: Any) -> date:
+        try:
+            parsed_time = datetime.fromisoformat(value)
+        except (TypeError, ValueError):
+            parsed_time = datetime.combine(super().to_internal_value(value), time.min)
+        if parsed_time.tzinfo:
+            validate_past_time(parsed_time)
+            return parsed_time
+        validate_past_time(datetime.combine(parsed_time, time.min, UTC))
+        return parsed_time.date()
+
+
 class ScoutingSerializer(FieldRecordSerializer[Scouting]):
+    date = DateOrInstantField()
     disease = serializers.ChoiceField(DISEASE_CHOICES)
     incidence_pct = PercentField(default=0)
     severity_pct = PercentField(default=0)
@@ -62,9 +84,12 @@ class ScoutingSerializer(FieldRecordSerializer[Scouting]):
         model = Scouting
         exclude = ["unit", "author"]
 
-    def validate_date(self, value: date) -> date:
-        validate_past_time(datetime.combine(value, time.min, UTC))
-        return value
+    def validate(self, attrs: dict[str, Any]) -> dict[str, Any]:
+        """Convert an instant in `date` to its date in the unit's time zone."""
+        if isinstance(attrs["date"], datetime):
+            unit = VineyardUnit.objects.filter(id=attrs["unit_id"]).first()
+            attrs["date"] = attrs["date"].astimezone(ZoneInfo(unit.time_zone) if unit else UTC).date()
+        return attrs
 
 
 class ScanSerializer(FieldRecordSerializer[Scan]):

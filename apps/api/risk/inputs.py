@@ -18,7 +18,7 @@ from epidemiology.inputs import (
     UnitInputs,
 )
 from epidemiology.results.infection import InfectionOutcome
-from epidemiology.season import get_local_midnight
+from epidemiology.season import get_local_date, get_local_midnight
 from farms.models import Farm, VineyardUnit
 from field_logs.models import OTHER_DISEASE, Scan, Scouting, Treatment
 from risk.models import StoredInfectionEvent
@@ -95,14 +95,15 @@ def _load_scoutings(
         "date", "created_at"
     )
     visits, observations = [], defaultdict(list)
-    for unit_id, date, disease, symptoms, bbch_stage in scoutings.values_list(
-        "unit_id", "date", "disease", "symptoms", "bbch_stage"
+    for unit_id, date, disease, symptoms, bbch_stage, created_at in scoutings.values_list(
+        "unit_id", "date", "disease", "symptoms", "bbch_stage", "created_at"
     ):
         visits.append(ScoutingVisit(unit_id, date, _parse_disease(disease), symptoms))
         if bbch_stage is not None and unit_id in sites:
-            observations[unit_id].append(
-                GrowthObservation(get_local_midnight(sites[unit_id], date), bbch_stage)
-            )
+            # The time of entry orders a scouting and an edit of the unit's stage on the same date.
+            is_entered_that_day = get_local_date(sites[unit_id], created_at) == date
+            observed_at = created_at if is_entered_that_day else get_local_midnight(sites[unit_id], date)
+            observations[unit_id].append(GrowthObservation(observed_at, bbch_stage))
     return visits, observations
 
 

@@ -71,3 +71,24 @@ def test_scouting_may_carry_the_local_date_east_of_utc(client, unit):
     record = build_scouting_record(unit, date=timezone.localdate() + timedelta(days=1))
 
     assert push_upsert(client, "scouting", record)["status"] == 200
+
+
+@pytest.mark.parametrize(
+    ("value", "expected_date"),
+    [
+        ("2025-06-10", "2025-06-10"),
+        ("2025-06-10T23:30:00", "2025-06-10"),
+        ("2025-06-10T08:00:00.000Z", "2025-06-10"),
+        ("2025-06-10T22:30:00Z", "2025-06-11"),
+    ],
+)
+def test_scouting_date_is_stored_as_the_units_local_date(client, unit, value, expected_date):
+    result = push_upsert(client, "scouting", build_scouting_record(unit, date=value))
+
+    assert result["record"]["date"] == expected_date
+
+
+def test_null_protection_days_take_the_default(client, unit):
+    result = push_upsert(client, "treatment", build_treatment_record(unit, protectionDays=None))
+
+    assert result["record"]["protectionDays"] == 10

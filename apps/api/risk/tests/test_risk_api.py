@@ -201,3 +201,11 @@ def test_every_user_pulls_the_ingredient_catalogue(create_client, actor):
     [catalogue] = pull_records(create_client(actor), "ingredientCatalogue")
 
     assert "Cymoxanil" in [ingredient["name"] for ingredient in catalogue["ingredients"]]
+
+
+def test_stage_of_a_scouting_replaces_one_entered_earlier_that_day(owner_client, scored_unit, clock):
+    clock.shift(timedelta(hours=2))
+    push_upsert(owner_client, "scouting", build_scouting_record(scored_unit, bbchStage=61))
+    recompute_farm(scored_unit.farm_id, wait=True)
+
+    assert fetch_risk(owner_client, scored_unit)["growthStage"]["bbchStage"] == 61
