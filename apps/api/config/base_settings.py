@@ -99,9 +99,10 @@ CELERY_TASK_ROUTES = {
     # With Redis, 9 is the lowest priority.
     "alerts.tasks.process_push_receipts": {"queue": "delivery", "priority": 9},
     "farms.tasks.send_due_invitations": {"queue": "delivery", "priority": 9},
-    # Urgent recomputations overtake these two. They share one priority, so neither starves the other.
+    # Urgent recomputations overtake these. They share one priority, so none starves another.
     "risk.tasks.process_routine_request": {"queue": "celery", "priority": 9},
     "risk.tasks.run_hourly_batch": {"queue": "celery", "priority": 9},
+    "weather.tasks.publish_station_change": {"queue": "celery", "priority": 9},
 }
 
 LOGGING: dict[str, Any] = {

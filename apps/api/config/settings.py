@@ -1,5 +1,7 @@
 """Production settings, read from the environment. ops/rowrose.env.example lists the variables."""
 
+import gc
+
 import environ
 
 from config.base_settings import *  # noqa: F403
@@ -51,6 +53,9 @@ SECURE_HSTS_SECONDS = 365 * 24 * 60 * 60
 SECURE_HSTS_INCLUDE_SUBDOMAINS = True
 SECURE_HSTS_PRELOAD = True
 CSRF_COOKIE_SECURE = True
+
+# At the default of 700 allocations, the cycle collector takes a fifth of the time of a sync page.
+gc.set_threshold(50_000)
 
 if sentry_dsn := env.str("SENTRY_DSN", default=""):
     initialize_sentry(sentry_dsn)

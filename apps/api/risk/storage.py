@@ -95,6 +95,7 @@ def _publish_rows(farm: Farm, entity: str, model: type[ComputedRecordT], rows: l
         row.record = Cast(Value(encode_json(row.record)), JSONField())
     model._default_manager.bulk_create(
         rows,
+        batch_size=500,
         update_conflicts=True,
         unique_fields=["pk"],
         update_fields=[field.name for field in model._meta.fields if not field.primary_key],
