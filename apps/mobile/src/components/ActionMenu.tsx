@@ -66,27 +66,29 @@ export function ActionMenu({ farmId, unitId }: ActionMenuProps): ReactNode {
           style={[styles.backdrop, { paddingBottom: insets.bottom + LAYOUT.actionButtonClearance }]}
         >
           <Pressable accessible={false} onPress={toggleMenu} style={StyleSheet.absoluteFill} />
-          {ACTIONS.map(({ label, hint, sprite, routeName }, index) => (
-            <Animated.View
-              key={label}
-              entering={FadeInDown.duration(ENTERING_DURATION_MS).delay(
-                (ACTIONS.length - 1 - index) * STAGGER_DELAY_MS,
-              )}
-            >
-              <Touchable
-                aria-label={label}
-                accessibilityHint={hint}
-                onPress={() => openScreen(routeName)}
-                style={styles.action}
+          <View style={styles.actions}>
+            {ACTIONS.map(({ label, hint, sprite, routeName }, index) => (
+              <Animated.View
+                key={label}
+                entering={FadeInDown.duration(ENTERING_DURATION_MS).delay(
+                  (ACTIONS.length - 1 - index) * STAGGER_DELAY_MS,
+                )}
               >
-                <Sprite name={sprite} size={40} />
-                <View>
-                  <AppText variant="title">{label}</AppText>
-                  <AppText variant="caption">{hint}</AppText>
-                </View>
-              </Touchable>
-            </Animated.View>
-          ))}
+                <Touchable
+                  aria-label={label}
+                  accessibilityHint={hint}
+                  onPress={() => openScreen(routeName)}
+                  style={styles.action}
+                >
+                  <Sprite name={sprite} size={40} />
+                  <View>
+                    <AppText variant="title">{label}</AppText>
+                    <AppText variant="caption">{hint}</AppText>
+                  </View>
+                </Touchable>
+              </Animated.View>
+            ))}
+          </View>
         </Animated.View>
       )}
       <FloatingButton accessibilityLabel="Actions" isExpanded={isOpen} onPress={toggleMenu} />
@@ -100,10 +102,10 @@ const styles = StyleSheet.create({
     flex: 1,
     alignItems: 'flex-end',
     justifyContent: 'flex-end',
-    gap: SPACING.sm,
     paddingHorizontal: SPACING.gutter,
     backgroundColor: COLORS.backdrop,
   },
+  actions: { gap: SPACING.sm },
   action: {
     minWidth: 216,
     flexDirection: 'row',

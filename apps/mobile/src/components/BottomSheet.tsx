@@ -51,7 +51,7 @@ export function BottomSheet({
           style={[styles.sheet, { maxHeight: height * MAX_HEIGHT_FRACTION }]}
         >
           <View style={styles.header}>
-            <AppText role="heading" variant={getTitleVariant(title)} style={styles.title}>
+            <AppText role="heading" variant={getTitleVariant(title)} color="primary" style={styles.title}>
               {title}
             </AppText>
             <GlyphButton glyph="close" accessibilityLabel={`Close ${title}`} onPress={onDismiss} />

@@ -58,5 +58,6 @@ const styles = StyleSheet.create({
     backgroundColor: COLORS.surface,
   },
   selected: { borderColor: COLORS.primary, backgroundColor: COLORS.primary },
-  label: { flexShrink: 1 },
+  // A scrolling row sets no width limit, so a long label would be wider than the screen.
+  label: { flexShrink: 1, maxWidth: 252 },
 });

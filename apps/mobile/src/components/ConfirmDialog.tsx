@@ -47,7 +47,7 @@ export function ConfirmDialog({
     <Portal>
       <Dialog visible testID="dialog" onDismiss={onDismiss} style={[styles.dialog, { maxHeight }]}>
         <ScrollView contentContainerStyle={styles.content}>
-          <AppText role="heading" variant={getTitleVariant(title)}>
+          <AppText role="heading" variant={getTitleVariant(title)} color="primary">
             {title}
           </AppText>
           {message ? <AppText>{message}</AppText> : null}

@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { SpriteName } from '../constants/art';
 import { COLORS } from '../constants/colors';
+import { LAYOUT } from '../constants/layout';
 import { RADIUS, SPACING } from '../constants/spacing';
 import { AppButton, type ButtonAction } from './AppButton';
 import { AppText } from './AppText';
@@ -16,12 +17,13 @@ interface EmptyStateProps {
 }
 
 export function EmptyState({ sprite, title, message, action }: EmptyStateProps): ReactNode {
+  const isTallWindow = useWindowDimensions().height >= LAYOUT.minTallWindowHeight;
   return (
     <View style={styles.container}>
-      <View style={styles.art}>
-        <Sprite name={sprite} size={72} />
+      <View style={[styles.art, { padding: isTallWindow ? SPACING.xl : SPACING.md }]}>
+        <Sprite name={sprite} size={isTallWindow ? 72 : 48} />
       </View>
-      <AppText role="heading" variant="header" color="primary" align="center">
+      <AppText role="heading" variant={isTallWindow ? 'header' : 'title'} color="primary" align="center">
         {title}
       </AppText>
       {message ? (
@@ -45,7 +47,6 @@ const styles = StyleSheet.create({
   },
   art: {
     marginBottom: SPACING.sm,
-    padding: SPACING.xl,
     borderRadius: RADIUS.pill,
     backgroundColor: COLORS.track,
   },

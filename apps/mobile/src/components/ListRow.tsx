@@ -7,6 +7,7 @@ import { SPACING } from '../constants/spacing';
 import { AppText } from './AppText';
 import { Glyph, type GlyphName } from './Glyph';
 import { Sprite } from './Sprite';
+import { TitleRow } from './TitleRow';
 import { Touchable } from './Touchable';
 
 export interface ListRowProps {
@@ -14,6 +15,8 @@ export interface ListRowProps {
   subtitle?: string;
   sprite?: SpriteName;
   glyph?: GlyphName;
+  /** Shown opposite `title`, or below it if they do not fit on one line. */
+  badge?: ReactNode;
   /** Replaces the chevron of a pressable row. */
   trailing?: ReactNode;
   isDestructive?: boolean;
@@ -25,6 +28,7 @@ export function ListRow({
   subtitle,
   sprite,
   glyph,
+  badge,
   trailing,
   isDestructive = false,
   onPress,
@@ -38,9 +42,12 @@ export function ListRow({
         </View>
       )}
       <View style={styles.text}>
-        <AppText variant="bodyStrong" color={isDestructive ? 'high' : 'text'}>
-          {title}
-        </AppText>
+        <TitleRow>
+          <AppText variant="bodyStrong" color={isDestructive ? 'high' : 'text'} style={styles.title}>
+            {title}
+          </AppText>
+          {badge}
+        </TitleRow>
         {subtitle ? <AppText variant="caption">{subtitle}</AppText> : null}
       </View>
       {trailing ?? (onPress && <Glyph name="chevron-right" color="secondary" />)}
@@ -59,4 +66,5 @@ const styles = StyleSheet.create({
   row: { minHeight: LAYOUT.touchTarget, flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   glyph: { width: SPACING.xxl, alignItems: 'center' },
   text: { flex: 1 },
+  title: { flexShrink: 1 },
 });

@@ -75,6 +75,6 @@ const styles = StyleSheet.create({
     borderWidth: 1,
   },
   body: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.sm },
-  text: { flexGrow: 1, flexShrink: 1, flexBasis: 180 },
+  text: { flexGrow: 1, flexShrink: 1, flexBasis: 228 },
   action: { paddingHorizontal: 0, borderWidth: 0, marginVertical: -SPACING.md },
 });

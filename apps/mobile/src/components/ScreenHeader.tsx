@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { LAYOUT } from '../constants/layout';
 import { SPACING } from '../constants/spacing';
@@ -8,6 +8,9 @@ import { AppText } from './AppText';
 import { getTitleVariant } from './getTitleVariant';
 import { GlyphButton } from './GlyphButton';
 import { useLayoutSize } from './useLayoutSize';
+
+/** Mean width of a character in the `header` text style. */
+const HEADER_CHARACTER_WIDTH = 13.2;
 
 export interface ScreenHeaderProps {
   title: string;
@@ -27,6 +30,9 @@ export function ScreenHeader({
   const navigation = useNavigation();
   const { width: leftWidth, onLayout: onLeftLayout } = useLayoutSize();
   const { width: rightWidth, onLayout: onRightLayout } = useLayoutSize();
+  const { width: windowWidth, fontScale } = useWindowDimensions();
+  const titleWidth = windowWidth - 2 * (SPACING.gutter + SPACING.xs) - leftWidth - rightWidth;
+  const characterWidth = HEADER_CHARACTER_WIDTH * Math.min(fontScale, LAYOUT.maxCompactFontScale);
   const titleOffset = headerLeft ? 0 : rightWidth - leftWidth;
 
   return (
@@ -46,7 +52,7 @@ export function ScreenHeader({
       <View style={[styles.spacer, { maxWidth: Math.max(0, titleOffset) }]} />
       <AppText
         role="heading"
-        variant={getTitleVariant(title)}
+        variant={getTitleVariant(title, titleWidth / characterWidth)}
         color="text"
         align={headerLeft ? 'left' : 'center'}
         numberOfLines={3}

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { SPACING } from '../constants/spacing';
 import { AppText } from './AppText';
+import { TitleRow } from './TitleRow';
 
 interface SectionHeaderProps {
   title: string;
@@ -12,7 +12,7 @@ interface SectionHeaderProps {
 
 export function SectionHeader({ title, accessory }: SectionHeaderProps): ReactNode {
   return (
-    <View style={styles.header}>
+    <TitleRow>
       <AppText role="heading" variant="title" style={styles.text}>
         {title}
       </AppText>
@@ -23,17 +23,10 @@ export function SectionHeader({ title, accessory }: SectionHeaderProps): ReactNo
       ) : (
         accessory
       )}
-    </View>
+    </TitleRow>
   );
 }
 
 const styles = StyleSheet.create({
-  header: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    columnGap: SPACING.sm,
-  },
   text: { flexShrink: 1 },
 });

@@ -8,6 +8,8 @@ export const LAYOUT = {
   actionButtonClearance: 96,
   /** Limit of the system text scale in headers, tabs and badges, which cannot reflow. */
   maxCompactFontScale: 1.3,
+  /** In a shorter window, decorative art shrinks to leave room for the content. */
+  minTallWindowHeight: 700,
   pressedOpacity: 0.7,
 } as const;
 

@@ -6,7 +6,7 @@ const NOW = new Date('2027-06-09T09:00');
 
 it('uses a 24-hour clock in the metric system and a 12-hour clock in the US system', () => {
   expect(metric.formatDateTime('2027-06-15T19:00')).toBe('15 Jun 2027, 19:00');
-  expect(us.formatDateTime('2027-06-15T19:00')).toBe('Jun 15, 2027, 7:00 PM');
+  expect(us.formatDateTime('2027-06-15T19:00')).toBe('Jun 15, 2027, 7:00\u00a0PM');
 });
 
 it('reads an ISO date as a local day', () => {

@@ -19,7 +19,7 @@ export const HOURS_PER_DAY = 24;
 
 const DATE_PATTERNS = {
   metric: { time: 'HH:mm', hour: 'HH:mm', monthDay: 'd MMM', date: 'd MMM yyyy', weekday: 'EEE' },
-  us: { time: 'h:mm a', hour: 'h a', monthDay: 'MMM d', date: 'MMM d, yyyy', weekday: 'EEE,' },
+  us: { time: 'h:mm\u00a0a', hour: 'h a', monthDay: 'MMM d', date: 'MMM d, yyyy', weekday: 'EEE,' },
 } satisfies Record<UnitSystem, Record<string, string>>;
 
 const ADJACENT_DAY_NAMES = new Map([

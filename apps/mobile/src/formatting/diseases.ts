@@ -25,7 +25,7 @@ export function getDiseaseLabel(disease: DiseaseTarget): string {
   return capitalizeFirstLetter(getDiseaseName(disease));
 }
 
-/** "downy mildew and black rot" */
+/** "downy mildew and black rot", "downy and powdery mildew" */
 export function formatDiseaseList(diseases: readonly DiseaseTarget[]): string {
-  return formatList(diseases.map(getDiseaseName));
+  return formatList(diseases.map(getDiseaseName)).replace(/^downy mildew and powdery/, 'downy and powdery');
 }

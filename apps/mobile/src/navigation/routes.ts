@@ -1,6 +1,6 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
-import type { DiseaseTarget } from '../formatting/diseases';
+import type { Disease, DiseaseTarget } from '../formatting/diseases';
 
 export type FarmTab = 'Units' | 'Alerts' | 'Log';
 
@@ -17,7 +17,7 @@ export type RootStackParamList = {
   ScoutingForm: { farmId: string; unitId?: string; scoutingId?: string; disease?: DiseaseTarget };
   ScoutingDetail: { scoutingId: string };
   Infection: { eventId: string };
-  SeasonTimeline: { unitId: string };
+  SeasonTimeline: { unitId: string; disease?: Disease };
   AdviceExplanation: { unitId: string };
   Alerts: undefined;
   Stations: { farmId: string };

@@ -1,18 +1,28 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import Svg, { Line } from 'react-native-svg';
 
 import { RADIUS, SPACING } from '../../constants/spacing';
 import { AppText } from '../AppText';
 
+const DASHED_SWATCH_WIDTH = 15;
+
 export interface LegendEntry {
   label: string;
   color: string;
+  isDashed?: boolean;
 }
 
-export function LegendItem({ label, color }: LegendEntry): ReactNode {
+export function LegendItem({ label, color, isDashed = false }: LegendEntry): ReactNode {
   return (
     <View style={styles.item}>
-      <View style={[styles.swatch, { backgroundColor: color }]} />
+      {isDashed ? (
+        <Svg width={DASHED_SWATCH_WIDTH} height={2}>
+          <Line x2={DASHED_SWATCH_WIDTH} y1={1} y2={1} stroke={color} strokeWidth={2} strokeDasharray="3 3" />
+        </Svg>
+      ) : (
+        <View style={[styles.swatch, { backgroundColor: color }]} />
+      )}
       <AppText variant="caption" style={styles.label}>
         {label}
       </AppText>
@@ -23,8 +33,8 @@ export function LegendItem({ label, color }: LegendEntry): ReactNode {
 export function ChartLegend({ entries }: { entries: readonly LegendEntry[] }): ReactNode {
   return (
     <View aria-hidden style={styles.legend}>
-      {entries.map(({ label, color }) => (
-        <LegendItem key={label} label={label} color={color} />
+      {entries.map(({ label, color, isDashed }) => (
+        <LegendItem key={label} label={label} color={color} isDashed={isDashed} />
       ))}
     </View>
   );

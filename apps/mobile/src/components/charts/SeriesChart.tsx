@@ -2,6 +2,7 @@ import { useMemo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 
+import { COLORS } from '../../constants/colors';
 import { SPACING } from '../../constants/spacing';
 import { useLayoutSize } from '../useLayoutSize';
 import { ChartBackground } from './ChartBackground';
@@ -15,6 +16,7 @@ import type { ChartData } from './types';
 import { useChartSelection } from './useChartSelection';
 
 const DEFAULT_PLOT_HEIGHT = 136;
+const FORECAST_LEGEND_ENTRY: LegendEntry = { label: 'Forecast', color: COLORS.textSecondary, isDashed: true };
 
 interface SeriesChartProps {
   data: ChartData;
@@ -26,13 +28,12 @@ interface SeriesChartProps {
 }
 
 function listLegendEntries({ lines = [], bars, lanes = [], hasLaneTitles }: ChartData): LegendEntry[] {
-  const lastDashedLine = lines.findLast((line) => line.points.some((point) => point.isForecast));
+  const hasForecast = lines.some((line) => line.points.some((point) => point.isForecast));
   return [
-    ...lines.map((line) =>
-      line === lastDashedLine ? { ...line, label: `${line.label} (dashed: forecast)` } : line,
-    ),
+    ...lines,
     ...(bars ? [bars] : []),
     ...(hasLaneTitles ? [] : lanes),
+    ...(hasForecast ? [FORECAST_LEGEND_ENTRY] : []),
   ];
 }
 

@@ -7,6 +7,7 @@ import { Card } from '../../components/Card';
 import { FieldRow } from '../../components/forms/FieldRow';
 import { LevelBadge } from '../../components/LevelBadge';
 import { Sprite } from '../../components/Sprite';
+import { TitleRow } from '../../components/TitleRow';
 import type { Tone } from '../../constants/colors';
 import { SPACING } from '../../constants/spacing';
 import { formatAge } from '../../formatting/dates';
@@ -50,12 +51,12 @@ export function AlertCard({ alert, unitName, farmName, showsFarmName, context }:
       <View style={styles.row}>
         <Sprite name={sprite} size={40} />
         <View style={styles.text}>
-          <View style={styles.titleRow}>
+          <TitleRow>
             <AppText role="heading" variant="heading" style={styles.title}>
               {unitName}
             </AppText>
             <LevelBadge level={alert.level} tone={getAlertTone(alert)} />
-          </View>
+          </TitleRow>
           <AppText variant="caption">
             {joinDetails([
               showsFarmName && farmName,
@@ -68,6 +69,7 @@ export function AlertCard({ alert, unitName, farmName, showsFarmName, context }:
       <AppText>
         <AppText variant="bodyStrong">{headline}</AppText> {detail}
       </AppText>
+      <PendingSyncBadge recordId={alert.id} />
       {alert.status === 'open' ? (
         <FieldRow minColumnWidth={116}>
           <AppButton
@@ -79,13 +81,12 @@ export function AlertCard({ alert, unitName, farmName, showsFarmName, context }:
           <AppButton label="Open unit" isCompact onPress={openUnit} />
         </FieldRow>
       ) : (
-        <View style={[styles.titleRow, styles.pastFooter]}>
+        <TitleRow style={styles.pastFooter}>
           <AppText variant="captionStrong" color="secondary">
             {alert.status === 'acknowledged' ? 'Acknowledged' : 'Ended'}
           </AppText>
-          <PendingSyncBadge recordId={alert.id} />
           <AppButton label="Open unit" variant="text" isCompact onPress={openUnit} />
-        </View>
+        </TitleRow>
       )}
     </Card>
   );
@@ -95,13 +96,6 @@ const styles = StyleSheet.create({
   card: { gap: SPACING.sm },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   text: { flex: 1 },
-  titleRow: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    columnGap: SPACING.xs,
-  },
   title: { flexShrink: 1 },
   pastFooter: { marginVertical: -SPACING.sm },
 });

@@ -36,7 +36,14 @@ export function UnansweredNotice({ exchange, canRetry, onRetry, onEdit }: Unansw
         />
       )}
       <View style={styles.actions}>
-        <AppButton label="Try again" glyph="refresh" isCompact isDisabled={!canRetry} onPress={onRetry} />
+        <AppButton
+          label="Try again"
+          glyph="refresh"
+          isCompact
+          isDisabled={!canRetry}
+          onPress={onRetry}
+          style={styles.retryButton}
+        />
         <AppButton label="Edit question" variant="text" isCompact onPress={onEdit} />
       </View>
     </>
@@ -45,4 +52,5 @@ export function UnansweredNotice({ exchange, canRetry, onRetry, onEdit }: Unansw
 
 const styles = StyleSheet.create({
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.xs, paddingBottom: SPACING.sm },
+  retryButton: { paddingHorizontal: SPACING.lg },
 });

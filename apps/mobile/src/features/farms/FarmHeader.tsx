@@ -20,8 +20,6 @@ import { useUnitRiskSummaries } from '../risk/useUnitRiskSummaries';
 import { FarmToolbar } from './FarmToolbar';
 import { getFarmConditions } from './getFarmConditions';
 
-/** In a shorter window, the scene shrinks to the toolbar to leave room for the tabs. */
-const MIN_TALL_WINDOW_HEIGHT = 700;
 const TALL_SCENE_HEIGHT = 200;
 
 export function FarmHeader({ farm }: { farm: Farm }): ReactNode {
@@ -35,12 +33,12 @@ export function FarmHeader({ farm }: { farm: Farm }): ReactNode {
 
   const toolbarTop = insets.top + SPACING.md;
   const minSceneHeight = toolbarTop + LAYOUT.glassButtonSize + SPACING.md + RADIUS.sheet;
-  const isTallWindow = windowHeight >= MIN_TALL_WINDOW_HEIGHT;
+  const isTallWindow = windowHeight >= LAYOUT.minTallWindowHeight;
   const totalAreaHa = units.reduce((sum, { unit }) => sum + unit.areaHa, 0);
   const details = joinDetails([
     formatCount(units.length, 'unit'),
     formatArea(totalAreaHa),
-    computedAt && `Updated ${formatAge(computedAt, now)}`,
+    computedAt && `Advice from ${formatAge(computedAt, now)}`,
   ]);
 
   return (

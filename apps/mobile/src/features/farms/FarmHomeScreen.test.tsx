@@ -96,7 +96,7 @@ it('greys the pin of an outdated assessment', async () => {
 it('summarises the farm in its header', async () => {
   await openFarmHome({ ...buildAssessedUnits(), alert: [buildAlert()] });
 
-  expect(await screen.findByText(/^2 units · 5.2 ha · Updated /)).toBeVisible();
+  expect(await screen.findByText(/^2 units · 5.2 ha · Advice from /)).toBeVisible();
   expect(screen.getByLabelText('Temperature now, 19 °C')).toBeVisible();
   expect(screen.getByRole('tab', { name: 'Alerts, 1' })).toBeVisible();
 });

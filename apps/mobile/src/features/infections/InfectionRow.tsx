@@ -27,7 +27,9 @@ export function InfectionRow({
   const subtitle = joinDetails([
     getDiseaseLabel(event.disease),
     event.strength,
-    context.formatters.formatMonthDay(event.infectedAt),
+    // The detail of a forecast names the start of the rain, which may be the day before `infectedAt`.
+    (event.stage !== 'forecast' || event.outcome !== null) &&
+      context.formatters.formatMonthDay(event.infectedAt),
   ]);
 
   return (

@@ -5,6 +5,7 @@ import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { ProgressBlocks } from '../../components/ProgressBlocks';
 import { Sprite } from '../../components/Sprite';
+import { TitleRow } from '../../components/TitleRow';
 import { TONES, type Tone } from '../../constants/colors';
 import { RADIUS, SPACING } from '../../constants/spacing';
 import { joinDetails } from '../../formatting/text';
@@ -29,12 +30,12 @@ function StepRow({ step, tone }: { step: InfectionStep; tone: Tone }): ReactNode
         <Sprite name={step.sprite} size={40} />
       </View>
       <View style={styles.text}>
-        <View style={styles.titleRow}>
+        <TitleRow>
           <AppText variant="bodyStrong" style={styles.title}>
             {title}
           </AppText>
           <AppText variant="caption">{step.timeLabel}</AppText>
-        </View>
+        </TitleRow>
         <AppText variant="caption">{step.detail}</AppText>
         {step.progressPct !== undefined && (
           <View style={styles.progress}>
@@ -73,13 +74,6 @@ const styles = StyleSheet.create({
   },
   upcoming: { opacity: 0.45 },
   text: { flex: 1 },
-  titleRow: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    columnGap: SPACING.sm,
-  },
   title: { flexShrink: 1 },
   progress: { marginTop: SPACING.xs },
 });

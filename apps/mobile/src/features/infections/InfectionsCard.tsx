@@ -6,7 +6,7 @@ import { ListRow } from '../../components/ListRow';
 import { formatCount } from '../../formatting/text';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { useRecords } from '../../storage/useRecords';
-import type { SnapshotProps } from '../risk/types';
+import type { AssessmentProps } from '../risk/types';
 import { useLogActions } from '../risk/useLogActions';
 import { EarlierInfectionsNotice } from './EarlierInfectionsNotice';
 import { InfectionRow } from './InfectionRow';
@@ -14,11 +14,14 @@ import { isThreat, selectOpenEvents } from './selectOpenEvents';
 
 const MAX_ROW_COUNT = 3;
 
-export function InfectionsCard({ snapshot, context }: SnapshotProps): ReactNode {
+/** Lists the unit's open infections, those of the selected disease first. */
+export function InfectionsCard({ snapshot, assessment: { disease }, context }: AssessmentProps): ReactNode {
   const { unitId } = snapshot;
   const navigation = useAppNavigation();
   const { data: events } = useRecords('infectionEvent', { unitId });
-  const openEvents = selectOpenEvents(events ?? []);
+  const openEvents = selectOpenEvents(events ?? []).sort(
+    (first, second) => Number(second.disease === disease) - Number(first.disease === disease),
+  );
   const earlierEvent = openEvents.find((event) => event.predatesUnit && isThreat(event));
   const logActions = useLogActions(snapshot, earlierEvent?.disease);
   const hiddenEventCount = openEvents.length - MAX_ROW_COUNT;
@@ -43,7 +46,7 @@ export function InfectionsCard({ snapshot, context }: SnapshotProps): ReactNode 
             ? formatCount(hiddenEventCount, 'more active infection')
             : 'Rain, infections and protection'
         }
-        onPress={() => navigation.navigate('SeasonTimeline', { unitId })}
+        onPress={() => navigation.navigate('SeasonTimeline', { unitId, disease })}
       />
     </Card>
   );

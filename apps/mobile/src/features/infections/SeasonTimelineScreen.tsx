@@ -42,13 +42,23 @@ type TimelineRange = (typeof RANGE_OPTIONS)[number]['value'];
 
 const PAST_DAYS: Record<TimelineRange, number | null> = { twoWeeks: 14, sixWeeks: 42, season: null };
 
-function SeasonTimeline({ snapshot }: { snapshot: RiskSnapshot }): ReactNode {
+interface SeasonTimelineProps {
+  snapshot: RiskSnapshot;
+  /** Ignored unless the farm monitors it. */
+  initialDisease?: Disease;
+}
+
+function SeasonTimeline({ snapshot, initialDisease }: SeasonTimelineProps): ReactNode {
   const { unitId } = snapshot;
   const context = useWordingContext();
   const pullToRefresh = usePullToRefresh();
   const contentPadding = useContentPadding();
   const monitoredDiseases = listMonitoredDiseases(snapshot);
-  const [disease, setDisease] = useState<Disease>(monitoredDiseases[0] ?? 'downy_mildew');
+  const [disease, setDisease] = useState<Disease>(
+    monitoredDiseases.find((candidate) => candidate === initialDisease) ??
+      monitoredDiseases[0] ??
+      'downy_mildew',
+  );
   const [range, setRange] = useState<TimelineRange>('sixWeeks');
   const { data: unit } = useRecord('unit', unitId);
   const { data: unitEvents } = useRecords('infectionEvent', { unitId });
@@ -82,7 +92,7 @@ function SeasonTimeline({ snapshot }: { snapshot: RiskSnapshot }): ReactNode {
           hasLegend={false}
         />
         <AppText variant="caption" align="center">
-          Rain is per day. Pale bars are expected.
+          Daily rain so far. Pale bands are expected.
         </AppText>
       </Card>
       <SectionHeader
@@ -115,7 +125,7 @@ export function SeasonTimelineScreen({ route }: ScreenProps<'SeasonTimeline'>): 
   return (
     <Screen title="Season timeline">
       {snapshotQuery.data ? (
-        <SeasonTimeline snapshot={snapshotQuery.data} />
+        <SeasonTimeline snapshot={snapshotQuery.data} initialDisease={route.params.disease} />
       ) : (
         <QueryFallback query={snapshotQuery} subject="unit" />
       )}

@@ -22,7 +22,6 @@ export interface FarmPermissions {
   canManageFarm: boolean;
   /** Link stations, and import scans and station files. */
   canManageDataSources: boolean;
-  canLogEntries: boolean;
   canEditTreatment: (treatment: AuthoredRecord) => boolean;
   canEditScouting: (scouting: AuthoredRecord) => boolean;
 }
@@ -60,7 +59,6 @@ export function useFarmPermissions(farmId: string | null | undefined): FarmPermi
       isLoading: isPending,
       canManageFarm: hasPermission('manage_farm'),
       canManageDataSources: hasPermission('manage_data_sources'),
-      canLogEntries,
       canEditTreatment: (treatment) => hasPermission('edit_any_treatment') || canEditOwnEntry(treatment),
       canEditScouting: (scouting) => hasPermission('edit_any_scouting') || canEditOwnEntry(scouting),
     };

@@ -3,7 +3,6 @@ import { useMemo, useRef, type ComponentRef, type ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import type { View } from 'react-native';
 
-import { EmptyState } from '../../components/EmptyState';
 import { QueryFallback } from '../../components/QueryFallback';
 import { Screen } from '../../components/Screen';
 import { ScrollContent } from '../../components/ScrollContent';
@@ -13,6 +12,7 @@ import type { ScreenProps } from '../../navigation/routes';
 import { useDatabaseQuery } from '../../storage/useDatabaseQuery';
 import { useRecords } from '../../storage/useRecords';
 import { OfflineBanner } from '../sync/OfflineBanner';
+import { NoUnitsState } from '../units/NoUnitsState';
 import { buildReport } from './buildReport';
 import { createDateRange, getPresetRange } from './dateRanges';
 import { describeReport } from './describeReport';
@@ -68,11 +68,7 @@ export function ReportScreen({ route }: ScreenProps<'Report'>): ReactNode {
   if (report.units.length === 0) {
     return (
       <Screen title="Report">
-        <EmptyState
-          sprite="report"
-          title="Nothing to report yet"
-          message="Reports start once the farm has a unit."
-        />
+        <NoUnitsState farmId={farmId} reason="Reports start once the farm has a unit." />
       </Screen>
     );
   }

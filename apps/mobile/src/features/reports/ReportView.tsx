@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
+import { getTitleVariant } from '../../components/getTitleVariant';
 import { Sprite } from '../../components/Sprite';
 import { COLORS } from '../../constants/colors';
 import { SPACING } from '../../constants/spacing';
@@ -27,7 +28,7 @@ export function ReportView({ report, text, captureRef }: ReportViewProps): React
       <Card tone="low" style={styles.header}>
         <Sprite name="logo" size={56} />
         <View style={styles.headerText}>
-          <AppText role="heading" variant="title">
+          <AppText role="heading" variant={getTitleVariant(text.title)} color="primary">
             {text.title}
           </AppText>
           <AppText variant="caption">{text.subtitle}</AppText>

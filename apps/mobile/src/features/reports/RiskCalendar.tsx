@@ -32,12 +32,13 @@ function describeMonth({ title, weeks }: CalendarMonth): string {
 }
 
 function LevelTotal({ level, dayCount }: { level: DisplayLevel; dayCount: number }): ReactNode {
-  const color = DAY_COLORS[level].text;
+  const tone = dayCount > 0 ? level : 'unknown';
+  const color = DAY_COLORS[tone].text;
   return (
     <View
       accessible
       aria-label={`${DAY_LEVEL_LABELS[level]}: ${formatCount(dayCount, 'day')}`}
-      style={[styles.total, getLevelStyle(level)]}
+      style={[styles.total, getLevelStyle(tone)]}
     >
       <View style={styles.totalCount}>
         <LevelBars level={level} color={color} />
@@ -70,7 +71,7 @@ function MonthGrid({ month }: { month: CalendarMonth }): ReactNode {
   const weeksInRange = month.weeks.filter((week) => week.some((day) => day?.level));
   return (
     <View accessible role="img" aria-label={describeMonth(month)} style={styles.month}>
-      <AppText variant="captionStrong" color="text">
+      <AppText variant="captionStrong" color="text" maxFontSizeMultiplier={1}>
         {month.title}
       </AppText>
       <View style={styles.week}>

@@ -159,6 +159,17 @@ describe('infections', () => {
     );
   });
 
+  it('lists the events of the selected disease first', async () => {
+    const infectionEvent = [
+      buildForecastEvent({ id: 'event-2', disease: 'powdery_mildew' }),
+      buildInfectionEvent(),
+    ];
+    await renderRiskTab({}, { infectionEvent });
+
+    const rows = await screen.findAllByRole('button', { name: /mildew ·/ });
+    expect(rows[0]).toHaveAccessibleName(/Downy mildew/);
+  });
+
   it('asks for earlier sprays when an infection predates the unit', async () => {
     await renderRiskTab({}, { infectionEvent: [buildInfectionEvent({ predatesUnit: true })] });
 
@@ -173,7 +184,7 @@ it('shows the symptom forecast with its reasons', async () => {
   });
 
   expect(await screen.findByText('Elevated')).toBeOnTheScreen();
-  expect(screen.getByLabelText('Raises the chance: 50 mm of rain in 28 days')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Raises the chance: 50 mm of rain in the last 28 days')).toBeOnTheScreen();
 });
 
 it('links the 48-hour forecast to its provider', async () => {

@@ -67,7 +67,7 @@ function RiskCards({ snapshot }: { snapshot: RiskSnapshot }): ReactNode {
         onSelect={setSelectedDisease}
       />
       {assessment && <RiskNowCard {...cardProps} assessment={assessment} />}
-      <InfectionsCard {...cardProps} />
+      {assessment && <InfectionsCard {...cardProps} assessment={assessment} />}
       {assessment && <ScoreHistoryCard {...cardProps} assessment={assessment} />}
       <ForecastCard unitId={snapshot.unitId} now={context.now} />
       {assessment && snapshot.growthStage.susceptible && (

@@ -22,6 +22,7 @@ it('is null for a farm without units', () => {
 it.each([
   ['1 unit needs spraying today', [buildAdvice({ state: 'scouting_due' }), buildSprayAdvice()]],
   ['2 units need spraying, 1 today', [sprayTomorrowAdvice, buildSprayAdvice()]],
+  ['1 unit needs spraying by tomorrow', [sprayTomorrowAdvice]],
   ['1 unit needs scouting', [buildAdvice(), buildAdvice({ state: 'scouting_due' })]],
   ['1 unit lacks weather data', [buildAdvice(), buildAdvice({ state: 'insufficient_data' })]],
   ['No spray yet, keep watching', [buildAdvice(), buildAdvice({ state: 'monitor' })]],
@@ -34,6 +35,14 @@ it.each([
       context,
     )?.adviceLine,
   ).toBe(expected);
+});
+
+it('ranks Medium above a Low unit that needs a spray', () => {
+  const unitSummaries = [
+    buildUnitSummary({ advice: buildSprayAdvice() }),
+    buildUnitSummary({ assessments: [buildAssessment({ score: 40, level: 'medium' })] }),
+  ];
+  expect(summarizeFarmRisk(unitSummaries, context)?.levelLabel).toBe('Medium');
 });
 
 it('is not green while one unit has no assessment', () => {

@@ -19,7 +19,7 @@ function formatSprayLine(sprayAdvices: readonly SprayAdvice[], { formatters, now
   const firstTime = min(sprayByTimes);
   const firstDayCount = sprayByTimes.filter((time) => isSameDay(time, firstTime)).length;
   const clause = `${formatUnitClause(sprayAdvices.length, 'needs', 'need')} spraying`;
-  const dayPhrase = formatters.formatDayPhrase(firstTime, now);
+  const dayPhrase = isSameDay(firstTime, now) ? 'today' : `by ${formatters.formatDayName(firstTime, now)}`;
   return firstDayCount === sprayAdvices.length
     ? `${clause} ${dayPhrase}`
     : `${clause}, ${firstDayCount} ${dayPhrase}`;
@@ -61,6 +61,10 @@ function selectFarmAdvice(unitSummaries: readonly UnitRiskSummary[], context: Wo
   return { adviceLine: 'No spray needed', adviceTone: 'low' };
 }
 
+function getCurrentLevelRank({ level, levelTone }: RiskOverview): number {
+  return LEVEL_RANKS[levelTone === 'unknown' ? 'unknown' : level];
+}
+
 /** Returns the highest current level and the most urgent advice, or null for a farm without units. */
 export function summarizeFarmRisk(
   unitSummaries: readonly UnitRiskSummary[],
@@ -68,6 +72,7 @@ export function summarizeFarmRisk(
 ): RiskOverview | null {
   const [leadingUnit] = [...unitSummaries].sort(
     (first, second) =>
+      getCurrentLevelRank(second) - getCurrentLevelRank(first) ||
       LEVEL_RANKS[second.levelTone] - LEVEL_RANKS[first.levelTone] ||
       LEVEL_RANKS[second.level] - LEVEL_RANKS[first.level],
   );

@@ -47,13 +47,15 @@ it('is grey and shows its age after 6 hours', () => {
   expect(buildSummary({}, '2027-06-09T15:01:00Z')).toMatchObject({
     levelTone: 'unknown',
     adviceTone: 'unknown',
-    adviceLine: '6 h ago: No spray needed',
+    adviceLine: 'No spray needed (advice from 6 h ago)',
   });
 });
 
 it('flags a unit that needs a spray although its score is Low', () => {
   expect(buildSummary({ advice: buildSprayAdvice() })).toMatchObject({
     level: 'low',
+    levelLabel: 'Low so far',
+    levelTone: 'high',
     adviceTone: 'high',
     needsAction: true,
   });

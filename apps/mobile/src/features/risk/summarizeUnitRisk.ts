@@ -3,7 +3,7 @@ import type { DisplayLevel } from '../../components/LevelBars';
 import type { Tone } from '../../constants/colors';
 import { formatAge } from '../../formatting/dates';
 import type { WordingContext } from '../../formatting/timePhrases';
-import { ADVICE_STYLES, getAdviceTone, isActionAdvised } from './adviceStyles';
+import { ADVICE_STYLES, getAdviceTone, isActionAdvised, isSprayAdvised } from './adviceStyles';
 import { findLeadingAssessment, getDisplayLevel, isOutdated } from './displayLevel';
 import type { RiskSnapshot } from './types';
 import { formatAdviceLine } from './wording/adviceHeadline';
@@ -12,7 +12,7 @@ import { formatAdviceLine } from './wording/adviceHeadline';
 export interface RiskOverview {
   level: DisplayLevel;
   levelLabel: string;
-  /** Differs from `level` only for an outdated assessment, which is grey. */
+  /** Differs from `level` for an outdated assessment (grey), and for Low while a spray is advised (red). */
   levelTone: DisplayLevel;
   adviceLine: string;
   adviceTone: Tone;
@@ -45,13 +45,16 @@ export function summarizeUnitRisk(snapshot: RiskSnapshot, context: WordingContex
   const level = assessment ? getDisplayLevel(assessment) : 'unknown';
   const isSnapshotOutdated = isOutdated(snapshot, context.now);
   const adviceLine = formatAdviceLine(snapshot.advice, context);
+  // The score rises only after the rain, so a unit that needs a spray can still be Low. It must not look safe.
+  const isScoreLagging = level === 'low' && isSprayAdvised(snapshot.advice);
+  const currentTone = isScoreLagging ? 'high' : level;
 
   return {
     level,
-    levelLabel: LEVEL_LABELS[level],
-    levelTone: isSnapshotOutdated ? 'unknown' : level,
+    levelLabel: isScoreLagging ? 'Low so far' : LEVEL_LABELS[level],
+    levelTone: isSnapshotOutdated ? 'unknown' : currentTone,
     adviceLine: isSnapshotOutdated
-      ? `${formatAge(snapshot.computedAt, context.now)}: ${adviceLine}`
+      ? `${adviceLine} (advice from ${formatAge(snapshot.computedAt, context.now)})`
       : adviceLine,
     adviceTone: getAdviceTone(snapshot, context.now),
     score: assessment && level !== 'unknown' ? assessment.score : null,

@@ -21,7 +21,7 @@ export function NotificationPermissionRow(): ReactNode {
       sprite="alert"
       title="Notifications"
       subtitle={PERMISSION_DESCRIPTIONS[permission]}
-      trailing={<Badge tone={isGranted ? 'low' : 'medium'} label={isGranted ? 'On' : 'Off'} />}
+      badge={<Badge tone={isGranted ? 'low' : 'medium'} label={isGranted ? 'On' : 'Off'} />}
       onPress={changePermission}
     />
   );

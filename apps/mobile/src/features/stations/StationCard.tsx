@@ -29,7 +29,7 @@ export function StationCard({ station, now, caption }: StationCardProps): ReactN
         sprite="station"
         title={station.name}
         subtitle={lastReading}
-        trailing={<Badge label={label} tone={tone} />}
+        badge={<Badge label={label} tone={tone} />}
       />
       {warnings ? (
         <AppText variant="captionStrong" color="medium">

@@ -20,8 +20,8 @@ test('the latest values and sensor warnings are shown', async () => {
 test.each([
   [null, 'Still learning: 30 of 72 hours compared.'],
   [0, 'Station and forecast agree. Forecast hours count as wet from 90%.'],
-  [2.5, 'Forecast humidity is raised by 2.5 points. Forecast hours count as wet from 87.5%.'],
-  [-1, 'Forecast humidity is lowered by 1 point. Forecast hours count as wet from 91%.'],
+  [2.5, 'The station reads 2.5 points more humid. Forecast hours count as wet from 88%.'],
+  [-1, 'The station reads 1 point less humid. Forecast hours count as wet from 91%.'],
 ])('a humidity bias of %s is explained', async (humidityBiasPct, expectedText) => {
   const calibrations = [{ unitId: 'unit-1', humidityBiasPct, pairedHourCount: 30 }];
 
@@ -33,7 +33,7 @@ test.each([
 test('an agronomist sees no actions', async () => {
   await renderStationScreen('StationDetail', PARAMS, { role: 'agronomist' });
 
-  expect(await screen.findByText('An owner or a technician can change this station.')).toBeOnTheScreen();
+  expect(await screen.findByText('Only an owner or a technician can change this station.')).toBeOnTheScreen();
   expect(screen.queryByText('Unlink station')).toBeNull();
 });
 

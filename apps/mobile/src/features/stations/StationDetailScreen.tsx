@@ -38,7 +38,7 @@ function StationDetail({ station }: { station: Station }): ReactNode {
             sprite="station"
             title={describeLastReading(station, now)}
             subtitle={joinDetails([station.externalId, formatCount(station.readingCount, 'reading')])}
-            trailing={<Badge label={label} tone={tone} />}
+            badge={<Badge label={label} tone={tone} />}
           />
           {explanation ? <AppText>{explanation}</AppText> : null}
         </Card>
@@ -50,9 +50,11 @@ function StationDetail({ station }: { station: Station }): ReactNode {
         {canManageDataSources ? (
           <StationActionsCard station={station} onKeyReplaced={setKeyedStation} />
         ) : (
-          <AppText variant="caption" align="center">
-            An owner or a technician can change this station.
-          </AppText>
+          <Notice
+            tone="unknown"
+            glyph="lock-outline"
+            message="Only an owner or a technician can change this station."
+          />
         )}
       </ScrollContent>
     </Screen>

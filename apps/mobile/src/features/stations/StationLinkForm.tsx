@@ -86,7 +86,9 @@ export function StationLinkForm({
           </ChipRow>
         </FieldFrame>
       )}
-      {!existingStation && <TextField control={form.control} name="name" label="Name (optional)" />}
+      {!existingStation && (
+        <TextField control={form.control} name="name" label="Name" placeholder="Optional" />
+      )}
       <UnitField
         control={form.control}
         name="unitIds"

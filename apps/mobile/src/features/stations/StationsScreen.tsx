@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 
 import { AppButton } from '../../components/AppButton';
 import { EmptyState } from '../../components/EmptyState';
+import { Notice } from '../../components/Notice';
 import { QueryFallback } from '../../components/QueryFallback';
 import { Screen } from '../../components/Screen';
 import { ScrollContent } from '../../components/ScrollContent';
@@ -23,7 +24,7 @@ export function StationsScreen({ route, navigation }: ScreenProps<'Stations'>): 
   const { farmId } = route.params;
   const now = useNow();
   const pullToRefresh = usePullToRefresh();
-  const { canManageDataSources } = useFarmPermissions(farmId);
+  const { canManageDataSources, isLoading } = useFarmPermissions(farmId);
   const stationsQuery = useRecords('station', { farmId });
   const { data: units = [] } = useRecords('unit', { farmId });
   if (!stationsQuery.data) {
@@ -51,6 +52,13 @@ export function StationsScreen({ route, navigation }: ScreenProps<'Stations'>): 
         {stations.map((station) => (
           <StationCard key={station.id} station={station} now={now} caption={describeUnits(station)} />
         ))}
+        {stations.length > 0 && !canManageDataSources && !isLoading && (
+          <Notice
+            tone="unknown"
+            glyph="lock-outline"
+            message="Only an owner or a technician can link a station."
+          />
+        )}
         {stations.length === 0 && (
           <EmptyState
             sprite="station"

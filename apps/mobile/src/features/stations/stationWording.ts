@@ -57,11 +57,11 @@ export function describeCalibration({
     return `Still learning: ${pairedHourCount} of ${MIN_PAIRED_HOUR_COUNT} hours compared.`;
   }
   const points = formatNumber(Math.abs(humidityBiasPct), 1);
-  const correction =
+  const comparison =
     points === '0'
       ? 'Station and forecast agree.'
-      : `Forecast humidity is ${humidityBiasPct > 0 ? 'raised' : 'lowered'} by ${points} ${points === '1' ? 'point' : 'points'}.`;
-  return `${correction} Forecast hours count as wet from ${formatPercent(getForecastWetThresholdPct(humidityBiasPct), 1)}.`;
+      : `The station reads ${points} ${points === '1' ? 'point' : 'points'} ${humidityBiasPct > 0 ? 'more' : 'less'} humid.`;
+  return `${comparison} Forecast hours count as wet from ${formatPercent(getForecastWetThresholdPct(humidityBiasPct))}.`;
 }
 
 export const WARNING_WORDINGS: Record<StationWarning, { title: string; message: string }> = {

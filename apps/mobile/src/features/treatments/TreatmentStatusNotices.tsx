@@ -12,7 +12,7 @@ import type { ProtectionWindow } from '../risk/types';
 import { getReEntryTime } from './labelIntervals';
 
 const LIMIT_DESCRIPTIONS: Record<Exclude<ProtectionWindow['limit'], 'area'>, string> = {
-  time: 'for its full protection days',
+  time: 'for its full period',
   rain: 'limited by rain',
   growth: 'limited by new growth',
 };

@@ -70,7 +70,9 @@ export function InfoTab({ unit }: { unit: VineyardUnit }): ReactNode {
           style={styles.map}
         />
         <DetailRow label="Position" value={formatCoordinates(unit)} />
-        <DetailRow label="Weather station" value={station?.name ?? 'None linked'} />
+        {station !== undefined && (
+          <DetailRow label="Weather station" value={station?.name ?? 'None linked'} />
+        )}
       </Card>
 
       {canManageFarm && (

@@ -2,8 +2,9 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { AppText } from '../../components/AppText';
+import { getTitleVariant } from '../../components/getTitleVariant';
 import { LevelBadge } from '../../components/LevelBadge';
-import { SPACING } from '../../constants/spacing';
+import { TitleRow } from '../../components/TitleRow';
 import type { RiskOverview } from '../risk/summarizeUnitRisk';
 import { PendingSyncBadge } from '../sync/PendingSyncBadge';
 
@@ -27,16 +28,16 @@ export function RiskSummary({
 }: RiskSummaryProps): ReactNode {
   return (
     <View style={[styles.summary, style]}>
-      <View style={styles.titleRow}>
+      <TitleRow>
         <AppText
-          variant={nameVariant}
+          variant={nameVariant === 'header' ? getTitleVariant(name) : nameVariant}
           color={nameVariant === 'header' ? 'primary' : 'text'}
           style={styles.name}
         >
           {name}
         </AppText>
         {risk && <LevelBadge level={risk.level} label={risk.levelLabel} tone={risk.levelTone} />}
-      </View>
+      </TitleRow>
       <AppText variant="caption">{details}</AppText>
       {risk && (
         <AppText variant="label" color={risk.adviceTone}>
@@ -50,13 +51,5 @@ export function RiskSummary({
 
 const styles = StyleSheet.create({
   summary: { gap: 1 },
-  titleRow: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    columnGap: SPACING.xs,
-    rowGap: SPACING.xxs,
-  },
   name: { flexShrink: 1 },
 });

@@ -22,6 +22,7 @@ import { UnitCard } from './UnitCard';
 function createRiskPin({
   unit,
   score,
+  level,
   levelLabel,
   levelTone,
   adviceLine,
@@ -30,7 +31,7 @@ function createRiskPin({
   return {
     id: unit.id,
     coordinates: { lat: unit.lat, lon: unit.lon },
-    label: String(score ?? '?'),
+    label: level === 'low' && levelTone === 'high' ? '!' : String(score ?? '?'),
     color: TONES[levelTone].solid,
     isEmphasized: needsAction,
     accessibilityLabel: `Pin of ${unit.name}, ${levelLabel}, ${adviceLine}`,

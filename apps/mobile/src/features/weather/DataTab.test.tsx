@@ -113,7 +113,9 @@ test('values follow the user’s units of measure', async () => {
     buildUser({ unitSystem: 'us' }),
   );
 
-  expect(await screen.findAllByLabelText(/Temperature 68 °F · Humidity 70 % · Rain 0.1 in/)).toHaveLength(6);
+  expect(await screen.findAllByLabelText(/Temperature 68.0 °F · Humidity 70 % · Rain 0.1 in/)).toHaveLength(
+    6,
+  );
 });
 
 test('recent readings expand to a whole day', async () => {
@@ -121,7 +123,7 @@ test('recent readings expand to a whole day', async () => {
 
   await pressButton('Show more');
 
-  expect(screen.getAllByLabelText(/Temperature 18 °C · Humidity/)).toHaveLength(24);
+  expect(screen.getAllByLabelText(/Temperature 18.0 °C · Humidity/)).toHaveLength(24);
 });
 
 test('a unit without weather says when it will come', async () => {

@@ -17,11 +17,16 @@ const COLLAPSED_ROW_COUNT = 6;
 const EXPANDED_ROW_COUNT = 24;
 const MISSING_VALUE = '–';
 
+/** Keeps a trailing zero, so that the digits of a column align. */
+function formatTenths(value: number): string {
+  return (Math.round(value * 10) / 10).toFixed(1);
+}
+
 function formatValues(hour: UnitHour, { convertFromMetric, getUnitSymbol }: Formatters): string[] {
   const { airTempC, relHumidityPct, rainMm, leafWetnessMin } = hour;
   const rainDigits = getUnitSymbol('rain') === 'mm' ? 1 : 2;
   return [
-    airTempC === null ? MISSING_VALUE : formatNumber(convertFromMetric('temperature', airTempC), 1),
+    airTempC === null ? MISSING_VALUE : formatTenths(convertFromMetric('temperature', airTempC)),
     relHumidityPct === null ? MISSING_VALUE : formatNumber(relHumidityPct),
     rainMm === null ? MISSING_VALUE : formatNumber(convertFromMetric('rain', rainMm), rainDigits),
     leafWetnessMin === null ? MISSING_VALUE : formatNumber(leafWetnessMin),

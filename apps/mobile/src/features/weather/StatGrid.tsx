@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Sprite } from '../../components/Sprite';
@@ -7,6 +7,9 @@ import type { SpriteName } from '../../constants/art';
 import { COLORS } from '../../constants/colors';
 import { RADIUS, SPACING } from '../../constants/spacing';
 import { joinDetails } from '../../formatting/text';
+
+/** Fits the icon and the longest label on one line, at the default text size. */
+const MIN_STAT_WIDTH = 132;
 
 export interface Stat {
   label: string;
@@ -17,12 +20,14 @@ export interface Stat {
 }
 
 export function StatGrid({ stats }: { stats: readonly Stat[] }): ReactNode {
+  const { fontScale } = useWindowDimensions();
+  const statStyle = [styles.stat, { minWidth: MIN_STAT_WIDTH * Math.min(fontScale, 2) }];
   return (
     <View style={styles.grid}>
       {stats.map(({ label, sprite, value, detail }) => {
         const caption = value === null ? 'Not measured' : detail;
         return (
-          <View key={label} accessible aria-label={joinDetails([label, value, caption])} style={styles.stat}>
+          <View key={label} accessible aria-label={joinDetails([label, value, caption])} style={statStyle}>
             <View style={styles.heading}>
               <Sprite name={sprite} size={24} />
               <AppText variant="captionStrong" color="secondary">

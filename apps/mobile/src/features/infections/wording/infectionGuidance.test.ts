@@ -3,7 +3,7 @@ import { buildWordingContext } from '../../../../test/factories/riskSnapshot';
 import { getInfectionGuidance } from './infectionGuidance';
 
 it.each([
-  ['The vines need a preventive spray before 22:00.', 'treatment', buildForecastEvent()],
+  ['before they get wet, around 22:00.', 'treatment', buildForecastEvent()],
   ['Your last spray should stop this infection.', null, buildForecastEvent({ protected: true })],
   [
     'This infection is too weak to justify a spray.',

@@ -71,7 +71,7 @@ export function getInfectionGuidance(event: InfectionEvent, context: WordingCont
   }
   if (stage === 'forecast') {
     return {
-      text: `The vines need a preventive spray before ${formatClockPhrase(event.startedAt, context)}. The unit’s advice names the best window once it is under 48 h away.`,
+      text: `A preventive spray must be on the leaves before they get wet, around ${formatClockPhrase(event.startedAt, context)}. The unit’s advice says when to spray.`,
       entryKind: 'treatment',
     };
   }

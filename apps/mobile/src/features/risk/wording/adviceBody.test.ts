@@ -16,7 +16,7 @@ it('supports protection with the rain that it covers, not with a second protecti
   ];
 
   expect(formatAdviceSummary(buildAdvice({ state: 'protected', reasons }), context)).toBe(
-    'The last spray works against downy mildew until its days run out. Protection should hold through 14 mm of rain tonight.',
+    'The last spray should work against downy mildew for its full period. Protection should hold through 14 mm of rain tonight.',
   );
 });
 
@@ -46,7 +46,7 @@ it('mentions a running re-entry interval in any state', () => {
 
 it('names the product class and every disease that needs the spray', () => {
   expect(formatAdviceScope(buildSprayAdvice({ diseases: ['downy_mildew', 'powdery_mildew'] }))).toBe(
-    'Use a preventive product against downy mildew and powdery mildew.',
+    'Use a preventive product against downy and powdery mildew.',
   );
 });
 

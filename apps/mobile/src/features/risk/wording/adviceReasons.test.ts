@@ -61,7 +61,7 @@ it.each<[AdviceReason['code'], Partial<AdviceReason>, string]>([
   [
     'protection_holds',
     { limit: 'growth' },
-    'The last spray works against downy mildew until new leaves outgrow it.',
+    'The last spray should work against downy mildew until new leaves outgrow it.',
   ],
   [
     'powdery_index_high',

@@ -61,11 +61,11 @@ const PROTECTION_ENDING_TEMPLATES: Record<ProtectionLimit, SentenceTemplate> = {
   area: PROTECTION_ENDED_TEMPLATES.area,
 };
 
-const PROTECTION_END_CAUSES: Record<ProtectionLimit, string> = {
-  time: 'its days run out',
-  rain: 'the forecast rain washes it off',
-  growth: 'new leaves outgrow it',
-  area: 'its days run out',
+const PROTECTION_DURATIONS: Record<ProtectionLimit, string> = {
+  time: 'for its full period',
+  rain: 'until the forecast rain washes it off',
+  growth: 'until new leaves outgrow it',
+  area: 'for its full period',
 };
 
 const REASON_TEMPLATES: Record<AdviceReason['code'], SentenceTemplate> = {
@@ -93,7 +93,7 @@ const REASON_TEMPLATES: Record<AdviceReason['code'], SentenceTemplate> = {
   protection_ended: (phrases) => PROTECTION_ENDED_TEMPLATES[phrases.limit](phrases),
   protection_ending: (phrases) => PROTECTION_ENDING_TEMPLATES[phrases.limit](phrases),
   protection_holds: ({ disease, limit }) =>
-    `The last spray works against ${disease} until ${PROTECTION_END_CAUSES[limit]}.`,
+    `The last spray should work against ${disease} ${PROTECTION_DURATIONS[limit]}.`,
   powdery_index_high: ({ score, day }) =>
     day
       ? `Warm days favour powdery mildew: its index will be ${score} ${day}.`

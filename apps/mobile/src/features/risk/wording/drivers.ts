@@ -31,6 +31,6 @@ export function formatDriverLabel({ code, value }: RiskDriver, formatters: Forma
 export function describeZeroScore({ disease, susceptible, enoughData }: RiskAssessment): string {
   if (!susceptible) return `The vines cannot catch ${getDiseaseName(disease)} at this stage.`;
   return enoughData
-    ? `Nothing favours ${getDiseaseName(disease)} right now.`
+    ? `The latest weather does not favour ${getDiseaseName(disease)}.`
     : 'Too little of the recent weather is known.';
 }

@@ -16,7 +16,7 @@ interface ProtectionText {
 }
 
 const FIRST_LIMIT_MESSAGES: Record<ProtectionLimit, string> = {
-  time: 'The spray’s days will run out first.',
+  time: 'The spray should last its full period.',
   rain: 'The forecast rain will wash the spray off first.',
   growth: 'New leaves will outgrow the spray first.',
   area: 'Part of the unit is unsprayed.',

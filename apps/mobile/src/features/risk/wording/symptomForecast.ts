@@ -25,7 +25,7 @@ export function describeSymptomReason(
   { code, value, windowDays }: SymptomReason,
   formatters: Formatters,
 ): string {
-  const period = formatCount(windowDays, 'day');
+  const period = `the last ${formatCount(windowDays, 'day')}`;
   switch (code) {
     case 'rainy_weather':
       return `${formatters.formatRain(value)} of rain in ${period}`;

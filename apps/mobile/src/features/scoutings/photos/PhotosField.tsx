@@ -80,7 +80,7 @@ export function PhotosField({
         )}
         {isCameraDenied && (
           <Notice
-            tone="unknown"
+            tone="medium"
             glyph="camera-off-outline"
             title="Camera access is off"
             message="You can still add photos from your library."
