@@ -3,6 +3,7 @@ import { join } from 'node:path';
 import { defineConfig } from '@playwright/test';
 
 import {
+  API_LOG_PATH,
   API_PORT,
   API_URL,
   APP_PORT,
@@ -31,7 +32,7 @@ export default defineConfig({
   forbidOnly: Boolean(process.env.CI),
   workers: 2,
   timeout: 180_000,
-  expect: { timeout: 30_000 },
+  expect: { timeout: 30_000, toPass: { timeout: 60_000 } },
   use: { actionTimeout: 30_000, screenshot: 'only-on-failure' },
   projects: [
     { name: 'journeys', testDir: 'journeys', use: PHONE_OPTIONS },
@@ -40,7 +41,11 @@ export default defineConfig({
   webServer: [
     {
       name: 'api',
-      command: `"${PYTHON_PATH}" -m dev.stack --port ${API_PORT} --mail-directory "${MAIL_DIRECTORY}"`,
+      // Some tests cause logged errors on purpose, so the log is printed only after a failure.
+      command:
+        `mkdir -p "${OUTPUT_DIRECTORY}" && ` +
+        `"${PYTHON_PATH}" -m dev.stack --port ${API_PORT} --mail-directory "${MAIL_DIRECTORY}" ` +
+        `2>"${API_LOG_PATH}" || { cat "${API_LOG_PATH}" >&2; exit 1; }`,
       cwd: join(ROOT_DIRECTORY, 'apps/api'),
       url: `${API_URL}/sync`,
       timeout: 180_000,
