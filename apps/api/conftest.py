@@ -85,3 +85,8 @@ def create_client(db):
         return client
 
     return create_signed_in_client
+
+
+@pytest.fixture
+def owner_client(create_client, owner):
+    return create_client(owner)

@@ -6,13 +6,14 @@ from datetime import datetime, timedelta
 from functools import cached_property
 
 from epidemiology.diseases import Disease
+from epidemiology.events.detection import WARNING_LEAD_HOURS
 from epidemiology.results.assessment import RiskAssessment, RiskLevel
 from epidemiology.results.infection import InfectionEvent
 from epidemiology.results.protection import ProtectionState, ProtectionStatus
 from epidemiology.results.unit_risk import UnitEvaluation
 
 # An event triggers from this long before its wet period until this long after it.
-EVENT_HORIZON = timedelta(hours=48)
+EVENT_HORIZON = timedelta(hours=WARNING_LEAD_HOURS)
 ASCENDING_LEVELS = (RiskLevel.LOW, RiskLevel.MEDIUM, RiskLevel.HIGH)
 
 

@@ -10,11 +10,16 @@ from rest_framework.request import Request
 from common.errors import PayloadTooLargeError
 from common.key_conversion import convert_keys
 
+MULTIPART_OVERHEAD_BYTE_COUNT = 16 * 1024
 
-def require_content_length(request: Request, max_byte_count: int) -> None:
-    """Raise 413 before the body is read if Content-Length exceeds `max_byte_count`."""
+
+def reject_oversized_upload(request: Request, max_byte_count: int) -> None:
+    """Raise 413 before the body is read if Content-Length implies a file above `max_byte_count`."""
     content_length = request.META.get("CONTENT_LENGTH", "")
-    if str(content_length).isdecimal() and int(content_length) > max_byte_count:
+    if (
+        str(content_length).isdecimal()
+        and int(content_length) > max_byte_count + MULTIPART_OVERHEAD_BYTE_COUNT
+    ):
         raise PayloadTooLargeError.from_limit(max_byte_count)
 
 

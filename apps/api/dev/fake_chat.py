@@ -5,17 +5,15 @@ selects it for that request only.
 """
 
 import json
-import logging
 import re
 import time
 from contextlib import suppress
 from dataclasses import dataclass, field
 from enum import StrEnum
 from http import HTTPStatus
-from http.server import BaseHTTPRequestHandler
 from typing import Any, ClassVar
 
-logger = logging.getLogger(__name__)
+from dev.http_server import FakeRequestHandler
 
 COMPLETIONS_PATH = "/v1/chat/completions"
 DONE_EVENT = b"data: [DONE]\n\n"
@@ -62,7 +60,7 @@ class FakeChatService:
         return chunks[: len(chunks) // 2] + ending
 
 
-class FakeChatHandler(BaseHTTPRequestHandler):
+class FakeChatHandler(FakeRequestHandler):
     service: ClassVar[FakeChatService] = FakeChatService()
     disable_nagle_algorithm = True
 
@@ -77,9 +75,6 @@ class FakeChatHandler(BaseHTTPRequestHandler):
             self._send_headers(HTTPStatus.NO_CONTENT, "text/plain")
         else:
             self.send_error(HTTPStatus.NOT_FOUND)
-
-    def log_message(self, format: str, *args: object) -> None:
-        logger.debug(format, *args)
 
     def _stream_completion(self, request: dict[str, Any]) -> None:
         self.service.last_request = request

@@ -1,19 +1,16 @@
 """Stand-in for Open-Meteo's forecast endpoint, built from its documented parameters and replies."""
 
 import json
-import logging
 import math
 import time
 from dataclasses import dataclass, field
 from http import HTTPStatus
-from http.server import BaseHTTPRequestHandler
 from typing import Any, ClassVar
 from urllib.parse import parse_qsl, urlsplit
 
 from dev.generated_weather import GeneratedWeather
+from dev.http_server import FakeRequestHandler
 from weather.hours import SECONDS_PER_HOUR, get_field_values
-
-logger = logging.getLogger(__name__)
 
 MAX_PAST_HOUR_COUNT = 93 * 24
 # Each variable's field in the generated weather, and its default unit.
@@ -84,21 +81,12 @@ class FakeForecastService:
         }
 
 
-class FakeForecastHandler(BaseHTTPRequestHandler):
+class FakeForecastHandler(FakeRequestHandler):
     service: ClassVar[FakeForecastService] = FakeForecastService()
 
     def do_GET(self) -> None:
         response = self.service.handle_request(self.path, self.headers["X-Api-Key"])
-        content = response.body.encode()
-        self.send_response(response.status)
-        headers = {"Content-Type": "application/json", "Content-Length": str(len(content))}
-        for name, value in (headers | response.headers).items():
-            self.send_header(name, value)
-        self.end_headers()
-        self.wfile.write(content)
-
-    def log_message(self, format: str, *args: object) -> None:
-        logger.debug(format, *args)
+        self.send_json(response.status, response.body, response.headers)
 
 
 def build_error_response(status: int, reason: str, headers: dict[str, str] | None = None) -> FakeResponse:

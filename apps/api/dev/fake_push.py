@@ -6,8 +6,9 @@ import uuid
 from collections import defaultdict
 from dataclasses import dataclass, field
 from http import HTTPStatus
-from http.server import BaseHTTPRequestHandler
 from typing import Any, ClassVar
+
+from dev.http_server import FakeRequestHandler
 
 logger = logging.getLogger(__name__)
 
@@ -70,29 +71,18 @@ class FakePushService:
         return {"status": "ok", "id": ticket_id}
 
 
-class FakePushHandler(BaseHTTPRequestHandler):
+class FakePushHandler(FakeRequestHandler):
     """Serves `service`. Unlike the real service, it lists the accepted messages on GET."""
 
     service: ClassVar[FakePushService] = FakePushService()
 
     def do_GET(self) -> None:
-        self._send_json(HTTPStatus.OK, self.service.messages)
+        self.send_json(HTTPStatus.OK, json.dumps(self.service.messages))
 
     def do_POST(self) -> None:
         payload = json.loads(self.rfile.read(int(self.headers["Content-Length"])))
-        authorization = self.headers["Authorization"]
-        self._send_json(*self.service.handle_request(self.path, authorization, payload))
-
-    def log_message(self, format: str, *args: object) -> None:
-        logger.debug(format, *args)
-
-    def _send_json(self, status: int, body: object) -> None:
-        content = json.dumps(body).encode()
-        self.send_response(status)
-        self.send_header("Content-Type", "application/json")
-        self.send_header("Content-Length", str(len(content)))
-        self.end_headers()
-        self.wfile.write(content)
+        status, body = self.service.handle_request(self.path, self.headers["Authorization"], payload)
+        self.send_json(status, json.dumps(body))
 
 
 def _build_result(error_code: str | None) -> JsonObject:

@@ -1,7 +1,24 @@
+import logging
 from http.server import BaseHTTPRequestHandler, ThreadingHTTPServer
 from threading import Thread
 
+logger = logging.getLogger(__name__)
+
 SHUTDOWN_POLL_INTERVAL_S = 0.02
+
+
+class FakeRequestHandler(BaseHTTPRequestHandler):
+    def log_message(self, format: str, *args: object) -> None:
+        logger.debug(format, *args)
+
+    def send_json(self, status: int, body: str, headers: dict[str, str] | None = None) -> None:
+        content = body.encode()
+        default_headers = {"Content-Type": "application/json", "Content-Length": str(len(content))}
+        self.send_response(status)
+        for name, value in (default_headers | (headers or {})).items():
+            self.send_header(name, value)
+        self.end_headers()
+        self.wfile.write(content)
 
 
 class LoopbackServer(ThreadingHTTPServer):

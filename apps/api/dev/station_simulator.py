@@ -14,10 +14,9 @@ import numpy as np
 
 from dev.generated_weather import GeneratedWeather, ScenarioName, build_scenario, generate_noise
 from weather.hours import SECONDS_PER_HOUR, get_field_values, get_hour_range
-from weather.readings import ReadingSeries
+from weather.readings import MAX_BATCH_READING_COUNT, ReadingSeries
 
 DEFAULT_INTERVAL_SECONDS = 600
-BATCH_READING_COUNT = 5000
 JSON_FIELD_NAMES = ("airTempC", "relHumidityPct", "rainMm", "leafWetnessMin")
 # The canopy is a little more humid than the forecast, which gives calibration something to find.
 HUMIDITY_BIAS_PCT = 2
@@ -58,11 +57,11 @@ def format_json_readings(readings: ReadingSeries) -> list[dict[str, Any]]:
 
 def post_readings(api_url: str, external_id: str, key: str, readings: ReadingSeries) -> None:
     items = format_json_readings(readings)
-    for index in range(0, len(items), BATCH_READING_COUNT):
+    for index in range(0, len(items), MAX_BATCH_READING_COUNT):
         httpx.post(
             f"{api_url}/stations/{external_id}/readings",
             headers={"Authorization": f"Bearer {key}"},
-            json={"readings": items[index : index + BATCH_READING_COUNT]},
+            json={"readings": items[index : index + MAX_BATCH_READING_COUNT]},
             timeout=60,
         ).raise_for_status()
 

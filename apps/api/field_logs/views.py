@@ -13,14 +13,12 @@ from rest_framework.views import APIView
 
 from accounts.authentication import get_request_user
 from common.negotiation import FirstRendererNegotiation
-from common.parsers import require_content_length
+from common.parsers import reject_oversized_upload
 from common.serializers import validate_input
 from farms.permissions import Permission, get_permitted_unit
 from field_logs.models import Photo
 from field_logs.photos import MAX_PHOTO_BYTE_COUNT, store_photo
 from field_logs.serializers import PhotoSerializer, PhotoUploadSerializer
-
-MULTIPART_OVERHEAD_BYTE_COUNT = 4096
 
 
 class PhotoUploadView(APIView):
@@ -30,7 +28,7 @@ class PhotoUploadView(APIView):
         operation_id="upload_photo", request=PhotoUploadSerializer, responses={201: PhotoSerializer}
     )
     def post(self, request: Request) -> Response:
-        require_content_length(request, MAX_PHOTO_BYTE_COUNT + MULTIPART_OVERHEAD_BYTE_COUNT)
+        reject_oversized_upload(request, MAX_PHOTO_BYTE_COUNT)
         fields = validate_input(PhotoUploadSerializer, request.data)
         user = get_request_user(request)
         unit = get_permitted_unit(user, fields["unit_id"], Permission.WRITE_OWN_LOG_ENTRIES)

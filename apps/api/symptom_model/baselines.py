@@ -2,11 +2,13 @@
 
 import numpy as np
 
-from epidemiology.arrays import BoolArray, FloatArray
+from epidemiology.arrays import FloatArray, is_between
+from epidemiology.models.downy_mildew import score
 from symptom_model.dataset import Dataset, SiteWeather, VisitRecord
 from symptom_model.examples import get_cutoff_date
 
 BASELINE_WINDOW_DAYS = 21
+WET_DAY_HUMIDITY_RANGE_PCT = (70, 90)  # Daily means that stand for no wet hour and for the maximum.
 
 
 def score_baselines(dataset: Dataset, visits: list[VisitRecord]) -> dict[str, FloatArray]:
@@ -33,11 +35,17 @@ def _get_window(dataset: Dataset, visit: VisitRecord) -> slice:
 def _apply_three_ten_rule(weather: SiteWeather) -> FloatArray:
     """Return 1 for each day of at least 10 °C with 10 mm of rain in two days, otherwise 0."""
     two_day_rain_mm = np.convolve(weather.rain_mm, np.ones(2))[:-1]
-    return np.where((weather.mean_temp_c >= 10) & (two_day_rain_mm >= 10), 1.0, 0.0)
+    is_warm = weather.mean_temp_c >= score.PRIMARY_MIN_TEMP_C
+    return np.where(is_warm & (two_day_rain_mm >= score.PRIMARY_MIN_RAIN_MM), 1.0, 0.0)
 
 
 def _estimate_score(weather: SiteWeather) -> FloatArray:
     """Approximate the weather terms of the hourly risk score; humidity stands in for wet hours."""
-    wetness = np.nan_to_num(np.interp(weather.mean_rel_humidity_pct, (70, 90), (0, 1)))
-    is_optimal: BoolArray = (weather.mean_temp_c >= 18) & (weather.mean_temp_c <= 25)
-    return 40 * _apply_three_ten_rule(weather) + 20 * wetness + 15 * is_optimal
+    wet_hours = np.interp(
+        weather.mean_rel_humidity_pct, WET_DAY_HUMIDITY_RANGE_PCT, (0, score.MAX_COUNTED_WET_HOURS)
+    )
+    return (
+        score.PRIMARY_INFECTION_POINTS * _apply_three_ten_rule(weather)
+        + score.POINTS_PER_WET_HOUR * np.nan_to_num(wet_hours)
+        + score.MILD_TEMPERATURE_POINTS * is_between(weather.mean_temp_c, score.MILD_TEMP_RANGE_C)
+    )

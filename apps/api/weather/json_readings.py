@@ -12,8 +12,6 @@ from weather.ingest import IngestResult, Rejection, ingest_readings
 from weather.locks import lock_station
 from weather.readings import READING_VARIABLES, ReadingSeries
 
-MAX_BATCH_READING_COUNT = 5000
-
 
 @transaction.atomic
 def ingest_json_readings(station_id: UUID, items: Sequence[Any], now: datetime) -> IngestResult:

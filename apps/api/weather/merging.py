@@ -5,7 +5,7 @@ from datetime import datetime
 
 import numpy as np
 
-from epidemiology.arrays import BoolArray, FloatArray
+from epidemiology.arrays import BoolArray, FloatArray, replace_unknown
 from epidemiology.hourly_weather import HOURS_PER_DAY, HourlyWeather, HourSource
 from weather.aggregation import MAX_INTERVAL_SECONDS, aggregate_hours
 from weather.hours import (
@@ -88,9 +88,9 @@ def merge_weather_sources(
     )
     hourly = HourlyWeather(
         start=get_hour_end(hours.start - 1),
-        air_temp_c=_fill_unknown(station_temp_c, forecast_temp_c),
-        rel_humidity_pct=_fill_unknown(station_humidity_pct, forecast_humidity_pct),
-        rain_mm=_fill_unknown(station_rain_mm, forecast_rain_mm),
+        air_temp_c=replace_unknown(station_temp_c, forecast_temp_c),
+        rel_humidity_pct=replace_unknown(station_humidity_pct, forecast_humidity_pct),
+        rain_mm=replace_unknown(station_rain_mm, forecast_rain_mm),
         leaf_wetness_min=leaf_wetness_min,
         wind_speed_kmh=wind_speed_kmh,
         source=source,
@@ -107,10 +107,6 @@ def build_station_weather(readings: ReadingSeries) -> HourlyWeather:
     forecast = create_unknown_hours(len(hours), FORECAST_HOUR)
     station = aggregate_hours(readings, hours)
     return merge_weather_sources(station, forecast, hours, get_hour_end(hours[-1])).hourly
-
-
-def _fill_unknown(values: FloatArray, fallback_values: FloatArray) -> FloatArray:
-    return np.where(np.isnan(values), fallback_values, values)
 
 
 def _is_any_known(*series: FloatArray) -> BoolArray:

@@ -9,6 +9,7 @@ from numpy.typing import ArrayLike, NDArray
 
 from epidemiology.arrays import BoolArray, FloatArray
 
+MAX_BATCH_READING_COUNT = 5000
 # A console without a time signal starts its clock in 1970 or 2000.
 EARLIEST_READING_TIME = datetime(2001, 1, 1, tzinfo=UTC)
 MAX_CLOCK_SKEW = timedelta(minutes=2)

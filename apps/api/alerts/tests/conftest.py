@@ -2,7 +2,7 @@ import pytest
 
 from dev.fake_push import FakePushHandler, FakePushService
 from dev.http_server import start_http_server
-from risk.tests.conftest import clock, forecast_service, owner_client  # noqa: F401
+from risk.tests.conftest import clock, forecast_service  # noqa: F401
 
 
 @pytest.fixture

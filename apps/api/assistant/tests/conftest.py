@@ -11,8 +11,3 @@ def chat_service(settings, monkeypatch):
         settings.ASSISTANT_API_URL = f"{server.url}/v1"
         settings.ASSISTANT_API_KEY = ""
         yield FakeChatHandler.service
-
-
-@pytest.fixture
-def client(create_client, owner):
-    return create_client(owner)

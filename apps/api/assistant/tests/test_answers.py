@@ -21,10 +21,10 @@ def read_first_chunk(response):
     return next(part for part in response.streaming_content if part.startswith(b"event:"))
 
 
-def test_answer_streams_as_chunks_and_ends_with_done(client, unit, chat_service):
+def test_answer_streams_as_chunks_and_ends_with_done(owner_client, unit, chat_service):
     chat_service.scripted_chunks = build_answer_chunks("Above ", "10 °C")
 
-    response = post_question(client, unitId=unit.id)
+    response = post_question(owner_client, unitId=unit.id)
 
     *chunks, (last_name, answer) = read_events(response)
     assert response["Content-Type"] == "text/event-stream; charset=utf-8"
@@ -32,10 +32,10 @@ def test_answer_streams_as_chunks_and_ends_with_done(client, unit, chat_service)
     assert (last_name, answer["text"], answer["isTruncated"]) == ("done", "Above 10 °C", False)
 
 
-def test_question_and_answer_sync_with_their_sources(client, unit):
-    ask_question(client, "What is NDVI?", unitId=unit.id)
+def test_question_and_answer_sync_with_their_sources(owner_client, unit):
+    ask_question(owner_client, "What is NDVI?", unitId=unit.id)
 
-    records = pull_records(client, "chatMessage")
+    records = pull_records(owner_client, "chatMessage")
     assert [(record["role"], record["text"], record["sourceArticleIds"]) for record in records] == [
         ("user", "What is NDVI?", []),
         ("assistant", CANNED_ANSWER, ["ndvi-and-pri"]),
@@ -43,24 +43,26 @@ def test_question_and_answer_sync_with_their_sources(client, unit):
     assert {(record["farmId"], record["unitId"]) for record in records} == {(str(unit.farm_id), str(unit.id))}
 
 
-def test_answer_at_the_token_limit_is_marked_truncated(client, chat_service):
+def test_answer_at_the_token_limit_is_marked_truncated(owner_client, chat_service):
     chat_service.scripted_chunks = build_answer_chunks("Spray unless", finish_reason="length")
 
-    assert ask_question(client)[-1][1]["isTruncated"] is True
+    assert ask_question(owner_client)[-1][1]["isTruncated"] is True
 
 
 @pytest.mark.parametrize("mode", [FakeChatMode.FAIL, FakeChatMode.BREAK, FakeChatMode.ERROR])
-def test_acceptance_10_service_failure_ends_with_error_and_stores_no_answer(client, chat_service, mode):
+def test_acceptance_10_service_failure_ends_with_error_and_stores_no_answer(owner_client, chat_service, mode):
     chat_service.mode = mode
 
-    assert ask_question(client)[-1] == UNAVAILABLE_EVENT
+    assert ask_question(owner_client)[-1] == UNAVAILABLE_EVENT
     assert not ChatMessage.objects.exists()
 
 
 @pytest.mark.django_db(transaction=True)
-def test_first_chunk_arrives_while_the_service_stalls_and_a_disconnect_stores_nothing(client, chat_service):
+def test_first_chunk_arrives_while_the_service_stalls_and_a_disconnect_stores_nothing(
+    owner_client, chat_service
+):
     chat_service.mode = FakeChatMode.STALL
-    response = post_question(client)
+    response = post_question(owner_client)
 
     first_chunk = read_first_chunk(response)
     response.close()
@@ -69,47 +71,47 @@ def test_first_chunk_arrives_while_the_service_stalls_and_a_disconnect_stores_no
     assert not ChatMessage.objects.exists()
 
 
-def test_retry_after_a_failure_stores_the_question_once(client, chat_service):
+def test_retry_after_a_failure_stores_the_question_once(owner_client, chat_service):
     message_id = uuid4()
     chat_service.mode = FakeChatMode.BREAK
-    ask_question(client, clientMessageId=message_id)
+    ask_question(owner_client, clientMessageId=message_id)
     chat_service.mode = FakeChatMode.ANSWER
 
-    ask_question(client, clientMessageId=message_id)
+    ask_question(owner_client, clientMessageId=message_id)
 
-    assert [record["role"] for record in pull_records(client, "chatMessage")] == ["user", "assistant"]
+    assert [record["role"] for record in pull_records(owner_client, "chatMessage")] == ["user", "assistant"]
 
 
-def test_retry_after_a_lost_response_replays_the_stored_answer(client, chat_service):
+def test_retry_after_a_lost_response_replays_the_stored_answer(owner_client, chat_service):
     message_id = uuid4()
-    done_event = ask_question(client, clientMessageId=message_id)[-1]
+    done_event = ask_question(owner_client, clientMessageId=message_id)[-1]
 
-    assert ask_question(client, clientMessageId=message_id) == [
+    assert ask_question(owner_client, clientMessageId=message_id) == [
         ("chunk", {"text": CANNED_ANSWER}),
         done_event,
     ]
     assert chat_service.request_count == 1
 
 
-def test_overlapping_retries_store_one_exchange(client):
+def test_overlapping_retries_store_one_exchange(owner_client):
     message_id = uuid4()
-    first_response = post_question(client, clientMessageId=message_id)
+    first_response = post_question(owner_client, clientMessageId=message_id)
     read_first_chunk(first_response)
 
-    done_event = ask_question(client, clientMessageId=message_id)[-1]
+    done_event = ask_question(owner_client, clientMessageId=message_id)[-1]
 
     assert read_events(first_response)[-1] == done_event
     assert ChatMessage.objects.count() == 2
 
 
-def test_stream_limit_refuses_a_question_until_a_stream_ends(client, monkeypatch):
+def test_stream_limit_refuses_a_question_until_a_stream_ends(owner_client, monkeypatch):
     monkeypatch.setattr(answers, "_stream_semaphore", BoundedSemaphore(1))
-    open_response = post_question(client)
+    open_response = post_question(owner_client)
     read_first_chunk(open_response)
 
-    assert ask_question(client) == [UNAVAILABLE_EVENT]
+    assert ask_question(owner_client) == [UNAVAILABLE_EVENT]
     read_events(open_response)
-    assert ask_question(client)[-1][0] == "done"
+    assert ask_question(owner_client)[-1][0] == "done"
 
 
 @pytest.mark.parametrize(
@@ -121,14 +123,14 @@ def test_stream_limit_refuses_a_question_until_a_stream_ends(client, monkeypatch
         ({"unitId": "north"}, "Must be a valid UUID."),
     ],
 )
-def test_invalid_question_is_refused(client, fields, expected_message):
-    response = post_question(client, **fields)
+def test_invalid_question_is_refused(owner_client, fields, expected_message):
+    response = post_question(owner_client, **fields)
 
     assert (response.status_code, response.json()["message"]) == (400, expected_message)
 
 
-def test_questions_are_rate_limited_per_user(client, create_client, agronomist):
-    statuses = [post_question(client).status_code for _ in range(21)]
+def test_questions_are_rate_limited_per_user(owner_client, create_client, agronomist):
+    statuses = [post_question(owner_client).status_code for _ in range(21)]
 
     assert statuses == [200] * 20 + [429]
     assert post_question(create_client(agronomist)).status_code == 200

@@ -39,8 +39,8 @@ def test_question_on_no_topic_has_no_sources(question):
     assert search_articles(question) == []
 
 
-def test_library_syncs_as_one_record(client):
-    [library] = pull_records(client, "articleLibrary")
+def test_library_syncs_as_one_record(owner_client):
+    [library] = pull_records(owner_client, "articleLibrary")
 
     assert library["id"] == "current"
     assert len(library["articles"]) == 23

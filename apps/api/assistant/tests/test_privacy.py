@@ -25,7 +25,7 @@ class RecordingTransport(Transport):
 
 
 @pytest.fixture
-def capture_reports(client, unit, caplog):
+def capture_reports(owner_client, unit, caplog):
     """Returns a function that asks a private question and returns the Sentry payloads and the log."""
     transport = RecordingTransport()
     initialize_sentry("https://key@sentry.invalid/1", transport)
@@ -33,7 +33,7 @@ def capture_reports(client, unit, caplog):
     ScoutingFactory(unit=unit, notes=PRIVATE_TEXT)
 
     def ask_private_question():
-        ask_question(client, f"Is {PRIVATE_TEXT} mildew?", unitId=unit.id)
+        ask_question(owner_client, f"Is {PRIVATE_TEXT} mildew?", unitId=unit.id)
         sentry_sdk.flush()
         return "".join(transport.envelopes), "\n".join(map(RedactingFormatter().format, caplog.records))
 

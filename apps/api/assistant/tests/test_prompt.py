@@ -32,9 +32,9 @@ def infected_unit(unit):
 
 
 @pytest.fixture
-def fetch_context(client, chat_service):
+def fetch_context(owner_client, chat_service):
     def ask_and_get_farm_data(**fields):
-        ask_question(client, **fields)
+        ask_question(owner_client, **fields)
         return get_farm_data(chat_service)
 
     return ask_and_get_farm_data
@@ -170,15 +170,15 @@ def test_note_cannot_leave_the_data_element(fetch_context, unit, chat_service):
 
 @pytest.mark.parametrize(("age_hours", "expected_texts"), [(1, ["Second", "Yes", "Third", "Yes"]), (13, [])])
 def test_prompt_holds_the_last_two_recent_exchanges_about_the_unit(
-    client, unit, chat_service, clock, age_hours, expected_texts
+    owner_client, unit, chat_service, clock, age_hours, expected_texts
 ):
     chat_service.scripted_chunks = build_answer_chunks("Yes")
     for text in ("First", "Second", "Third"):
-        ask_question(client, text, unitId=unit.id)
+        ask_question(owner_client, text, unitId=unit.id)
         clock.shift(timedelta(minutes=1))
-    ask_question(client, "About the farm", farmId=unit.farm_id)
+    ask_question(owner_client, "About the farm", farmId=unit.farm_id)
     clock.shift(timedelta(hours=age_hours))
 
-    ask_question(client, unitId=unit.id)
+    ask_question(owner_client, unitId=unit.id)
 
     assert [message["content"] for message in chat_service.last_request["messages"][1:-1]] == expected_texts

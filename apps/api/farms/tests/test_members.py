@@ -23,11 +23,6 @@ INVITEE_EMAIL = "new@example.com"
 
 
 @pytest.fixture
-def owner_client(create_client, owner):
-    return create_client(owner)
-
-
-@pytest.fixture
 def invitee_client(create_client):
     return create_client(UserFactory(email=INVITEE_EMAIL))
 

@@ -14,11 +14,6 @@ OBSERVED_AT = datetime(2026, 5, 1, tzinfo=UTC)
 NOW = datetime(2026, 5, 20, tzinfo=UTC)
 
 
-@pytest.fixture
-def client(create_client, owner):
-    return create_client(owner)
-
-
 @pytest.mark.parametrize(
     ("field_name", "value"),
     [
@@ -37,28 +32,28 @@ def client(create_client, owner):
         ("shootLengthCm", -1),
     ],
 )
-def test_value_outside_its_limits_is_refused(client, farm, field_name, value):
-    result = push_upsert(client, "unit", build_unit_record(farm, **{field_name: value}))
+def test_value_outside_its_limits_is_refused(owner_client, farm, field_name, value):
+    result = push_upsert(owner_client, "unit", build_unit_record(farm, **{field_name: value}))
 
     assert list(result["error"]["fieldErrors"]) == [field_name]
 
 
-def test_values_at_their_limits_are_accepted(client, farm):
+def test_values_at_their_limits_are_accepted(owner_client, farm):
     record = build_unit_record(
         farm, lat=-90, lon=180, areaHa=1000, rowSpacingM=0.3, vineSpacingM=5, bbchStage=97
     )
 
-    assert push_upsert(client, "unit", record)["status"] == 200
+    assert push_upsert(owner_client, "unit", record)["status"] == 200
 
 
-def test_time_zone_follows_the_position(client, farm):
-    result = push_upsert(client, "unit", build_unit_record(farm, lat=-41.52, lon=173.87))
+def test_time_zone_follows_the_position(owner_client, farm):
+    result = push_upsert(owner_client, "unit", build_unit_record(farm, lat=-41.52, lon=173.87))
 
     assert result["record"]["timeZone"] == "Pacific/Auckland"
 
 
-def test_saving_a_unit_requests_a_recomputation(client, farm):
-    push_upsert(client, "unit", build_unit_record(farm))
+def test_saving_a_unit_requests_a_recomputation(owner_client, farm):
+    push_upsert(owner_client, "unit", build_unit_record(farm))
 
     assert RecomputationRequest.objects.filter(farm_id=farm.id).exists()
 
@@ -74,38 +69,38 @@ def test_saving_a_unit_requests_a_recomputation(client, farm):
     ],
 )
 @time_machine.travel(NOW, tick=False)
-def test_stage_is_dated_only_when_it_changes(client, farm, edit, expected_time):
+def test_stage_is_dated_only_when_it_changes(owner_client, farm, edit, expected_time):
     unit = VineyardUnitFactory(farm=farm, stage_observed_at=OBSERVED_AT)
 
-    result = push_upsert(client, "unit", build_unit_record(farm, id=unit.id, **edit))
+    result = push_upsert(owner_client, "unit", build_unit_record(farm, id=unit.id, **edit))
 
     assert result["record"]["stageObservedAt"] == expected_time
 
 
-def test_acceptance_11_deleting_a_unit_removes_its_treatments(client, unit):
+def test_acceptance_11_deleting_a_unit_removes_its_treatments(owner_client, unit):
     TreatmentFactory.create_batch(3, unit=unit)
 
-    push_delete(client, "unit", unit.id)
+    push_delete(owner_client, "unit", unit.id)
 
     assert not Treatment.objects.exists()
-    assert pull_records(client, "unit") == pull_records(client, "treatment") == []
+    assert pull_records(owner_client, "unit") == pull_records(owner_client, "treatment") == []
 
 
-def test_unit_deletion_counts_cover_only_that_unit(client, unit):
+def test_unit_deletion_counts_cover_only_that_unit(owner_client, unit):
     TreatmentFactory.create_batch(3, unit=unit)
     ScoutingFactory.create_batch(2, unit=unit)
     ScanFactory(unit=unit)
     TreatmentFactory(unit__farm=unit.farm)
 
-    counts = client.get(f"/units/{unit.id}/deletion-counts").json()
+    counts = owner_client.get(f"/units/{unit.id}/deletion-counts").json()
 
     assert (counts["treatmentCount"], counts["scoutingCount"], counts["scanCount"]) == (3, 2, 1)
 
 
-def test_farm_deletion_counts_cover_every_unit(client, farm):
+def test_farm_deletion_counts_cover_every_unit(owner_client, farm):
     TreatmentFactory.create_batch(2, unit__farm=farm)
 
-    counts = client.get(f"/farms/{farm.id}/deletion-counts").json()
+    counts = owner_client.get(f"/farms/{farm.id}/deletion-counts").json()
 
     assert (counts["unitCount"], counts["treatmentCount"]) == (2, 2)
 

@@ -7,15 +7,10 @@ from sync.tests.helpers import build_scan_record, pull_page, pull_records, push_
 
 
 @pytest.fixture
-def client(create_client, owner):
-    return create_client(owner)
-
-
-@pytest.fixture
-def save_scan(client, unit):
+def save_scan(owner_client, unit):
     def push_scan(ndvi, age_days):
         record = build_scan_record(unit, ndvi=ndvi, takenAt=timezone.now() - timedelta(days=age_days))
-        return push_upsert(client, "scan", record)["record"]
+        return push_upsert(owner_client, "scan", record)["record"]
 
     return push_scan
 
@@ -40,21 +35,21 @@ def test_scan_older_than_30_days_is_no_baseline(save_scan):
     assert save_scan(0.6, age_days=0)["stressFlag"] is False
 
 
-def test_earlier_scan_that_arrives_late_flags_the_later_one(client, save_scan):
+def test_earlier_scan_that_arrives_late_flags_the_later_one(owner_client, save_scan):
     later_scan = save_scan(0.6, age_days=0)
-    cursor = pull_page(client)["cursor"]
+    cursor = pull_page(owner_client)["cursor"]
 
     save_scan(0.85, age_days=5)
 
-    assert [scan["id"] for scan in pull_records(client, "scan", cursor) if scan["stressFlag"]] == [
+    assert [scan["id"] for scan in pull_records(owner_client, "scan", cursor) if scan["stressFlag"]] == [
         later_scan["id"]
     ]
 
 
-def test_deleting_the_baseline_clears_the_flag(client, save_scan):
+def test_deleting_the_baseline_clears_the_flag(owner_client, save_scan):
     baseline_scan = save_scan(0.85, age_days=5)
     save_scan(0.6, age_days=0)
 
-    push_delete(client, "scan", baseline_scan["id"])
+    push_delete(owner_client, "scan", baseline_scan["id"])
 
-    assert [scan["stressFlag"] for scan in pull_records(client, "scan")] == [False]
+    assert [scan["stressFlag"] for scan in pull_records(owner_client, "scan")] == [False]

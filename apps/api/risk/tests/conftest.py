@@ -8,8 +8,3 @@ from weather.tests.conftest import forecast_service  # noqa: F401
 def clock(time_machine):
     time_machine.move_to(NOW, tick=False)
     return time_machine
-
-
-@pytest.fixture
-def owner_client(create_client, owner):
-    return create_client(owner)

@@ -10,11 +10,6 @@ from sync.tasks import delete_idle_feed_readers
 from sync.tests.helpers import pull_page, pull_records
 
 
-@pytest.fixture
-def client(create_client, owner):
-    return create_client(owner)
-
-
 @contextmanager
 def restore_database_on_exit():
     with transaction.atomic():
@@ -23,51 +18,51 @@ def restore_database_on_exit():
 
 
 @pytest.fixture
-def lost_cursor(client, unit):
+def lost_cursor(owner_client, unit):
     """A cursor that was issued after the backup from which the database has been restored."""
-    cursor = pull_page(client)["cursor"]
+    cursor = pull_page(owner_client)["cursor"]
     with restore_database_on_exit():
         TreatmentFactory(unit=unit)
-        return pull_page(client, cursor)["cursor"]
+        return pull_page(owner_client, cursor)["cursor"]
 
 
-def test_cursor_ahead_of_a_restored_database_resets_the_feed(client, lost_cursor):
-    page = pull_page(client, lost_cursor)
+def test_cursor_ahead_of_a_restored_database_resets_the_feed(owner_client, lost_cursor):
+    page = pull_page(owner_client, lost_cursor)
 
-    assert (page["isReset"], page["changes"]) == (True, pull_page(client)["changes"])
+    assert (page["isReset"], page["changes"]) == (True, pull_page(owner_client)["changes"])
 
 
-def test_cursor_that_new_writes_have_overtaken_misses_none_of_them(client, unit, lost_cursor):
+def test_cursor_that_new_writes_have_overtaken_misses_none_of_them(owner_client, unit, lost_cursor):
     TreatmentFactory.create_batch(3, unit=unit)
 
-    assert len(pull_records(client, "treatment", lost_cursor)) == 3
+    assert len(pull_records(owner_client, "treatment", lost_cursor)) == 3
 
 
-def test_reset_is_repeated_after_a_lost_response(client, lost_cursor):
-    pull_page(client, lost_cursor)
+def test_reset_is_repeated_after_a_lost_response(owner_client, lost_cursor):
+    pull_page(owner_client, lost_cursor)
 
-    assert pull_page(client, lost_cursor)["isReset"] is True
+    assert pull_page(owner_client, lost_cursor)["isReset"] is True
 
 
-def test_pull_after_a_reset_is_incremental(client, lost_cursor):
-    page = pull_page(client, pull_page(client, lost_cursor)["cursor"])
+def test_pull_after_a_reset_is_incremental(owner_client, lost_cursor):
+    page = pull_page(owner_client, pull_page(owner_client, lost_cursor)["cursor"])
 
     assert (page["isReset"], page["changes"]) == (False, [])
 
 
-def test_first_cursor_issued_after_the_backup_resets_the_feed(client):
+def test_first_cursor_issued_after_the_backup_resets_the_feed(owner_client):
     with restore_database_on_exit():
-        cursor = pull_page(client)["cursor"]
+        cursor = pull_page(owner_client)["cursor"]
 
-    assert pull_page(client, cursor)["isReset"] is True
+    assert pull_page(owner_client, cursor)["isReset"] is True
 
 
-def test_repeated_pull_with_an_earlier_cursor_is_no_reset(client, unit):
-    cursor = pull_page(client)["cursor"]
+def test_repeated_pull_with_an_earlier_cursor_is_no_reset(owner_client, unit):
+    cursor = pull_page(owner_client)["cursor"]
     TreatmentFactory(unit=unit)
-    pull_page(client, cursor)
+    pull_page(owner_client, cursor)
 
-    assert pull_page(client, cursor)["isReset"] is False
+    assert pull_page(owner_client, cursor)["isReset"] is False
 
 
 @pytest.mark.parametrize(("idle_day_count", "expected_is_reset"), [(364, False), (366, True)])

@@ -3,8 +3,8 @@ from typing import Any
 from drf_spectacular.utils import extend_schema_field
 from rest_framework import serializers
 
-from weather.json_readings import MAX_BATCH_READING_COUNT
 from weather.models import WeatherSource
+from weather.readings import MAX_BATCH_READING_COUNT
 
 _JSON_FIELD_NAMES = {
     "time": "time",

@@ -9,7 +9,7 @@ from rest_framework.response import Response
 from rest_framework.viewsets import ViewSet
 
 from common.errors import PayloadTooLargeError
-from common.parsers import require_content_length
+from common.parsers import reject_oversized_upload
 from common.serializers import validate_input
 from common.tasks import enqueue_on_commit
 from weather.imports import create_import
@@ -18,8 +18,6 @@ from weather.station_csv.reader import FILE_TOO_LARGE_MESSAGE, MAX_FILE_BYTES
 from weather.tasks import import_station_file
 from weather.views.stations import get_managed_station
 
-MULTIPART_OVERHEAD_BYTES = 16 * 1024
-
 
 class StationImportViewSet(ViewSet):
     parser_classes = [CamelCaseMultiPartParser]
@@ -27,7 +25,7 @@ class StationImportViewSet(ViewSet):
     @extend_schema(request=StationFileSerializer, responses={202: StationImportSerializer})
     def create(self, request: Request, station_id: UUID) -> Response:
         station = get_managed_station(request, station_id)
-        require_content_length(request, MAX_FILE_BYTES + MULTIPART_OVERHEAD_BYTES)
+        reject_oversized_upload(request, MAX_FILE_BYTES)
         options = validate_input(StationFileSerializer, request.data)
         file = options.pop("file")
         if file.size > MAX_FILE_BYTES:
