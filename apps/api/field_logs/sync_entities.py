@@ -53,7 +53,11 @@ class FieldRecordEntity(WritableSyncEntity[FieldRecordT]):
         require_permission(user, scope_id, permission)
 
     def create_record(self, user: User, record_id: UUID, fields: Record) -> None:
-        self.publish_record(self.queryset.create(id=record_id, author=user, **fields), previous=None)
+        # The unit may have been deleted while this mutation waited for the farm's lock.
+        unit = get_unit(id=fields.pop("unit_id"))
+        self.publish_record(
+            self.queryset.create(id=record_id, unit=unit, author=user, **fields), previous=None
+        )
 
     def update_record(self, user: User, instance: FieldRecordT, fields: Record) -> None:
         previous = copy(instance)

@@ -11,6 +11,7 @@ from django.conf import settings
 from django.db import transaction
 
 from epidemiology.hourly_weather import HOUR, HOURS_PER_DAY
+from epidemiology.microclimate.season_weather import FORECAST_HORIZON_HOURS
 from farms.models import VineyardUnit
 from weather.grid import locate_grid_cell
 from weather.hour_store import FORECAST_HOURS
@@ -22,23 +23,29 @@ from weather.open_meteo.replies import LocationForecast
 logger = logging.getLogger(__name__)
 
 BACKFILL_HOUR_COUNT = 92 * HOURS_PER_DAY
-FORECAST_HOUR_COUNT = 5 * HOURS_PER_DAY
+FORECAST_HOUR_COUNT = FORECAST_HORIZON_HOURS
 # Later model runs revise the recent past.
 REVISED_HOUR_COUNT = 24
 BATCH_CELL_COUNT = 50
+# A cell whose refresh is this overdue had no unit in the meantime, and counts as missing.
+MAX_REFRESH_DELAY = timedelta(days=1)
 INITIAL_BACKOFF = timedelta(minutes=1)
 MAX_BACKOFF = timedelta(minutes=45)
 MAX_RETRY_AFTER_SECONDS = 24 * 60 * 60
 
 
 def refresh_forecasts(units: Iterable[VineyardUnit], now: datetime, *, only_missing: bool = False) -> None:
-    """Fetch the cells of `units` that were not fetched in this clock hour, or with `only_missing` never.
+    """Fetch the cells of `units` that were not fetched in this clock hour, or `only_missing` ones.
 
     A service failure is logged and leaves the stored forecast as it is.
     """
     due_cells = [cell for cell in _get_or_create_cells(units, now) if cell.next_fetch_at <= now]
     if only_missing:
-        due_cells = [cell for cell in due_cells if cell.fetched_at is None]
+        due_cells = [
+            cell
+            for cell in due_cells
+            if cell.fetched_at is None or now - cell.next_fetch_at > MAX_REFRESH_DELAY
+        ]
     if not due_cells:
         return
     backoff = ForecastBackoff.objects.filter(api_url=settings.FORECAST_API_URL).first()

@@ -1,6 +1,7 @@
 """One unit's scoutings for one disease, on the time axis of the weather."""
 
 from collections.abc import Iterable
+from dataclasses import replace
 from datetime import date, timedelta
 
 import numpy as np
@@ -12,13 +13,19 @@ from epidemiology.microclimate.season_weather import SeasonWeather
 
 # Found symptoms count as a source of spores for this long. Design choice.
 ACTIVE_SYMPTOM_DAYS = 21
+# A device in a time zone east of the unit's dates today's scouting up to this much later.
+TIME_ZONE_TOLERANCE = timedelta(days=1)
 
 
 class ScoutingHistory:
     """The scoutings for `disease` up to today. Those for another disease say nothing about it."""
 
     def __init__(self, weather: SeasonWeather, scoutings: Iterable[ScoutingVisit], disease: Disease) -> None:
-        visits = [visit for visit in scoutings if visit.disease == disease and visit.date <= weather.today]
+        visits = [
+            replace(visit, date=weather.today) if visit.date > weather.today else visit
+            for visit in scoutings
+            if visit.disease == disease and visit.date <= weather.today + TIME_ZONE_TOLERANCE
+        ]
         self._weather = weather
         self.symptom_dates = sorted({visit.date for visit in visits if visit.symptoms})
         self.clean_dates = sorted({visit.date for visit in visits if not visit.symptoms})

@@ -62,6 +62,13 @@ def test_only_missing_skips_a_cell_that_is_merely_due(unit, forecast_service):
     assert forecast_service.request_count == 1
 
 
+def test_only_missing_fetches_a_cell_that_was_unused_for_days(unit, forecast_service):
+    refresh_forecasts([unit], NOW, only_missing=True)
+    refresh_forecasts([unit], NOW + 2 * DAY, only_missing=True)
+
+    assert forecast_service.request_count == 2
+
+
 def test_a_refresh_after_an_outage_fills_the_gap(unit, forecast_service, clock):
     refresh_forecasts([unit], NOW)
     refresh_at(clock, unit, NOW + 10 * DAY)
