@@ -2856,6 +2856,9 @@ components:
           format: uuid
           readOnly: true
           nullable: true
+        date:
+          type: string
+          format: date
         disease:
           enum:
           - downy_mildew
@@ -2900,9 +2903,6 @@ components:
           type: string
           format: date-time
           readOnly: true
-        date:
-          type: string
-          format: date
         symptoms:
           type: boolean
       required:
