@@ -56,7 +56,7 @@ test('a short password is refused without a request', async () => {
 
   await submitSignUp('short');
 
-  expect(await screen.findByText('Use at least 8 characters.')).toBeOnTheScreen();
+  expect(await screen.findByText('Use at least 8 characters')).toBeOnTheScreen();
   expect(server.requests).toEqual([]);
 });
 

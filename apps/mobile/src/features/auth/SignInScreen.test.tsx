@@ -52,7 +52,7 @@ test.each(['', 'giulia', 'giulia@example'])('the email %j is refused without a r
 
   await pressButton('Sign in');
 
-  expect(await screen.findByText('Enter an email address, such as name@example.com.')).toBeOnTheScreen();
+  expect(await screen.findByText('Enter an email address, such as name@example.com')).toBeOnTheScreen();
   expect(server.requests).toEqual([]);
 });
 

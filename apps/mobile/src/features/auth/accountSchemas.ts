@@ -11,16 +11,16 @@ export const emailSchema = z
   .string()
   .trim()
   .toLowerCase()
-  .regex(/^[^\s@]+@[^\s@]+\.[^\s@]+$/, 'Enter an email address, such as name@example.com.');
+  .regex(/^[^\s@]+@[^\s@]+\.[^\s@]+$/, 'Enter an email address, such as name@example.com');
 
-export const displayNameSchema = z.string().trim().min(1, 'Enter your name.');
+export const displayNameSchema = z.string().trim().min(1, 'Enter your name');
 
-export const currentPasswordSchema = z.string().min(1, 'Enter your password.');
+export const currentPasswordSchema = z.string().min(1, 'Enter your password');
 
 export const newPasswordSchema = z
   .string()
-  .min(MIN_PASSWORD_LENGTH, `Use at least ${MIN_PASSWORD_LENGTH} characters.`);
+  .min(MIN_PASSWORD_LENGTH, `Use at least ${MIN_PASSWORD_LENGTH} characters`);
 
 export const codeSchema = z
   .string()
-  .length(CODE_DIGIT_COUNT, `Enter the ${CODE_DIGIT_COUNT} digits from the email.`);
+  .length(CODE_DIGIT_COUNT, `Enter the ${CODE_DIGIT_COUNT} digits from the email`);

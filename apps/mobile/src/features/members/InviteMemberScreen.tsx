@@ -34,7 +34,7 @@ export function InviteMemberScreen({ route }: ScreenProps<'InviteMember'>): Reac
   async function inviteMember({ inviteEmail, role }: InvitationValues): Promise<boolean> {
     const memberships = await listRecords(database, 'membership', { farmId });
     if (memberships.some((membership) => membership.inviteEmail === inviteEmail)) {
-      form.setError('inviteEmail', { message: 'This person is already a member or invited.' });
+      form.setError('inviteEmail', { message: 'This person is already a member or invited' });
       return false;
     }
     await saveRecords('membership', [

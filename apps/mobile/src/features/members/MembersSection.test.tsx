@@ -49,7 +49,7 @@ test('an address that is already invited is refused', async () => {
   await fillField('Email', 'ANA@example.com');
   await pressButton('Send invitation');
 
-  expect(await screen.findByText('This person is already a member or invited.')).toBeOnTheScreen();
+  expect(await screen.findByText('This person is already a member or invited')).toBeOnTheScreen();
 });
 
 test('an owner changes a role', async () => {

@@ -7,7 +7,7 @@ import { createFormatters } from '../../formatting/createFormatters';
 import { describeRecord } from './describeRecord';
 
 test.each([
-  ['farm', buildFarm(), { name: 'Colle Alto', fields: { Diseases: 'Downy mildew and powdery mildew' } }],
+  ['farm', buildFarm(), { name: 'Colle Alto', fields: { Diseases: 'Downy and powdery mildew' } }],
   [
     'unit',
     buildUnit({ soilPh: 6.8 }),

@@ -20,7 +20,7 @@ it('names the end, the rain limit and the amount of product', () => {
 it.each([
   ['Orange oil', 'Or until 25 mm of rain'],
   ['Copper + metalaxyl', ''],
-  ['Copper + sulphur', 'Or until 20 mm of rain · Covers downy mildew and powdery mildew'],
+  ['Copper + sulphur', 'Or until 20 mm of rain · Covers downy and powdery mildew'],
 ])('describes the limits of %s', (activeIngredient, expectedMessage) => {
   expect(describeTreatment({ activeIngredient, dose: 0 }).message).toBe(expectedMessage);
 });
