@@ -1,7 +1,4 @@
-// Environment variables for review runs. Their defaults produce docs/screenshots.
-//
-//   SCREENSHOT_DIRECTORY=e2e/test-results/review SCREENSHOT_WIDTH=320 SCREENSHOT_TEXT_PERCENT=130 \
-//     SCREENSHOT_NAME_LENGTH=60 SCREENSHOT_UNIT_SYSTEM=us npm run screenshots
+// docs/screenshots/README.md describes these environment variables.
 
 import { resolve } from 'node:path';
 
