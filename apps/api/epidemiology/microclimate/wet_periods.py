@@ -59,14 +59,21 @@ class WetPeriods:
 
     def iterate_remaining_hours(self, offset: float) -> Iterator[tuple[int, list[WetHour]]]:
         """Yield the start of each period that ends after `offset`, with its wet hours from then on."""
-        first_remaining = bisect_left(self.hour_indices.data, offset)
-        for period_index in range(bisect_right(self.end_offsets.data, offset), len(self.end_offsets)):
-            first = self.first_positions.item(period_index)
-            positions = slice(max(first, first_remaining), first + self.wet_hour_counts.item(period_index))
-            wet_hours = zip(
-                self.hour_indices[positions].tolist(), self.temp_c[positions].tolist(), strict=True
-            )
-            yield self.start_offsets.item(period_index), list(wet_hours)
+        first_position = bisect_left(self.hour_indices.data, offset)
+        end_positions = self._end_positions
+        for period_index in range(bisect_right(end_positions, first_position), len(end_positions)):
+            end_position = end_positions[period_index]
+            yield self.start_offsets.item(period_index), self._wet_hours[first_position:end_position]
+            first_position = end_position
+
+    @cached_property
+    def _wet_hours(self) -> list[WetHour]:
+        return list(zip(self.hour_indices.tolist(), self.temp_c.tolist(), strict=True))
+
+    @cached_property
+    def _end_positions(self) -> list[int]:
+        end_positions: list[int] = (self.first_positions + self.wet_hour_counts).tolist()
+        return end_positions
 
 
 def find_wet_periods(

@@ -76,8 +76,7 @@ class InfectionFinder:
         A forecast that missed a shower shows dry hours ahead, which would hide the infection until
         it is complete. The event is cancelled if the leaves do dry.
         """
-        elapsed = self._degree_hours.get_amount(period.start_offset, self._weather.now_offset)
-        progress = DEGREE_HOUR_SCALE.compute_progress(elapsed)
+        progress = self._compute_progress(period.start_offset)
         if period.rain_mm < SPLASH_RAIN_MM or progress < MIN_UNFORECAST_PROGRESS:
             return None
         total = self._degree_hours.get_amount(period.start_offset, period.end_offset)
@@ -97,12 +96,13 @@ class InfectionFinder:
         if infected_offset > end_offset:
             return None
         total = self._degree_hours.get_amount(start_offset, end_offset)
+        is_complete = infected_offset <= self._weather.now_offset
+        progress = 1.0 if is_complete else self._compute_progress(start_offset)
+        return WetnessInfection(int(infected_offset), DEGREE_HOUR_SCALE.grade_severity(total), progress)
+
+    def _compute_progress(self, start_offset: int) -> float:
         elapsed = self._degree_hours.get_amount(start_offset, self._weather.now_offset)
-        return WetnessInfection(
-            int(infected_offset),
-            DEGREE_HOUR_SCALE.grade_severity(total),
-            DEGREE_HOUR_SCALE.compute_progress(elapsed),
-        )
+        return DEGREE_HOUR_SCALE.compute_progress(elapsed)
 
     def _find_primary_routes(self, period: WetPeriod, infection: WetnessInfection) -> list[InfectionRoute]:
         """A primary infection completes once the wetness suffices and its own path has."""
