@@ -2,6 +2,7 @@ from collections.abc import Mapping
 from functools import lru_cache
 from typing import Any
 
+import msgspec
 from djangorestframework_camel_case.util import camelize
 from rest_framework.renderers import JSONRenderer
 
@@ -24,6 +25,21 @@ class JsonBodyRenderer(JSONRenderer):
         renderer_context: Mapping[str, Any] | None = None,
     ) -> bytes:
         return super().render(convert_keys(data, _camelize_key), accepted_media_type, renderer_context)
+
+
+class StoredDataRenderer(JSONRenderer):
+    """Renders the same JSON values as JsonBodyRenderer, with a faster encoder for large responses.
+
+    msgspec encodes neither a lone surrogate nor a `str` subclass. Data read from PostgreSQL holds neither.
+    """
+
+    def render(
+        self,
+        data: Any,
+        accepted_media_type: str | None = None,
+        renderer_context: Mapping[str, Any] | None = None,
+    ) -> bytes:
+        return msgspec.json.encode(convert_keys(data, _camelize_key), enc_hook=self.encoder_class().default)
 
 
 @lru_cache(maxsize=4096)

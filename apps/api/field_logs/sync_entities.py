@@ -1,7 +1,6 @@
-from collections.abc import Callable, Iterable
+from collections.abc import Collection
 from copy import copy
 from functools import cached_property
-from operator import attrgetter
 from typing import Any
 from uuid import UUID
 
@@ -30,16 +29,15 @@ class FieldRecordEntity(WritableSyncEntity[FieldRecordT]):
     any_record_permission: Permission
 
     @cached_property
-    def _getters_by_field_name(self) -> dict[str, Callable[[FieldRecordT], object]]:
-        return {name: attrgetter(str(field.source)) for name, field in self.serializer_class().fields.items()}
+    def _lookups_by_field_name(self) -> dict[str, str]:
+        return {name: "__".join(field.source_attrs) for name, field in self.serializer_class().fields.items()}
 
-    def serialize_records(self, instances: Iterable[FieldRecordT]) -> list[Record]:
-        """Give the serializer's output several times faster. Every field is a plain model attribute."""
-        getters = self._getters_by_field_name.items()
-        return [
-            msgspec.to_builtins({name: get_value(instance) for name, get_value in getters})
-            for instance in instances
-        ]
+    def load_records(self, record_ids: Collection[UUID]) -> dict[UUID, Record]:
+        """Return the serializer's output without building model instances. Every field is a column."""
+        lookups = self._lookups_by_field_name
+        rows = self.queryset.filter(pk__in=record_ids).values_list(*lookups.values())
+        records = (dict(zip(lookups, row, strict=True)) for row in rows)
+        return {record["id"]: msgspec.to_builtins(record) for record in records}
 
     def get_scope_id(self, instance: FieldRecordT) -> UUID:
         return instance.unit.farm_id

@@ -1,5 +1,6 @@
-from collections.abc import Iterable
+from collections.abc import Collection
 from typing import TypeVar
+from uuid import UUID
 
 from epidemiology.ingredients.catalogue import INGREDIENT_CATALOGUE
 from risk.encoding import convert_to_json
@@ -16,8 +17,8 @@ ComputedRecordT = TypeVar("ComputedRecordT", bound=ComputedRecord)
 
 
 class ComputedEntity(SyncEntity[ComputedRecordT]):
-    def serialize_records(self, instances: Iterable[ComputedRecordT]) -> list[Record]:
-        return [instance.record for instance in instances]
+    def load_records(self, record_ids: Collection[UUID]) -> dict[UUID, Record]:
+        return dict(self.queryset.filter(pk__in=record_ids).values_list("pk", "record"))
 
 
 class RiskSnapshotEntity(ComputedEntity[UnitRiskSnapshot]):
@@ -29,13 +30,13 @@ class RiskSnapshotEntity(ComputedEntity[UnitRiskSnapshot]):
 class InfectionEventEntity(ComputedEntity[StoredInfectionEvent]):
     name = "infectionEvent"
     serializer_class = InfectionEventRecordSerializer
-    queryset = StoredInfectionEvent.objects.only("record")
+    queryset = StoredInfectionEvent.objects.all()
 
 
 class RiskSummaryEntity(ComputedEntity[RiskSummary]):
     name = "riskSummary"
     serializer_class = RiskSummarySerializer
-    queryset = RiskSummary.objects.only("record")
+    queryset = RiskSummary.objects.all()
 
 
 class IngredientCatalogueEntity(ReferenceEntity):

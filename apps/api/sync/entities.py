@@ -3,7 +3,7 @@
 import hashlib
 import json
 from abc import ABC, abstractmethod
-from collections.abc import Iterable
+from collections.abc import Collection
 from functools import cached_property
 from typing import Any, Generic, TypeVar
 from uuid import UUID
@@ -46,9 +46,11 @@ class SyncEntity(Entity, Generic[ModelT]):
 
     queryset: QuerySet[ModelT]
 
-    def serialize_records(self, instances: Iterable[ModelT]) -> list[Record]:
-        """Return one record per instance, in order, in the shape of `serializer_class`."""
-        return list(self.serializer_class(many=True).to_representation(instances))  # type: ignore[arg-type]
+    def load_records(self, record_ids: Collection[UUID]) -> dict[UUID, Record]:
+        """Map each of `record_ids` that exists to its record, in the shape of `serializer_class`."""
+        serializer = self.serializer_class()
+        instances = self.queryset.filter(pk__in=record_ids)
+        return {instance.pk: serializer.to_representation(instance) for instance in instances}
 
 
 class WritableSyncEntity(SyncEntity[ModelT], ABC):

@@ -161,4 +161,4 @@ def find_visible_record(user: User, entity: WritableSyncEntity[Any], record_id: 
     instance = entity.queryset.filter(pk=record_id).first()
     if instance is None or entity.get_scope_id(instance) not in get_followed_scope_ids(user):
         return None
-    return entity.serialize_records([instance])[0]
+    return entity.load_records([record_id]).get(record_id)

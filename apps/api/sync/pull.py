@@ -2,6 +2,7 @@
 
 from collections import defaultdict
 from dataclasses import dataclass, replace
+from typing import NamedTuple
 from uuid import UUID
 
 from accounts.models import User
@@ -13,6 +14,15 @@ from sync.registry import get_reference_entities, get_sync_entities
 from sync.scopes import get_followed_scope_ids
 
 PAGE_SIZE = 1000
+
+
+class ChangeRow(NamedTuple):
+    """The columns of a `Change` that a page needs."""
+
+    entity: str
+    record_id: UUID
+    version: int
+    is_tombstone: bool
 
 
 @dataclass(frozen=True)
@@ -35,16 +45,15 @@ def pull_changes(user: User, cursor: Cursor, page_size: int = PAGE_SIZE) -> Chan
 def read_page(user: User, cursor: Cursor, page_size: int) -> ChangePage:
     latest_versions = get_latest_versions(user)
     versions = {scope_id: cursor.scope_versions.get(scope_id, 0) for scope_id in latest_versions}
-    changes: list[Change] = []
+    changes: list[ChangeRow] = []
     for scope_id, latest_version in latest_versions.items():
         limit = page_size - len(changes)
         if versions[scope_id] == latest_version or limit == 0:
             continue
-        scope_changes = list(
-            Change.objects.filter(
-                scope_id=scope_id, version__gt=versions[scope_id], version__lte=latest_version
-            ).order_by("version")[:limit]
-        )
+        rows = Change.objects.filter(
+            scope_id=scope_id, version__gt=versions[scope_id], version__lte=latest_version
+        ).values_list(*ChangeRow._fields)
+        scope_changes = [ChangeRow(*row) for row in rows.order_by("version")[:limit]]
         versions[scope_id] = scope_changes[-1].version if len(scope_changes) == limit else latest_version
         changes += scope_changes
 
@@ -78,22 +87,18 @@ def read_versions(scope_ids: list[UUID]) -> dict[UUID, int]:
     return dict(counters.values_list("scope_id", "version"))
 
 
-def attach_records(changes: list[Change]) -> list[Record]:
+def attach_records(changes: list[ChangeRow]) -> list[Record]:
     """Load the records with one query per entity. A record that a cascade removed counts as deleted."""
     record_ids: dict[str, list[UUID]] = defaultdict(list)
     for change in changes:
         if not change.is_tombstone:
             record_ids[change.entity].append(change.record_id)
 
-    records: dict[tuple[str, UUID], Record] = {}
-    for entity_name, ids in record_ids.items():
-        entity = get_sync_entities()[entity_name]
-        instances = list(entity.queryset.filter(pk__in=ids))
-        for instance, record in zip(instances, entity.serialize_records(instances), strict=True):
-            records[entity_name, instance.pk] = record
-
+    records = {name: get_sync_entities()[name].load_records(ids) for name, ids in record_ids.items()}
     return [
-        build_change(change.entity, str(change.record_id), records.get((change.entity, change.record_id)))
+        build_change(
+            change.entity, str(change.record_id), records.get(change.entity, {}).get(change.record_id)
+        )
         for change in changes
     ]
 

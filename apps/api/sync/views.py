@@ -1,9 +1,11 @@
 from drf_spectacular.utils import OpenApiParameter, extend_schema
+from rest_framework.renderers import BaseRenderer
 from rest_framework.request import Request
 from rest_framework.response import Response
 from rest_framework.views import APIView
 
 from accounts.authentication import get_request_user
+from common.renderers import StoredDataRenderer
 from common.serializers import validate_input
 from common.tasks import defer_enqueueing
 from sync.cursor import decode_cursor, encode_cursor
@@ -13,6 +15,9 @@ from sync.serializers import ChangePageSerializer, MutationBatchSerializer, Muta
 
 
 class SyncView(APIView):
+    def get_renderers(self) -> list[BaseRenderer]:
+        return [StoredDataRenderer()] if self.request.method == "GET" else super().get_renderers()
+
     @extend_schema(
         operation_id="pull_changes",
         parameters=[OpenApiParameter("since", str, description="The cursor of the previous page.")],

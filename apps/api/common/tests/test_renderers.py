@@ -1,4 +1,10 @@
-from common.renderers import JsonBodyRenderer
+import json
+from datetime import UTC, datetime
+from uuid import UUID
+
+import numpy as np
+
+from common.renderers import JsonBodyRenderer, StoredDataRenderer
 
 
 def test_keys_are_camel_case_at_every_depth_and_values_are_unchanged():
@@ -15,3 +21,14 @@ def test_list_index_of_a_field_error_is_a_valid_key():
 
 def test_lone_surrogate_is_escaped():
     assert JsonBodyRenderer().render({"message": "\ud800"}) == b'{"message":"\\ud800"}'
+
+
+def test_stored_data_renderer_gives_the_same_values_as_the_default_renderer():
+    data = {
+        "unit_id": UUID(int=1),
+        "applied_at": datetime(2025, 7, 15, 10, 5, 0, 123456, tzinfo=UTC),
+        "log_entries": [{"area_ha": 0.1 + 0.2, "notes": '"18 °C" \\ \n 🍇', "bbch_stage": None}],
+        "rain_mm": np.float64(0.2),
+    }
+
+    assert json.loads(StoredDataRenderer().render(data)) == json.loads(JsonBodyRenderer().render(data))

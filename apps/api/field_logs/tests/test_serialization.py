@@ -11,4 +11,13 @@ from field_logs.tests.factories import ScanFactory, ScoutingFactory, TreatmentFa
 def test_synced_record_equals_the_output_of_its_serializer(db, entity, factory):
     instance = entity.queryset.get(id=factory().id)
 
-    assert entity.serialize_records([instance]) == [entity.serializer_class(instance).data]
+    assert entity.load_records([instance.id]) == {instance.id: entity.serializer_class(instance).data}
+
+
+def test_records_of_several_units_load_in_one_query(db, django_assert_num_queries):
+    record_ids = [treatment.id for treatment in TreatmentFactory.create_batch(3)]
+
+    with django_assert_num_queries(1):
+        records = TreatmentEntity().load_records(record_ids)
+
+    assert len(records) == 3

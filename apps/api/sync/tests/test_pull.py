@@ -104,3 +104,9 @@ def test_malformed_cursor_is_refused(create_client, owner, cursor):
     response = create_client(owner).get("/sync", {"since": cursor})
 
     assert (response.status_code, response.json()["code"]) == (400, "invalid_cursor")
+
+
+def test_page_holds_text_as_unescaped_utf8(owner_client, unit):
+    TreatmentFactory(unit=unit, notes="18 °C 🍇")
+
+    assert '"notes":"18 °C 🍇"' in owner_client.get("/sync").content.decode()
