@@ -21,10 +21,10 @@ def fetch_failed_health_checks():
     return response.status_code, [name for name, is_passing in response.json().items() if not is_passing]
 
 
-def test_farms_are_split_into_batches_of_ten():
+def test_farms_are_split_into_batches_of_five():
     FarmFactory.create_batch(12)
 
-    assert [len(batch) for batch in list_due_batches()] == [10, 2]
+    assert [len(batch) for batch in list_due_batches()] == [5, 5, 2]
 
 
 def test_batch_shares_one_forecast_request(forecast_service):
