@@ -6,6 +6,7 @@ is raised only by the pulls of one device.
 
 from dataclasses import replace
 
+from django.db.models import F
 from django.utils import timezone
 
 from accounts.models import User
@@ -25,7 +26,7 @@ def advance_reader(user: User, cursor: Cursor) -> Cursor:
     if cursor.reader_id is None:
         reader = FeedReader.objects.create(user=user)
         return replace(cursor, reader_id=reader.id, sequence=reader.sequence)
-    sequence = cursor.sequence + 1
-    readers = FeedReader.objects.filter(id=cursor.reader_id, sequence__lt=sequence)
-    readers.update(sequence=sequence, advanced_at=timezone.now())
-    return replace(cursor, sequence=sequence)
+    # The stored sequence is incremented, not the cursor's, so a retried pull never reuses a number.
+    readers = FeedReader.objects.filter(id=cursor.reader_id)
+    readers.update(sequence=F("sequence") + 1, advanced_at=timezone.now())
+    return replace(cursor, sequence=readers.get().sequence)

@@ -57,6 +57,17 @@ def test_first_cursor_issued_after_the_backup_resets_the_feed(owner_client):
     assert pull_page(owner_client, cursor)["isReset"] is True
 
 
+def test_pull_that_was_retried_after_the_backup_resets_the_feed(owner_client, unit):
+    cursor = pull_page(owner_client)["cursor"]
+    TreatmentFactory(unit=unit)
+    pull_page(owner_client, cursor)
+    with restore_database_on_exit():
+        TreatmentFactory(unit=unit)
+        retry_cursor = pull_page(owner_client, cursor)["cursor"]
+
+    assert pull_page(owner_client, retry_cursor)["isReset"] is True
+
+
 def test_repeated_pull_with_an_earlier_cursor_is_no_reset(owner_client, unit):
     cursor = pull_page(owner_client)["cursor"]
     TreatmentFactory(unit=unit)
