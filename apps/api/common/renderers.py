@@ -1,3 +1,4 @@
+import re
 from collections.abc import Mapping
 from functools import lru_cache
 from typing import Any
@@ -7,6 +8,10 @@ from djangorestframework_camel_case.util import camelize
 from rest_framework.renderers import JSONRenderer
 
 from common.key_conversion import convert_keys
+
+# A key from its first underscore to its colon. No string value matches, because a quote inside a string
+# follows a backslash. The length limit keeps the search linear in a value that is full of underscores.
+KEY_SUFFIX_PATTERN = re.compile(rb'(_\w{1,64}+":)')
 
 
 class JsonBodyRenderer(JSONRenderer):
@@ -30,6 +35,7 @@ class JsonBodyRenderer(JSONRenderer):
 class StoredDataRenderer(JSONRenderer):
     """Renders the same JSON values as JsonBodyRenderer, with a faster encoder for large responses.
 
+    Keys are converted in the encoded text, so `data` may hold JSON as `msgspec.Raw`, which is never decoded.
     msgspec encodes neither a lone surrogate nor a `str` subclass. Data read from PostgreSQL holds neither.
     """
 
@@ -39,7 +45,14 @@ class StoredDataRenderer(JSONRenderer):
         accepted_media_type: str | None = None,
         renderer_context: Mapping[str, Any] | None = None,
     ) -> bytes:
-        return msgspec.json.encode(convert_keys(data, _camelize_key), enc_hook=self.encoder_class().default)
+        parts = KEY_SUFFIX_PATTERN.split(msgspec.json.encode(data, enc_hook=self.encoder_class().default))
+        parts[1::2] = map(_camelize_key_suffix, parts[1::2])
+        return b"".join(parts)
+
+
+@lru_cache(maxsize=4096)
+def _camelize_key_suffix(suffix: bytes) -> bytes:
+    return str(_camelize_key(suffix.decode())).encode()
 
 
 @lru_cache(maxsize=4096)

@@ -4,7 +4,6 @@ from functools import cached_property
 from typing import Any
 from uuid import UUID
 
-import msgspec
 from rest_framework import serializers
 from rest_framework.exceptions import NotFound
 
@@ -33,11 +32,11 @@ class FieldRecordEntity(WritableSyncEntity[FieldRecordT]):
         return {name: "__".join(field.source_attrs) for name, field in self.serializer_class().fields.items()}
 
     def load_records(self, record_ids: Collection[UUID]) -> dict[UUID, Record]:
-        """Return the serializer's output without building model instances. Every field is a column."""
+        """Return the serializer's fields without building model instances. Every field is a column."""
         lookups = self._lookups_by_field_name
-        rows = self.queryset.filter(pk__in=record_ids).values_list(*lookups.values())
+        rows = self.filter_by_ids(record_ids).values_list(*lookups.values())
         records = (dict(zip(lookups, row, strict=True)) for row in rows)
-        return {record["id"]: msgspec.to_builtins(record) for record in records}
+        return {record["id"]: record for record in records}
 
     def get_scope_id(self, instance: FieldRecordT) -> UUID:
         return instance.unit.farm_id

@@ -2,6 +2,10 @@ from collections.abc import Collection
 from typing import TypeVar
 from uuid import UUID
 
+import msgspec
+from django.db.models import TextField
+from django.db.models.functions import Cast
+
 from epidemiology.ingredients.catalogue import INGREDIENT_CATALOGUE
 from risk.encoding import convert_to_json
 from risk.models import ComputedRecord, RiskSummary, StoredInfectionEvent, UnitRiskSnapshot
@@ -17,8 +21,9 @@ ComputedRecordT = TypeVar("ComputedRecordT", bound=ComputedRecord)
 
 
 class ComputedEntity(SyncEntity[ComputedRecordT]):
-    def load_records(self, record_ids: Collection[UUID]) -> dict[UUID, Record]:
-        return dict(self.queryset.filter(pk__in=record_ids).values_list("pk", "record"))
+    def load_records(self, record_ids: Collection[UUID]) -> dict[UUID, msgspec.Raw]:
+        rows = self.filter_by_ids(record_ids).values_list("pk", Cast("record", TextField()))
+        return {record_id: msgspec.Raw(record_json) for record_id, record_json in rows}
 
 
 class RiskSnapshotEntity(ComputedEntity[UnitRiskSnapshot]):

@@ -3,20 +3,24 @@
 import hashlib
 import json
 from abc import ABC, abstractmethod
-from collections.abc import Collection
+from collections.abc import Collection, Mapping
 from functools import cached_property
 from typing import Any, Generic, TypeVar
 from uuid import UUID
 
-from django.db.models import Model, QuerySet
+import msgspec
+from django.db.models import F, Model, QuerySet
 from rest_framework.exceptions import NotFound, PermissionDenied
 from rest_framework.serializers import Serializer
 
 from accounts.models import User
+from common.lookups import EqualsAny
 from sync.feed import lock_scopes
 
 ModelT = TypeVar("ModelT", bound=Model)
 Record = dict[str, Any]
+# A record, or its JSON text with snake_case keys.
+RenderableRecord = Record | msgspec.Raw
 
 
 class Entity:
@@ -46,10 +50,13 @@ class SyncEntity(Entity, Generic[ModelT]):
 
     queryset: QuerySet[ModelT]
 
-    def load_records(self, record_ids: Collection[UUID]) -> dict[UUID, Record]:
+    def filter_by_ids(self, record_ids: Collection[UUID]) -> QuerySet[ModelT]:
+        return self.queryset.filter(EqualsAny(F("pk"), list(record_ids)))
+
+    def load_records(self, record_ids: Collection[UUID]) -> Mapping[UUID, RenderableRecord]:
         """Map each of `record_ids` that exists to its record, in the shape of `serializer_class`."""
         serializer = self.serializer_class()
-        instances = self.queryset.filter(pk__in=record_ids)
+        instances = self.filter_by_ids(record_ids)
         return {instance.pk: serializer.to_representation(instance) for instance in instances}
 
 

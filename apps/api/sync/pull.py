@@ -7,7 +7,7 @@ from uuid import UUID
 
 from accounts.models import User
 from sync.cursor import Cursor
-from sync.entities import Record
+from sync.entities import Record, RenderableRecord
 from sync.models import Change, ScopeVersion
 from sync.readers import advance_reader, is_cursor_known
 from sync.registry import get_reference_entities, get_sync_entities
@@ -103,5 +103,5 @@ def attach_records(changes: list[ChangeRow]) -> list[Record]:
     ]
 
 
-def build_change(entity_name: str, record_id: str, record: Record | None) -> Record:
+def build_change(entity_name: str, record_id: str, record: RenderableRecord | None) -> Record:
     return {"entity": entity_name, "id": record_id, "deleted": record is None, "record": record}
