@@ -8,7 +8,10 @@ export function isParentEntity(entity: EntityName): boolean {
   return entity === 'farm' || entity === 'unit';
 }
 
-/** Stores a page of the change feed with at most three statements, whatever its size. */
+/**
+ * Stores a page of the change feed with at most three statements. SQLite's limit of 32,766
+ * parameters allows 10,922 upserts, ten times the server's page size.
+ */
 export async function storeChanges(transaction: Transaction, changes: readonly Change[]): Promise<void> {
   const upserts = changes.filter((change) => !change.deleted);
   const tombstones = changes.filter((change) => change.deleted);
@@ -17,8 +20,8 @@ export async function storeChanges(transaction: Transaction, changes: readonly C
   if (upserts.length > 0) {
     await transaction.executeStatement(
       `INSERT OR REPLACE INTO server_records (entity, id, data)
-       SELECT value ->> 'entity', value ->> 'id', value -> 'record' FROM json_each(?)`,
-      [JSON.stringify(upserts)],
+       VALUES ${upserts.map(() => '(?, ?, ?)').join(', ')}`,
+      upserts.flatMap(({ entity, id, record }) => [entity, id, JSON.stringify(record)]),
     );
   }
   if (tombstones.length > 0) {
