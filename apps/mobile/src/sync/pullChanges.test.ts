@@ -1,3 +1,5 @@
+import { waitFor } from '@testing-library/react-native';
+
 import { createSyncFixture } from '../../test/createSyncFixture';
 import { buildFarm } from '../../test/factories/farm';
 import { buildTreatment } from '../../test/factories/treatment';
@@ -31,6 +33,34 @@ test('an interrupted pull resumes after the last stored page', async () => {
   await (await createEngine()).requestSync();
 
   expect(server.getRequests('GET /sync').map(({ params }) => params.since)).toEqual(['2', '4', '4']);
+});
+
+test('requests the next page before the current one is stored', async () => {
+  const { engine, server, connection } = await createSyncFixture();
+  server.pageSize = 2;
+  server.putRecords({ treatment: buildTreatments(3) });
+  const { runAsync } = connection;
+  jest.spyOn(connection, 'runAsync').mockImplementationOnce(async (...parameters) => {
+    await waitFor(() => expect(server.getRequests('GET /sync')).toHaveLength(2));
+    return runAsync(...parameters);
+  });
+
+  await engine.requestSync();
+
+  expect(engine.statusStore.getState().lastError).toBeNull();
+});
+
+test('a page that could not be stored is pulled again', async () => {
+  const crashReporter = { reportError: jest.fn() };
+  const { engine, server, connection, listLocalRecords } = await createSyncFixture({}, { crashReporter });
+  server.pageSize = 2;
+  server.putRecords({ treatment: buildTreatments(5) });
+  jest.spyOn(connection, 'runAsync').mockRejectedValueOnce(new Error('database or disk is full'));
+  await engine.requestSync();
+
+  await engine.requestSync();
+
+  expect(await listLocalRecords('treatment')).toHaveLength(5);
 });
 
 test('stores 10,000 entries with two write statements per page', async () => {

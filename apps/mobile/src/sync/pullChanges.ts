@@ -34,16 +34,28 @@ async function storePage(context: SyncContext, page: ChangePage): Promise<void> 
   await notifyChange(topics);
 }
 
-/** Reads the change feed from the stored cursor to its end. */
+async function fetchPage(
+  { apiClient }: SyncContext,
+  cursor: string | null,
+  timeoutMs: number,
+): Promise<ChangePage> {
+  const { data } = await apiClient.get<ChangePage>('/sync', {
+    params: { since: cursor },
+    timeout: timeoutMs,
+  });
+  return data;
+}
+
+/** Reads the change feed from the stored cursor to its end. The next page downloads while one is stored. */
 export async function pullChanges(context: SyncContext, timeoutMs: number): Promise<void> {
-  let hasMore = true;
-  while (hasMore) {
-    const state = await getSyncState(context.database);
-    const { data: page } = await context.apiClient.get<ChangePage>('/sync', {
-      params: { since: state?.cursor },
-      timeout: timeoutMs,
-    });
+  const state = await getSyncState(context.database);
+  let page = await fetchPage(context, state?.cursor ?? null, timeoutMs);
+  while (page.hasMore) {
+    const nextPage = fetchPage(context, page.cursor, timeoutMs);
+    // Marks a rejection as handled until it is awaited, so that the current page is stored first.
+    nextPage.catch(() => undefined);
     await storePage(context, page);
-    hasMore = page.hasMore;
+    page = await nextPage;
   }
+  await storePage(context, page);
 }
