@@ -5,7 +5,7 @@ from django.db.models import Lookup
 from django.db.models.sql.compiler import SQLCompiler
 
 
-class EqualsAny(Lookup):  # type: ignore[type-arg]
+class EqualsAny(Lookup):
     """`IN` with the list as one array parameter. Django's `in` lookup prepares a parameter per item."""
 
     prepare_rhs = False

@@ -3,7 +3,7 @@
 import hashlib
 import json
 from abc import ABC, abstractmethod
-from collections.abc import Collection, Mapping
+from collections.abc import Collection, Mapping, Sequence
 from functools import cached_property
 from typing import Any, Generic, TypeVar
 from uuid import UUID
@@ -67,12 +67,20 @@ class WritableSyncEntity(SyncEntity[ModelT], ABC):
     the record. The write methods publish their own changes. `fields` includes `updated_at`.
     """
 
+    # Whether consecutive mutations may share a transaction. That keeps the lock order only if a write
+    # locks no scope other than its record's.
+    is_groupable = False
+
     @abstractmethod
     def get_scope_id(self, instance: ModelT) -> UUID: ...
 
     def find_new_record_scope_id(self, record: Record) -> UUID | None:
         """Return the scope in which the unvalidated `record` would be created, or None for a new scope."""
         raise NotFound
+
+    def find_new_record_scope_ids(self, records: Sequence[Record]) -> Sequence[UUID | None]:
+        """A groupable entity overrides this instead of `find_new_record_scope_id`."""
+        return [self.find_new_record_scope_id(record) for record in records]
 
     def lock_scope(self, scope_id: UUID) -> None:
         lock_scopes([scope_id])
@@ -85,6 +93,11 @@ class WritableSyncEntity(SyncEntity[ModelT], ABC):
 
     def create_record(self, user: User, record_id: UUID, fields: Record) -> None:
         raise NotFound
+
+    def create_records(self, user: User, fields_by_id: Mapping[UUID, Record]) -> None:
+        """A groupable entity overrides this instead of `create_record`."""
+        for record_id, fields in fields_by_id.items():
+            self.create_record(user, record_id, fields)
 
     @abstractmethod
     def update_record(self, user: User, instance: ModelT, fields: Record) -> None: ...

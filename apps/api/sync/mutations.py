@@ -1,35 +1,23 @@
-"""Applies a device's mutations, each in its own transaction."""
+"""Writes mutations of one entity in one transaction: locks, authorises, resolves conflicts and validates."""
 
-import logging
-from collections.abc import Iterable
+from collections.abc import Collection, Mapping
 from dataclasses import dataclass
 from datetime import datetime
 from enum import StrEnum
 from typing import Any
 from uuid import UUID
 
-from django.db import InterfaceError, OperationalError, transaction
+from django.db import transaction
 from django.utils import timezone
-from rest_framework import serializers, status
-from rest_framework.exceptions import APIException, NotFound, PermissionDenied, ValidationError
+from rest_framework import serializers
+from rest_framework.exceptions import NotFound
 
 from accounts.models import User
-from common.errors import ApiError, ConflictError, build_error_body
-from common.serializers import validate_field, validate_input
+from common.errors import ConflictError
+from common.serializers import validate_field
 from sync.entities import Record, WritableSyncEntity
 from sync.models import AppliedMutation, Change
-from sync.registry import get_entities
 from sync.scopes import get_followed_scope_ids
-
-logger = logging.getLogger(__name__)
-
-REFERENCE_FIELDS = ("id", "farm_id", "unit_id")
-
-
-class FailedDependencyError(ApiError):
-    status_code = status.HTTP_424_FAILED_DEPENDENCY
-    default_code = "failed_dependency"
-    default_detail = "This change is waiting for an earlier one that could not be saved yet."
 
 
 class Operation(StrEnum):
@@ -45,109 +33,85 @@ class Mutation:
     record: Record
 
 
-def apply_mutations(user: User, mutations: Iterable[Mutation]) -> list[Record]:
-    """Return one result per mutation. A device retries the statuses 424 and 500.
-
-    An unexpected exception gives 500 for its mutation alone. A later mutation that is not found because
-    of it gives 424, since 404 would make the device discard it.
-    """
-    results = []
-    failed_record_ids: set[str] = set()
-    for mutation in mutations:
-        try:
-            result = apply_mutation(user, mutation)
-        except (InterfaceError, OperationalError):
-            raise
-        except Exception:
-            logger.exception("A mutation of entity %s failed", mutation.entity)
-            result = build_result(mutation, APIException())
-        referenced_ids = {str(mutation.record.get(field_name)) for field_name in REFERENCE_FIELDS}
-        if result["status"] == status.HTTP_404_NOT_FOUND and referenced_ids & failed_record_ids:
-            result = build_result(mutation, FailedDependencyError())
-        if result["status"] in (status.HTTP_424_FAILED_DEPENDENCY, status.HTTP_500_INTERNAL_SERVER_ERROR):
-            failed_record_ids.add(str(mutation.record["id"]))
-        results.append(result)
-    return results
-
-
-def apply_mutation(user: User, mutation: Mutation) -> Record:
-    """Return the mutation's HTTP status, its error if any, and the record as the server now holds it."""
-    try:
-        entity = get_writable_entity(mutation.entity)
-        record_id = validate_field(mutation.record, "id", serializers.UUIDField())
-    except APIException as error:
-        return build_result(mutation, error)
-    try:
-        write_record(user, entity, record_id, mutation)
-    except APIException as error:
-        return build_result(mutation, error, find_visible_record(user, entity, record_id))
-    return build_result(mutation, None, find_visible_record(user, entity, record_id))
-
-
-def build_result(mutation: Mutation, error: APIException | None, record: Record | None = None) -> Record:
-    return {
-        "mutation_id": mutation.mutation_id,
-        "status": error.status_code if error else status.HTTP_200_OK,
-        "error": build_error_body(error) if error else None,
-        "record": record,
-    }
-
-
-def get_writable_entity(entity_name: str) -> WritableSyncEntity[Any]:
-    entity = next((entity for entity in get_entities() if entity.name == entity_name), None)
-    if entity is None:
-        raise ValidationError({"entity": f"{entity_name!r} is not a sync entity."})
-    if not isinstance(entity, WritableSyncEntity):
-        raise PermissionDenied(f"Records of entity {entity_name!r} are read-only in POST /sync.")
-    return entity
+@dataclass(frozen=True)
+class Upsert:
+    record_id: UUID
+    scope_id: UUID
+    instance: Any  # None for a new record.
+    record: Record
 
 
 @transaction.atomic
-def write_record(user: User, entity: WritableSyncEntity[Any], record_id: UUID, mutation: Mutation) -> None:
-    scope_id = find_scope_id(entity, record_id, mutation)
-    entity.lock_scope(scope_id or record_id)
-    # Membership and the record are read after the lock, so a concurrent removal or edit is seen.
-    if AppliedMutation.objects.filter(user=user, mutation_id=mutation.mutation_id).exists():
-        return
-    if scope_id is not None and scope_id not in get_followed_scope_ids(user):
+def write_records(user: User, entity: WritableSyncEntity[Any], mutations: Mapping[UUID, Mutation]) -> None:
+    """Apply all of `mutations`, which are keyed by record id, or raise and apply none."""
+    scope_ids = find_scope_ids(entity, mutations)
+    for scope_id in sorted({scope_ids[record_id] or record_id for record_id in mutations}):
+        entity.lock_scope(scope_id)
+    # Membership and the records are read after the lock, so a concurrent removal or edit is seen.
+    mutations = exclude_applied_mutations(user, mutations)
+    if not {scope_ids[record_id] for record_id in mutations} <= {None, *get_followed_scope_ids(user)}:
         raise NotFound
-    instance = entity.queryset.filter(pk=record_id).first()
+    instances = {instance.pk: instance for instance in entity.filter_by_ids(mutations)}
 
-    if mutation.operation == Operation.UPSERT:
-        entity.authorize_upsert(user, scope_id or record_id, instance)
-        upsert_record(user, entity, record_id, instance, mutation.record)
-    elif instance is not None:
-        entity.authorize_delete(user, entity.get_scope_id(instance), instance)
-        entity.delete_record(instance)
-    AppliedMutation.objects.create(user=user, mutation_id=mutation.mutation_id)
+    upserts = []
+    for record_id, mutation in mutations.items():
+        instance = instances.get(record_id)
+        if mutation.operation == Operation.UPSERT:
+            upserts.append(Upsert(record_id, scope_ids[record_id] or record_id, instance, mutation.record))
+        elif instance is not None:
+            entity.authorize_delete(user, entity.get_scope_id(instance), instance)
+            entity.delete_record(instance)
+    upsert_records(user, entity, upserts)
+    AppliedMutation.objects.bulk_create(
+        AppliedMutation(user=user, mutation_id=mutation.mutation_id) for mutation in mutations.values()
+    )
 
 
-def find_scope_id(entity: WritableSyncEntity[Any], record_id: UUID, mutation: Mutation) -> UUID | None:
-    """Return the scope that holds, held or would hold the record; None if the record opens a new scope."""
-    instance = entity.queryset.filter(pk=record_id).first()
-    if instance is not None:
-        return entity.get_scope_id(instance)
-    earlier_change = Change.objects.filter(entity=entity.name, record_id=record_id).first()
-    if earlier_change is not None:
-        return earlier_change.scope_id
-    if mutation.operation == Operation.DELETE:
+def exclude_applied_mutations(user: User, mutations: Mapping[UUID, Mutation]) -> dict[UUID, Mutation]:
+    mutation_ids = [mutation.mutation_id for mutation in mutations.values()]
+    receipts = AppliedMutation.objects.filter(user=user, mutation_id__in=mutation_ids)
+    applied_ids = set(receipts.values_list("mutation_id", flat=True))
+    return {id: mutation for id, mutation in mutations.items() if mutation.mutation_id not in applied_ids}
+
+
+def find_scope_ids(
+    entity: WritableSyncEntity[Any], mutations: Mapping[UUID, Mutation]
+) -> dict[UUID, UUID | None]:
+    """Map each record to the scope that holds, held or would hold it; to None if it opens a new scope."""
+    scope_ids = {instance.pk: entity.get_scope_id(instance) for instance in entity.filter_by_ids(mutations)}
+    scope_ids |= find_published_scope_ids(entity, mutations.keys() - scope_ids.keys())
+    new_ids = [record_id for record_id in mutations if record_id not in scope_ids]
+    if any(mutations[record_id].operation == Operation.DELETE for record_id in new_ids):
         raise NotFound
-    return entity.find_new_record_scope_id(mutation.record)
+    new_scope_ids = entity.find_new_record_scope_ids([mutations[record_id].record for record_id in new_ids])
+    return scope_ids | dict(zip(new_ids, new_scope_ids, strict=True))
 
 
-def upsert_record(
-    user: User, entity: WritableSyncEntity[Any], record_id: UUID, instance: Any, record: Record
-) -> None:
-    updated_at = read_edit_time(record)
-    if instance is not None and updated_at < instance.updated_at:
-        return
-    fields = validate_input(entity.serializer_class, record) | {"updated_at": updated_at}
-    if instance is not None:
-        entity.update_record(user, instance, fields)
-    elif Change.objects.filter(entity=entity.name, record_id=record_id).exists():
+def find_published_scope_ids(
+    entity: WritableSyncEntity[Any], record_ids: Collection[UUID]
+) -> dict[UUID, UUID]:
+    """Map each of `record_ids` that the change feed lists, even as a tombstone, to its scope."""
+    changes = Change.objects.filter(entity=entity.name, record_id__in=record_ids)
+    return dict(changes.order_by("pk").distinct("record_id").values_list("record_id", "scope_id"))
+
+
+def upsert_records(user: User, entity: WritableSyncEntity[Any], upserts: list[Upsert]) -> None:
+    for scope_id, instance in {(upsert.scope_id, upsert.instance) for upsert in upserts}:
+        entity.authorize_upsert(user, scope_id, instance)
+    serializer = entity.serializer_class()
+    new_records = {}
+    for upsert in upserts:
+        updated_at = read_edit_time(upsert.record)
+        if upsert.instance is not None and updated_at < upsert.instance.updated_at:
+            continue
+        fields = serializer.run_validation(upsert.record) | {"updated_at": updated_at}
+        if upsert.instance is not None:
+            entity.update_record(user, upsert.instance, fields)
+        else:
+            new_records[upsert.record_id] = fields
+    if find_published_scope_ids(entity, new_records):
         raise ConflictError("This entry has been deleted.", "deleted")
-    else:
-        entity.create_record(user, record_id, fields)
+    entity.create_records(user, new_records)
 
 
 def read_edit_time(record: Record) -> datetime:
@@ -155,10 +119,3 @@ def read_edit_time(record: Record) -> datetime:
     now = timezone.now()
     updated_at: datetime = validate_field(record, "updated_at", serializers.DateTimeField(default=now))
     return min(updated_at, now)
-
-
-def find_visible_record(user: User, entity: WritableSyncEntity[Any], record_id: UUID) -> Record | None:
-    instance = entity.queryset.filter(pk=record_id).first()
-    if instance is None or entity.get_scope_id(instance) not in get_followed_scope_ids(user):
-        return None
-    return entity.load_records([record_id]).get(record_id)

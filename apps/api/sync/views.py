@@ -9,8 +9,9 @@ from common.renderers import StoredDataRenderer
 from common.serializers import validate_input
 from common.tasks import defer_enqueueing
 from sync.cursor import decode_cursor, encode_cursor
-from sync.mutations import Mutation, apply_mutations
+from sync.mutations import Mutation
 from sync.pull import pull_changes
+from sync.push import apply_mutations
 from sync.serializers import ChangePageSerializer, MutationBatchSerializer, MutationResultsSerializer
 
 
