@@ -31,12 +31,29 @@ export async function enqueueMutation(
   );
 }
 
-/** Lists the first `maxCount` mutations that the server has not accepted, oldest first. */
-export async function listPendingMutations(database: DatabaseReader, maxCount: number): Promise<Mutation[]> {
+/**
+ * Lists the first `maxCount` mutations that the server has not accepted, oldest first. It omits
+ * `deferredIds` and what must not overtake them: other mutations of their records, and those that
+ * remove the farm or unit of any version of these records.
+ */
+export async function listPendingMutations(
+  database: DatabaseReader,
+  maxCount: number,
+  deferredIds: readonly string[] = [],
+): Promise<Mutation[]> {
   const rows = await database.selectRows<Omit<Mutation, 'record'> & { data: string }>(
-    `SELECT mutation_id AS mutationId, entity, operation, data
-     FROM outbox WHERE NOT is_accepted ORDER BY sequence LIMIT ?`,
-    [maxCount],
+    `WITH deferred_records AS (
+       SELECT entity, id FROM outbox WHERE mutation_id IN (SELECT value FROM json_each(?))
+     ), versions AS MATERIALIZED (
+       SELECT farm_id, unit_id FROM outbox WHERE (entity, id) IN deferred_records
+       UNION SELECT farm_id, unit_id FROM server_records WHERE (entity, id) IN deferred_records
+     )
+     SELECT mutation_id AS mutationId, entity, operation, data FROM outbox
+     WHERE NOT is_accepted
+       AND (entity, id) NOT IN deferred_records
+       AND NOT EXISTS (SELECT 1 FROM versions WHERE cascade_id IN (versions.farm_id, versions.unit_id))
+     ORDER BY sequence LIMIT ?`,
+    [JSON.stringify(deferredIds), maxCount],
   );
   return rows.map(({ data, ...row }) => ({ ...row, record: JSON.parse(data) as SyncRecord }));
 }

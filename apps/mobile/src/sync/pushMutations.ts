@@ -10,8 +10,19 @@ import type { SyncContext } from './SyncContext';
 const BATCH_SIZE = 100;
 /** The server's limit, which a batch reaches only together with the failed mutations. */
 const MAX_BATCH_SIZE = 500;
+/** Each timeout delays the later mutations and the pull, so further uploads wait for the next sync. */
+const MAX_UPLOAD_TIMEOUT_COUNT = 2;
 
 type MutationResult = Schemas['MutationResult'];
+
+/** What one push leaves in the outbox for the next sync. */
+interface PushState {
+  /** Sent, and neither accepted nor rejected. */
+  failedMutations: Mutation[];
+  /** Ids of the mutations that were not sent because their photos are not uploaded. */
+  deferredIds: string[];
+  uploadErrors: unknown[];
+}
 
 const isAccepted = ({ status }: MutationResult): boolean => status >= 200 && status < 300;
 const isRejected = ({ status }: MutationResult): boolean => REJECTION_STATUSES.includes(status);
@@ -28,28 +39,42 @@ function getRejectionMessage(result: MutationResult): string {
     : getErrorMessage(createResultError(result));
 }
 
+/** Returns `mutation` with the URLs of its photos, or null if this push cannot upload them. */
+async function attemptUpload(
+  context: SyncContext,
+  { failedMutations, uploadErrors }: PushState,
+  mutation: Mutation,
+): Promise<Mutation | null> {
+  const hasUnitFailed = failedMutations.some(({ record }) => record.id === mutation.record.unitId);
+  const timeouts = uploadErrors.filter((error) => error instanceof ApiError && error.kind === 'timeout');
+  if (hasUnitFailed || timeouts.length >= MAX_UPLOAD_TIMEOUT_COUNT) return null;
+  try {
+    return await uploadPhotos(context, mutation);
+  } catch (error) {
+    uploadErrors.push(error);
+    return null;
+  }
+}
+
 /**
  * Returns the next mutations to send. A mutation with local photos starts a new batch, because
  * the upload requires its unit, which an earlier mutation may create. `failedMutations` lead every
  * batch, so that the server defers the mutations that depend on them instead of rejecting them.
  */
-async function prepareBatch(context: SyncContext, failedMutations: Mutation[]): Promise<Mutation[]> {
+async function prepareBatch(context: SyncContext, state: PushState): Promise<Mutation[]> {
+  const { failedMutations, deferredIds } = state;
   const maxCount = Math.min(failedMutations.length + BATCH_SIZE, MAX_BATCH_SIZE);
-  const pendingMutations = await listPendingMutations(context.database, maxCount);
-  const isDeferred = (mutation: Mutation): boolean =>
-    failedMutations.some(
-      ({ mutationId, record }) =>
-        mutationId === mutation.mutationId ||
-        (record.id === mutation.record.unitId && hasLocalPhotos(mutation)),
-    );
-  const [first, ...others] = pendingMutations.filter((mutation) => !isDeferred(mutation));
+  const pendingMutations = await listPendingMutations(context.database, maxCount, deferredIds);
+  const failedIds = new Set(failedMutations.map(({ mutationId }) => mutationId));
+  const [first, ...others] = pendingMutations.filter(({ mutationId }) => !failedIds.has(mutationId));
   if (!first) return [];
+  const preparedFirst = hasLocalPhotos(first) ? await attemptUpload(context, state, first) : first;
+  if (preparedFirst === null) {
+    deferredIds.push(first.mutationId);
+    return prepareBatch(context, state);
+  }
   const endIndex = others.findIndex(hasLocalPhotos);
-  return [
-    ...failedMutations,
-    hasLocalPhotos(first) ? await uploadPhotos(context, first) : first,
-    ...(endIndex === -1 ? others : others.slice(0, endIndex)),
-  ];
+  return [...failedMutations, preparedFirst, ...(endIndex === -1 ? others : others.slice(0, endIndex))];
 }
 
 async function sendBatch(
@@ -88,13 +113,14 @@ async function storeResults({ database }: SyncContext, results: MutationResult[]
 }
 
 /**
- * Sends the outbox in order and returns the number of mutations sent. A mutation that fails stays
- * queued, and its error is thrown after the others have been sent.
+ * Sends the outbox in order and returns the number of mutations sent. A mutation that fails, or
+ * whose photo upload fails, stays queued, and its error is thrown after the others have been sent.
  */
 export async function pushMutations(context: SyncContext, timeoutMs: number): Promise<number> {
   let sentCount = 0;
   let failures: MutationResult[] = [];
-  let batch = await prepareBatch(context, []);
+  const state: PushState = { failedMutations: [], deferredIds: [], uploadErrors: [] };
+  let batch = await prepareBatch(context, state);
   while (batch.length > 0) {
     const results = await sendBatch(context, batch, timeoutMs);
     await storeResults(context, results);
@@ -103,10 +129,11 @@ export async function pushMutations(context: SyncContext, timeoutMs: number): Pr
     );
     failures = results.filter(isFailed);
     const failedIds = new Set(failures.map(({ mutationId }) => mutationId));
-    const failedMutations = batch.filter(({ mutationId }) => failedIds.has(mutationId));
+    state.failedMutations = batch.filter(({ mutationId }) => failedIds.has(mutationId));
     sentCount += batch.length - failures.length;
-    batch = await prepareBatch(context, failedMutations);
+    batch = await prepareBatch(context, state);
   }
+  if (state.uploadErrors.length > 0) throw state.uploadErrors[0];
   if (failures[0]) throw createResultError(failures[0]);
   return sentCount;
 }
