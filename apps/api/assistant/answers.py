@@ -52,6 +52,7 @@ def _generate_answer(question: Question) -> Iterator[bytes]:
         for delta in deltas:
             text += delta.text
             is_truncated = delta.is_truncated
+            # A WSGI server detects a disconnect only when a write fails, so an empty delta writes too.
             yield _encode_event("chunk", {"text": delta.text}) if delta.text else KEEP_ALIVE_COMMENT
     answer = store_exchange(question, text, [article.id for article in articles], is_truncated=is_truncated)
     yield _encode_event("done", ChatMessageSerializer(answer).data)

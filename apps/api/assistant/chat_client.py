@@ -1,7 +1,8 @@
 """Streaming client of an OpenAI-compatible chat server, such as Ollama, llama.cpp or vLLM."""
 
 import time
-from collections.abc import Generator, Iterable, Iterator
+from collections.abc import AsyncIterator, Generator, Iterable, Iterator
+from contextlib import closing
 from dataclasses import dataclass
 from typing import TypedDict
 
@@ -9,10 +10,15 @@ import httpx
 import msgspec
 from django.conf import settings
 
+from assistant.polling import poll_items
+
 CONNECT_TIMEOUT_S = 5.0
 # A self-hosted server loads the model and reads the whole prompt before it sends the first token.
 READ_TIMEOUT_S = 60.0
+# Applies once the answer's text has started.
+STALL_TIMEOUT_S = 15.0
 STREAM_TIMEOUT_S = 240.0
+HEARTBEAT_INTERVAL_S = 1.0
 MAX_ANSWER_TOKENS = 1024
 MAX_RESPONSE_BYTES = 2 * 1024 * 1024
 
@@ -31,7 +37,7 @@ class PromptMessage(TypedDict):
 
 @dataclass(frozen=True)
 class CompletionDelta:
-    """The next part of the answer. `text` is empty while the server reasons or sends keep-alives."""
+    """The next part of the answer. `text` is empty while the server reasons or sends no text."""
 
     text: str
     is_truncated: bool
@@ -52,7 +58,19 @@ class _Chunk(msgspec.Struct):
 
 
 def stream_completion(messages: list[PromptMessage]) -> Generator[CompletionDelta, None, None]:
-    """Yield the answer as it is produced; raise ChatServiceError, possibly after some text, if it fails."""
+    """Yield the answer as it is produced; raise ChatServiceError, possibly after some text, if it fails.
+
+    An empty delta follows every HEARTBEAT_INTERVAL_S without data, so that the caller can close the
+    generator, and with it the connection, while the server is silent.
+    """
+    try:
+        with closing(poll_items(_fetch_response_body(messages), HEARTBEAT_INTERVAL_S)) as byte_chunks:
+            yield from _parse_completion(_split_lines(byte_chunks))
+    except (httpx.HTTPError, msgspec.DecodeError) as error:
+        raise ChatServiceError(type(error).__name__) from error
+
+
+async def _fetch_response_body(messages: list[PromptMessage]) -> AsyncIterator[bytes]:
     request_body = {
         "model": settings.ASSISTANT_MODEL,
         "messages": messages,
@@ -61,15 +79,14 @@ def stream_completion(messages: list[PromptMessage]) -> Generator[CompletionDelt
     }
     headers = {"Authorization": f"Bearer {settings.ASSISTANT_API_KEY}"} if settings.ASSISTANT_API_KEY else {}
     timeout = httpx.Timeout(READ_TIMEOUT_S, connect=CONNECT_TIMEOUT_S)
-    try:
-        with httpx.stream(
-            "POST", _get_completions_url(), json=request_body, headers=headers, timeout=timeout
-        ) as response:
-            if not response.is_success:
-                raise ChatServiceError(f"HTTP status {response.status_code}")
-            yield from _parse_completion(_split_lines(response.iter_bytes()))
-    except (httpx.HTTPError, msgspec.DecodeError) as error:
-        raise ChatServiceError(type(error).__name__) from error
+    async with (
+        httpx.AsyncClient(headers=headers, timeout=timeout) as client,
+        client.stream("POST", _get_completions_url(), json=request_body) as response,
+    ):
+        if not response.is_success:
+            raise ChatServiceError(f"HTTP status {response.status_code}")
+        async for byte_chunk in response.aiter_bytes():
+            yield byte_chunk
 
 
 def _get_completions_url() -> httpx.URL:
@@ -78,27 +95,41 @@ def _get_completions_url() -> httpx.URL:
     return base_url.copy_with(path=f"{base_url.path.rstrip('/') or '/v1'}/chat/completions")
 
 
-def _split_lines(byte_chunks: Iterable[bytes]) -> Iterator[bytes]:
-    """Split before decoding, because a network chunk can end inside a multi-byte character."""
+def _split_lines(byte_chunks: Iterable[bytes | None]) -> Iterator[bytes | None]:
+    """Yield the lines that are not blank, and None for each None in `byte_chunks`.
+
+    Split before decoding, because a network chunk can end inside a multi-byte character.
+    """
     deadline = time.monotonic() + STREAM_TIMEOUT_S
     byte_count = 0
     partial_line = b""
     for byte_chunk in byte_chunks:
+        if byte_chunk is None:
+            yield None
+            continue
         byte_count += len(byte_chunk)
         if byte_count > MAX_RESPONSE_BYTES:
             raise ChatServiceError(f"response exceeded {MAX_RESPONSE_BYTES} bytes")
         if time.monotonic() > deadline:
             raise ChatServiceError(f"stream exceeded {STREAM_TIMEOUT_S} s")
         *lines, partial_line = (partial_line + byte_chunk).split(b"\n")
-        yield from lines
-    yield partial_line
+        yield from filter(bytes.strip, lines)
+    if partial_line.strip():
+        yield partial_line
 
 
-def _parse_completion(lines: Iterable[bytes]) -> Iterator[CompletionDelta]:
+def _parse_completion(lines: Iterable[bytes | None]) -> Iterator[CompletionDelta]:
     """Success needs a finish reason and no error event; neither [DONE] nor the end of the body proves it."""
     content = answer_text = ""
     finish_reason = None
-    for line in filter(bytes.strip, lines):
+    last_line_time_s = time.monotonic()
+    for line in lines:
+        if line is None:
+            if answer_text and time.monotonic() - last_line_time_s > STALL_TIMEOUT_S:
+                raise ChatServiceError(f"answer stalled for {STALL_TIMEOUT_S} s")
+            yield CompletionDelta("", is_truncated=finish_reason == "length")
+            continue
+        last_line_time_s = time.monotonic()
         field_name, _, value = line.partition(b":")
         if value.strip() == b"[DONE]":
             break

@@ -1,9 +1,10 @@
+from itertools import islice
 from threading import BoundedSemaphore
 from uuid import uuid4
 
 import pytest
 
-from assistant import answers
+from assistant import answers, chat_client
 from assistant.models import ChatMessage
 from assistant.tests.helpers import ask_question, build_answer_chunks, post_question, read_events
 from dev.fake_chat import CANNED_ANSWER, FakeChatMode
@@ -69,6 +70,40 @@ def test_first_chunk_arrives_while_the_service_stalls_and_a_disconnect_stores_no
 
     assert first_chunk == b'event: chunk\ndata: {"text":"Downy "}\n\n'
     assert not ChatMessage.objects.exists()
+
+
+@pytest.fixture
+def stalled_response(transactional_db, owner_client, chat_service, monkeypatch):
+    """An open response after the only chunk that the chat server sends."""
+    monkeypatch.setattr(answers, "_stream_semaphore", BoundedSemaphore(1))
+    monkeypatch.setattr(chat_client, "HEARTBEAT_INTERVAL_S", 0.01)
+    chat_service.mode = FakeChatMode.STALL
+    chat_service.scripted_chunks = build_answer_chunks("Risk")[:1]
+    response = post_question(owner_client)
+    read_first_chunk(response)
+    yield response
+    response.close()
+
+
+def test_heartbeats_are_sent_while_the_service_stalls(stalled_response):
+    assert list(islice(stalled_response.streaming_content, 3)) == [b": keep-alive\n\n"] * 3
+
+
+def test_disconnect_during_a_stall_logs_nothing(stalled_response, caplog):
+    next(stalled_response.streaming_content)
+
+    stalled_response.close()
+
+    assert caplog.records == []
+
+
+def test_disconnect_during_a_stall_frees_the_stream_slot(stalled_response, owner_client, chat_service):
+    chat_service.scripted_chunks = build_answer_chunks("Low")
+    next(stalled_response.streaming_content)
+
+    stalled_response.close()
+
+    assert ask_question(owner_client)[-1][0] == "done"
 
 
 def test_retry_after_a_failure_stores_the_question_once(owner_client, chat_service):

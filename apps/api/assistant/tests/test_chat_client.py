@@ -1,3 +1,6 @@
+import socket
+from select import select
+
 import pytest
 
 from assistant import chat_client
@@ -91,6 +94,7 @@ def test_incomplete_stream_is_an_error(chat_service, chunks, expected_message):
     ("limit_name", "limit", "expected_message"),
     [
         ("READ_TIMEOUT_S", 0.1, "ReadTimeout"),
+        ("STALL_TIMEOUT_S", 0.1, "stalled for 0.1 s"),
         ("STREAM_TIMEOUT_S", -1, "exceeded -1 s"),
         ("MAX_RESPONSE_BYTES", 500, "exceeded 500 bytes"),
     ],
@@ -103,3 +107,29 @@ def test_stream_that_never_finishes_hits_a_limit(
 
     with pytest.raises(ChatServiceError, match=expected_message):
         read_answer()
+
+
+def test_stall_timeout_does_not_apply_before_the_first_text(chat_service, monkeypatch):
+    monkeypatch.setattr(chat_client, "HEARTBEAT_INTERVAL_S", 0.01)
+    monkeypatch.setattr(chat_client, "STALL_TIMEOUT_S", 0)
+    chat_service.scripted_chunks = [encode_delta({"role": "assistant"}), b"".join(build_answer_chunks("Low"))]
+    chat_service.chunk_interval_s = 0.1
+
+    assert read_answer() == "Low"
+
+
+def test_closing_the_stream_disconnects_from_a_server_that_has_sent_no_headers(settings):
+    with socket.create_server(("127.0.0.1", 0)) as server:
+        settings.ASSISTANT_API_URL = f"http://127.0.0.1:{server.getsockname()[1]}"
+        deltas = stream_completion(MESSAGES)
+        while not select([server], [], [], 0)[0]:
+            next(deltas)
+        connection, _ = server.accept()
+        next(deltas)
+
+        deltas.close()
+
+    connection.settimeout(10)
+    with connection, connection.makefile("rb") as request:
+        # Reading to the end raises TimeoutError if the client's socket is still open.
+        assert request.read().startswith(b"POST /v1/chat/completions")
