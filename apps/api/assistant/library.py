@@ -1,6 +1,8 @@
 """The reference articles in articles/, and their retrieval with PostgreSQL's full-text search."""
 
+import re
 import tomllib
+from collections.abc import Sequence
 from dataclasses import dataclass
 from functools import cache
 from pathlib import Path
@@ -8,9 +10,18 @@ from typing import Any
 
 from django.db import connection
 
+from epidemiology.diseases import Disease
+
 ARTICLE_DIRECTORY = Path(__file__).with_name("articles")
 MAX_SOURCE_COUNT = 3
 MIN_RELATIVE_RANK = 0.55
+# "Mildew" and "rot" alone each fit two diseases.
+DISEASE_NAME_PATTERNS = {
+    Disease.DOWNY_MILDEW: r"downy|plasmopara|peronospora",
+    Disease.POWDERY_MILDEW: r"powdery|erysiphe|uncinula|o[iï]dium",
+    Disease.BOTRYTIS: r"botrytis|bunch\W+rot|gr[ae]y\W+(mou?ld|rot)",
+    Disease.BLACK_ROT: r"black\W+rot|guignardia|phyllosticta",
+}
 
 # Ranks by TF-IDF over PostgreSQL's lexemes, because ts_rank has no document frequency and most articles
 # mention "mildew" and "spray". An article must match in its title or keywords (weight A).
@@ -37,6 +48,7 @@ _SEARCH_QUERY = """
             * ln(1 + %(article_count)s::float / document_frequency)
         ) AS rank
     FROM matches
+    WHERE id <> ALL(%(excluded_ids)s::text[])
     GROUP BY id
     HAVING bool_or(is_keyword)
     ORDER BY rank DESC, id
@@ -51,6 +63,8 @@ class Article:
     topic: str
     keywords: str
     body: str  # Markdown.
+    # The `Disease` values to which the article is limited; empty if it applies to any.
+    diseases: Sequence[str] = ()
 
 
 @cache
@@ -72,6 +86,7 @@ def search_articles(question_text: str) -> list[Article]:
         "bodies": [article.body for article in articles.values()],
         "article_count": len(articles),
         "question": question_text,
+        "excluded_ids": _list_other_disease_article_ids(question_text),
         "limit": MAX_SOURCE_COUNT,
     }
     with connection.cursor() as cursor:
@@ -79,3 +94,18 @@ def search_articles(question_text: str) -> list[Article]:
         ranks: dict[str, float] = dict(cursor.fetchall())
     min_rank = MIN_RELATIVE_RANK * max(ranks.values(), default=0)
     return [articles[article_id] for article_id, rank in ranks.items() if rank >= min_rank]
+
+
+def _list_other_disease_article_ids(question_text: str) -> list[str]:
+    """Return the articles limited to diseases other than those in `question_text`, if it names any."""
+    named_diseases = {
+        disease
+        for disease, pattern in DISEASE_NAME_PATTERNS.items()
+        if re.search(rf"\b({pattern})\b", question_text, re.IGNORECASE)
+    }
+    if not named_diseases:
+        return []
+    articles = load_articles().values()
+    return [
+        article.id for article in articles if article.diseases and named_diseases.isdisjoint(article.diseases)
+    ]

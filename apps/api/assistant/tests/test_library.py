@@ -1,6 +1,7 @@
 import pytest
 
-from assistant.library import load_articles, search_articles
+from assistant.library import DISEASE_NAME_PATTERNS, load_articles, search_articles
+from epidemiology.diseases import Disease
 from sync.tests.helpers import pull_records
 
 pytestmark = pytest.mark.django_db
@@ -26,6 +27,41 @@ pytestmark = pytest.mark.django_db
 )
 def test_most_relevant_article_is_first(question, expected_id):
     assert search_articles(question)[0].id == expected_id
+
+
+@pytest.mark.parametrize(
+    ("question", "expected_ids"),
+    [
+        ("What is downy mildew?", {"downy-mildew", "secondary-infection"}),
+        ("How does powdery mildew spread?", {"powdery-mildew"}),
+        ("What is Black-Rot?", {"black-rot"}),
+        ("What is bunch rot?", {"botrytis"}),
+        ("When does oidium start its primary infection?", {"powdery-mildew"}),
+    ],
+)
+def test_question_that_names_a_disease_cites_no_article_on_another(question, expected_ids):
+    assert {article.id for article in search_articles(question)} == expected_ids
+
+
+@pytest.mark.parametrize(
+    ("question", "expected_ids"),
+    [
+        ("Is it Botrytis or black rot?", {"botrytis", "black-rot"}),
+        ("What is mildew?", {"downy-mildew", "powdery-mildew"}),
+    ],
+)
+def test_question_that_fits_two_diseases_cites_both(question, expected_ids):
+    assert {article.id for article in search_articles(question)} >= expected_ids
+
+
+def test_question_that_names_a_disease_still_cites_a_general_article():
+    assert load_articles()["resistance"] in search_articles("Can I repeat a FRAC group against Botrytis?")
+
+
+def test_articles_and_name_patterns_cover_exactly_the_modelled_diseases():
+    article_diseases = {disease for article in load_articles().values() for disease in article.diseases}
+
+    assert article_diseases == set(DISEASE_NAME_PATTERNS) == set(Disease)
 
 
 def test_every_article_is_found_by_its_title():
