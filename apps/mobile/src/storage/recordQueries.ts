@@ -29,13 +29,11 @@ export async function getRecord<Entity extends EntityName>(
   return row ? parseRecord(entity, row.data) : null;
 }
 
-/** Lists the matching records, newest first. */
-export async function listRecords<Entity extends EntityName>(
-  database: DatabaseReader,
-  entity: Entity,
-  { farmId, unitId }: RecordFilter = {},
+function buildRecordQuery(
+  entity: EntityName,
+  { farmId, unitId }: RecordFilter,
   sortTimeRange?: SortTimeRange,
-): Promise<EntityRecords[Entity][]> {
+): { sql: string; parameters: string[] } {
   const conditions = ['entity = ?'];
   const parameters: string[] = [entity];
   if (farmId !== undefined) {
@@ -50,9 +48,36 @@ export async function listRecords<Entity extends EntityName>(
     conditions.push('sort_time >= ? AND sort_time < ?');
     parameters.push(sortTimeRange.from, sortTimeRange.before);
   }
-  const rows = await database.selectRows<{ data: string }>(
-    `SELECT data FROM records WHERE ${conditions.join(' AND ')} ORDER BY sort_time DESC, id`,
-    parameters,
-  );
+  return { sql: `SELECT data FROM records WHERE ${conditions.join(' AND ')}`, parameters };
+}
+
+/** Lists the matching records, newest first. */
+export async function listRecords<Entity extends EntityName>(
+  database: DatabaseReader,
+  entity: Entity,
+  filter: RecordFilter = {},
+  sortTimeRange?: SortTimeRange,
+): Promise<EntityRecords[Entity][]> {
+  const { sql, parameters } = buildRecordQuery(entity, filter, sortTimeRange);
+  const rows = await database.selectRows<{ data: string }>(`${sql} ORDER BY sort_time DESC, id`, parameters);
   return rows.map((row) => parseRecord(entity, row.data));
+}
+
+/**
+ * Returns the matching records in no defined order, parsing each when it is iterated. For a large
+ * result, this avoids SQLite's sort in temporary files and lets a caller discard each parsed record.
+ */
+export async function scanRecords<Entity extends EntityName>(
+  database: DatabaseReader,
+  entity: Entity,
+  filter: RecordFilter,
+  sortTimeRange?: SortTimeRange,
+): Promise<Iterable<EntityRecords[Entity]>> {
+  const { sql, parameters } = buildRecordQuery(entity, filter, sortTimeRange);
+  const rows = await database.selectRows<{ data: string }>(sql, parameters);
+  return {
+    *[Symbol.iterator]() {
+      for (const row of rows) yield parseRecord(entity, row.data);
+    },
+  };
 }

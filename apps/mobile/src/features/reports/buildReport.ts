@@ -44,7 +44,7 @@ export interface Report {
   seasonLimits: SeasonLimits[];
 }
 
-/** Returns `entries` with their units, oldest first. */
+/** Returns `entries` with their units, oldest first and then by id. */
 export function attachUnits<Entry extends Treatment | Scouting>(
   entries: readonly Entry[],
   units: readonly VineyardUnit[],
@@ -52,7 +52,7 @@ export function attachUnits<Entry extends Treatment | Scouting>(
   const unitsById = new Map(units.map((unit) => [unit.id, unit]));
   return entries
     .map((entry) => ({ entry, epochMs: getEpochMs('appliedAt' in entry ? entry.appliedAt : entry.date) }))
-    .sort((first, second) => first.epochMs - second.epochMs)
+    .sort((first, second) => first.epochMs - second.epochMs || (first.entry.id < second.entry.id ? -1 : 1))
     .flatMap(({ entry }) => {
       const unit = unitsById.get(entry.unitId);
       return unit ? [{ ...entry, unit }] : [];
@@ -91,8 +91,9 @@ function computeSeasonLimits(
   range: DateRange,
 ): SeasonLimits {
   const rangeEnd = endOfDay(parseISO(range.to)).toISOString();
+  const seasonYear = getSeasonYear(rangeEnd, unit.lat);
   const seasonTreatments = unitTreatments.filter(
-    ({ appliedAt }) => getSeasonYear(appliedAt, unit.lat) === getSeasonYear(rangeEnd, unit.lat),
+    ({ appliedAt }) => getSeasonYear(appliedAt, unit.lat) === seasonYear,
   );
   return {
     unit,

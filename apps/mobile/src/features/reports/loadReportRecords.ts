@@ -2,7 +2,7 @@ import { addDays, addMonths, format, parseISO, subDays } from 'date-fns';
 
 import type { EntityRecords, Farm, Scouting, Treatment, VineyardUnit } from '../../api/types';
 import type { DatabaseReader } from '../../storage/LocalDatabase';
-import { getRecord, listRecords, type SortTimeRange } from '../../storage/recordQueries';
+import { getRecord, listRecords, scanRecords, type SortTimeRange } from '../../storage/recordQueries';
 import type { IngredientCatalogue } from '../treatments/ingredients';
 import type { DateRange } from './dateRanges';
 
@@ -18,7 +18,8 @@ export interface ReportRecords {
   treatments: Treatment[];
   scoutings: Scouting[];
   infectionEvents: EntityRecords['infectionEvent'][];
-  riskSummaries: EntityRecords['riskSummary'][];
+  /** Not an array, because holding a large farm's parsed summaries overloads the garbage collector. */
+  riskSummaries: Iterable<EntityRecords['riskSummary']>;
   catalogue: IngredientCatalogue | null;
 }
 
@@ -58,10 +59,10 @@ export async function loadReportRecords(
   return {
     farm,
     units: await listRecords(database, 'unit', scope),
-    treatments: await listRecords(database, 'treatment', scope),
-    scoutings: await listRecords(database, 'scouting', scope, months),
-    infectionEvents: await listRecords(database, 'infectionEvent', scope, months),
-    riskSummaries: await listRecords(database, 'riskSummary', scope, months),
+    treatments: [...(await scanRecords(database, 'treatment', scope))],
+    scoutings: [...(await scanRecords(database, 'scouting', scope, months))],
+    infectionEvents: [...(await scanRecords(database, 'infectionEvent', scope, months))],
+    riskSummaries: await scanRecords(database, 'riskSummary', scope, months),
     catalogue: await getRecord(database, 'ingredientCatalogue', 'current'),
   };
 }

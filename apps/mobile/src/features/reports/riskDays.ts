@@ -39,17 +39,19 @@ export interface CalendarMonth {
 
 /** Gives each local day the highest level of any of `diseases` on any summarised unit. */
 export function computeRiskDays(
-  summaries: readonly EntityRecords['riskSummary'][],
+  summaries: Iterable<EntityRecords['riskSummary']>,
   diseases: readonly Disease[],
   range: DateRange,
 ): RiskDays {
   const levelsByDate = new Map<string, Set<DisplayLevel>>();
-  for (const day of summaries.flatMap((summary) => summary.days)) {
-    const levels = levelsByDate.get(day.date) ?? new Set();
-    for (const { disease, level } of day.diseases) {
-      if (diseases.includes(disease)) levels.add(level ?? 'unknown');
+  for (const summary of summaries) {
+    for (const day of summary.days) {
+      const levels = levelsByDate.get(day.date) ?? new Set();
+      for (const { disease, level } of day.diseases) {
+        if (diseases.includes(disease)) levels.add(level ?? 'unknown');
+      }
+      levelsByDate.set(day.date, levels);
     }
-    levelsByDate.set(day.date, levels);
   }
   const dates = eachDayOfInterval({ start: parseISO(range.from), end: parseISO(range.to) }).map(
     formatIsoDate,
