@@ -45,7 +45,9 @@ class StoredDataRenderer(JSONRenderer):
         accepted_media_type: str | None = None,
         renderer_context: Mapping[str, Any] | None = None,
     ) -> bytes:
-        parts = KEY_SUFFIX_PATTERN.split(msgspec.json.encode(data, enc_hook=self.encoder_class().default))
+        body = msgspec.json.encode(data, enc_hook=self.encoder_class().default)
+        # A negative indent removes the spaces that PostgreSQL puts around colons and after commas.
+        parts = KEY_SUFFIX_PATTERN.split(msgspec.json.format(body, indent=-1))
         parts[1::2] = map(_camelize_key_suffix, parts[1::2])
         return b"".join(parts)
 

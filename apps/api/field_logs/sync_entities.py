@@ -1,7 +1,6 @@
 from abc import abstractmethod
-from collections.abc import Collection, Mapping, Sequence
+from collections.abc import Mapping, Sequence
 from copy import copy
-from functools import cached_property
 from itertools import groupby
 from typing import Any
 from uuid import UUID
@@ -19,27 +18,16 @@ from field_logs.photos import attach_photos, delete_photos
 from field_logs.serializers import FieldRecordT, ScanSerializer, ScoutingSerializer, TreatmentSerializer
 from field_logs.stress_flags import update_stress_flags
 from risk.requests import request_recomputation
-from sync.entities import Record, WritableSyncEntity
+from sync.entities import DatabaseJsonEntity, Record, WritableSyncEntity
 from sync.feed import create_tombstones, record_changes
 
 
-class FieldRecordEntity(WritableSyncEntity[FieldRecordT]):
+class FieldRecordEntity(DatabaseJsonEntity[FieldRecordT], WritableSyncEntity[FieldRecordT]):
     """A record about one unit. An edit may move it to another unit of the same farm."""
 
     is_groupable = True
     own_record_permission = Permission.WRITE_OWN_LOG_ENTRIES
     any_record_permission: Permission
-
-    @cached_property
-    def _lookups_by_field_name(self) -> dict[str, str]:
-        return {name: "__".join(field.source_attrs) for name, field in self.serializer_class().fields.items()}
-
-    def load_records(self, record_ids: Collection[UUID]) -> dict[UUID, Record]:
-        """Return the serializer's fields without building model instances. Every field is a column."""
-        lookups = self._lookups_by_field_name
-        rows = self.filter_by_ids(record_ids).values_list(*lookups.values())
-        records = (dict(zip(lookups, row, strict=True)) for row in rows)
-        return {record["id"]: record for record in records}
 
     def get_scope_id(self, instance: FieldRecordT) -> UUID:
         return instance.unit.farm_id

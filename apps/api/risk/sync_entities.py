@@ -1,8 +1,5 @@
-from collections.abc import Collection
 from typing import TypeVar
-from uuid import UUID
 
-import msgspec
 from django.db.models import TextField
 from django.db.models.functions import Cast
 
@@ -15,15 +12,13 @@ from risk.serializers import (
     RiskSummarySerializer,
     UnitRiskSnapshotSerializer,
 )
-from sync.entities import Record, ReferenceEntity, SyncEntity
+from sync.entities import DatabaseJsonEntity, Record, ReferenceEntity
 
 ComputedRecordT = TypeVar("ComputedRecordT", bound=ComputedRecord)
 
 
-class ComputedEntity(SyncEntity[ComputedRecordT]):
-    def load_records(self, record_ids: Collection[UUID]) -> dict[UUID, msgspec.Raw]:
-        rows = self.filter_by_ids(record_ids).values_list("pk", Cast("record", TextField()))
-        return {record_id: msgspec.Raw(record_json) for record_id, record_json in rows}
+class ComputedEntity(DatabaseJsonEntity[ComputedRecordT]):
+    json_expression = Cast("record", TextField())
 
 
 class RiskSnapshotEntity(ComputedEntity[UnitRiskSnapshot]):

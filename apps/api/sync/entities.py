@@ -3,23 +3,24 @@
 import hashlib
 import json
 from abc import ABC, abstractmethod
-from collections.abc import Collection, Mapping, Sequence
+from collections.abc import Collection, Iterable, Mapping, Sequence
 from functools import cached_property
 from typing import Any, Generic, TypeVar
 from uuid import UUID
 
 import msgspec
-from django.db.models import F, Model, QuerySet
+from django.db.models import Expression, F, Model, QuerySet
 from rest_framework.exceptions import NotFound, PermissionDenied
 from rest_framework.serializers import Serializer
 
 from accounts.models import User
+from common.json_expressions import build_json_expression
 from common.lookups import EqualsAny
 from sync.feed import lock_scopes
 
 ModelT = TypeVar("ModelT", bound=Model)
 Record = dict[str, Any]
-# A record, or its JSON text with snake_case keys.
+# A record, or its JSON text.
 RenderableRecord = Record | msgspec.Raw
 
 
@@ -55,9 +56,23 @@ class SyncEntity(Entity, Generic[ModelT]):
 
     def load_records(self, record_ids: Collection[UUID]) -> Mapping[UUID, RenderableRecord]:
         """Map each of `record_ids` that exists to its record, in the shape of `serializer_class`."""
+        return self.serialize_instances(self.filter_by_ids(record_ids))
+
+    def serialize_instances(self, instances: Iterable[ModelT]) -> dict[UUID, Record]:
         serializer = self.serializer_class()
-        instances = self.filter_by_ids(record_ids)
         return {instance.pk: serializer.to_representation(instance) for instance in instances}
+
+
+class DatabaseJsonEntity(SyncEntity[ModelT]):
+    """Numerous or large records, which a pull reads as the JSON text that `json_expression` selects."""
+
+    @cached_property
+    def json_expression(self) -> Expression:
+        return build_json_expression(self.serializer_class())
+
+    def load_records(self, record_ids: Collection[UUID]) -> dict[UUID, msgspec.Raw]:
+        rows = self.filter_by_ids(record_ids).values_list("pk", self.json_expression)
+        return {record_id: msgspec.Raw(record_json) for record_id, record_json in rows}
 
 
 class WritableSyncEntity(SyncEntity[ModelT], ABC):

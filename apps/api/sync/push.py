@@ -1,7 +1,7 @@
 """Applies a device's mutations in order and reports the result of each."""
 
 import logging
-from collections.abc import Iterator, Mapping, Sequence
+from collections.abc import Iterator, Sequence
 from itertools import groupby, islice
 from typing import Any
 from uuid import UUID
@@ -13,7 +13,7 @@ from rest_framework.exceptions import APIException, PermissionDenied, Validation
 from accounts.models import User
 from common.errors import ApiError, build_error_body
 from common.serializers import validate_field
-from sync.entities import Record, RenderableRecord, WritableSyncEntity
+from sync.entities import Record, WritableSyncEntity
 from sync.mutations import Mutation, write_records
 from sync.registry import get_entities
 from sync.scopes import get_followed_scope_ids
@@ -102,9 +102,7 @@ def build_rejection(user: User, mutation: Mutation, error: APIException) -> Reco
     return build_result(mutation, error, load_visible_records(user, entity, [record_id]).get(record_id))
 
 
-def build_result(
-    mutation: Mutation, error: APIException | None, record: RenderableRecord | None = None
-) -> Record:
+def build_result(mutation: Mutation, error: APIException | None, record: Record | None = None) -> Record:
     """Return the mutation's HTTP status, its error if any, and the record as the server now holds it."""
     return {
         "mutation_id": mutation.mutation_id,
@@ -130,11 +128,11 @@ def read_record_id(mutation: Mutation) -> UUID:
 
 def load_visible_records(
     user: User, entity: WritableSyncEntity[Any], record_ids: list[UUID]
-) -> Mapping[UUID, RenderableRecord]:
+) -> dict[UUID, Record]:
     instances = list(entity.filter_by_ids(record_ids))
     if not instances:
         return {}
     scope_ids = get_followed_scope_ids(user)
-    return entity.load_records(
-        [instance.pk for instance in instances if entity.get_scope_id(instance) in scope_ids]
+    return entity.serialize_instances(
+        instance for instance in instances if entity.get_scope_id(instance) in scope_ids
     )

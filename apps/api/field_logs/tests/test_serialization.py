@@ -1,4 +1,5 @@
 import json
+from datetime import UTC, datetime
 
 import pytest
 
@@ -8,14 +9,20 @@ from field_logs.tests.factories import ScanFactory, ScoutingFactory, TreatmentFa
 
 
 @pytest.mark.parametrize(
-    ("entity", "factory"),
-    [(TreatmentEntity(), TreatmentFactory), (ScoutingEntity(), ScoutingFactory), (ScanEntity(), ScanFactory)],
+    ("entity", "factory", "fields"),
+    [
+        (TreatmentEntity(), TreatmentFactory, {"applied_at": datetime(2025, 7, 15, 23, 0, tzinfo=UTC)}),
+        (TreatmentEntity(), TreatmentFactory, {"applied_at": datetime(2025, 1, 5, 0, 5, 0, 120000, UTC)}),
+        (TreatmentEntity(), TreatmentFactory, {"notes": '{"a_b" : "18 °C"} \\ \n 🍇', "author": None}),
+        (ScoutingEntity(), ScoutingFactory, {"photo_urls": []}),
+        (ScoutingEntity(), ScoutingFactory, {"photo_urls": ["/photos/1", "/photos/2"]}),
+        (ScanEntity(), ScanFactory, {"ndvi": 0.1 + 0.2, "pri": -1e-7}),
+    ],
 )
-@pytest.mark.parametrize("renderer", [JsonBodyRenderer(), StoredDataRenderer()])
-def test_synced_record_equals_the_output_of_its_serializer(db, entity, factory, renderer):
-    instance = entity.queryset.get(id=factory().id)
+def test_synced_record_equals_the_output_of_its_serializer(db, entity, factory, fields):
+    instance = entity.queryset.get(id=factory(**fields).id)
 
-    body = renderer.render(entity.load_records([instance.id])[instance.id])
+    body = StoredDataRenderer().render(entity.load_records([instance.id])[instance.id])
 
     assert json.loads(body) == json.loads(JsonBodyRenderer().render(entity.serializer_class(instance).data))
 
