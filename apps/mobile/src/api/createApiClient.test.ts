@@ -1,5 +1,5 @@
 import { buildErrorResponse, createFakeServer, type FakeResponse } from '../../test/createFakeServer';
-import { createApiClient } from './createApiClient';
+import { createApiClient, replaceApiToken } from './createApiClient';
 import { getErrorMessage } from './getErrorMessage';
 
 async function sendRequest(response: FakeResponse) {
@@ -42,6 +42,25 @@ test.each([
   const { onUnauthorized } = await sendRequest(buildErrorResponse(status, 'Refused.'));
 
   expect(onUnauthorized).toHaveBeenCalledTimes(expectedCallCount);
+});
+
+test('a late 401 for a replaced token does not call onUnauthorized', async () => {
+  const { adapter, setRoute } = createFakeServer();
+  const onUnauthorized = jest.fn();
+  const apiClient = createApiClient({
+    baseUrl: 'https://api.rowrose.test',
+    adapter,
+    token: 'token-1',
+    onUnauthorized,
+  });
+  setRoute('GET /example', () => {
+    replaceApiToken(apiClient, 'token-2');
+    return buildErrorResponse(401, 'Invalid token.');
+  });
+
+  await expect(apiClient.get('/example')).rejects.toMatchObject({ status: 401 });
+
+  expect(onUnauthorized).not.toHaveBeenCalled();
 });
 
 test.each<[FakeResponse, string]>([

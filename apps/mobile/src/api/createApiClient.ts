@@ -10,11 +10,16 @@ export interface ApiClientOptions {
   token?: string;
   /** Cancels every request of the client. */
   signal?: AbortSignal;
+  /** Called when the server refuses the client's current token. */
   onUnauthorized?: () => void;
 }
 
 export function getAuthorizationHeaders(token: string): Record<string, string> {
   return { Authorization: `Bearer ${token}` };
+}
+
+export function replaceApiToken(apiClient: AxiosInstance, token: string): void {
+  Object.assign(apiClient.defaults.headers, getAuthorizationHeaders(token));
 }
 
 /** Creates an axios instance whose requests reject with `ApiError`. */
@@ -37,7 +42,8 @@ export function createApiClient({
   apiClient.interceptors.response.use(undefined, (error: unknown) => {
     if (!isAxiosError(error)) throw error;
     const apiError = convertAxiosError(error);
-    if (apiError.status === 401) onUnauthorized?.();
+    const isTokenCurrent = error.config?.headers.Authorization === apiClient.defaults.headers.Authorization;
+    if (apiError.status === 401 && isTokenCurrent) onUnauthorized?.();
     throw apiError;
   });
   return apiClient;

@@ -1,10 +1,12 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
+import { BackHandler } from 'react-native';
 
 import { buildErrorResponse, createFakeServer, type FakeServer } from '../../test/createFakeServer';
 import { buildFarm } from '../../test/factories/farm';
 import { buildUser } from '../../test/factories/user';
 import { fillField, pressButton } from '../../test/interactions';
 import { renderApp } from '../../test/renderApp';
+import { createFakeNotificationService } from '../../test/services/createFakeNotificationService';
 import type { User } from '../api/types';
 
 const OTHER_USER = buildUser({ id: 'user-2', email: 'rui@example.com', displayName: 'Rui Costa' });
@@ -40,6 +42,23 @@ async function renderExpiredSession() {
   app.server.setRoute('POST /sync', () => buildErrorResponse(401, 'Invalid token.'));
   await app.syncNow();
   app.server.setRoute('POST /sync', app.server.handlePush);
+  return app;
+}
+
+/** Refuses `token-1` from the next pull on. */
+async function expireToken({ server, syncNow }: App) {
+  server.setRoute('GET /sync', (request) =>
+    request.token === 'token-1' ? buildErrorResponse(401, 'Invalid token.') : server.handlePull(request),
+  );
+  await syncNow();
+  await screen.findByText('Your session has ended');
+}
+
+async function renderExpiredForm() {
+  const app = await renderApp({ records });
+  await app.navigate('FarmForm', {});
+  await fillField('Farm name', 'Rose Hill');
+  await expireToken(app);
   return app;
 }
 
@@ -87,6 +106,61 @@ test('another account neither sees nor sends the changes of the expired session'
   expect(await screen.findByText('Quinta do Vale')).toBeOnTheScreen();
   expect(screen.queryByText(/Colle/)).toBeNull();
   expect(otherServer.getRecords('farm')).toHaveLength(1);
+});
+
+test('an expired session hides the open form', async () => {
+  await renderExpiredForm();
+
+  expect(screen.getByDisplayValue('Rose Hill', { includeHiddenElements: true })).not.toBeVisible();
+});
+
+test('the same user returns to the open form and saves it with the new token', async () => {
+  const { server, user } = await renderExpiredForm();
+
+  await signInAs(server, user);
+  await pressButton('Save farm');
+
+  await waitFor(() => expect(server.getRecords('farm').map(({ name }) => name)).toContain('Rose Hill'));
+  expect(server.getRequests('POST /sync')).toMatchObject([{ token: 'token-2' }]);
+});
+
+test('signing in again does not send the expired token', async () => {
+  const { server, user } = await renderExpiredForm();
+
+  await signInAs(server, user);
+
+  expect(server.getRequests('POST /auth/login')).toMatchObject([{ token: undefined }]);
+});
+
+test('another account does not inherit the open form', async () => {
+  const { server } = await renderExpiredForm();
+  serveOtherAccount(server);
+
+  await signInAs(server, OTHER_USER);
+
+  expect(await screen.findByText('Quinta do Vale')).toBeOnTheScreen();
+  expect(screen.queryByDisplayValue('Rose Hill', { includeHiddenElements: true })).toBeNull();
+  expect(screen.queryByText('Colle Alto', { includeHiddenElements: true })).toBeNull();
+});
+
+test('the hardware back button leaves the app instead of closing the hidden form', async () => {
+  const addEventListenerSpy = jest.spyOn(BackHandler, 'addEventListener');
+  const exitAppSpy = jest.spyOn(BackHandler, 'exitApp');
+  await renderExpiredForm();
+  const [, handleBackPress] = addEventListenerSpy.mock.lastCall;
+
+  expect(await act(async () => handleBackPress())).toBe(true);
+  expect(exitAppSpy).toHaveBeenCalledTimes(1);
+});
+
+test('a renewed session registers the push token again', async () => {
+  const notifications = Object.assign(createFakeNotificationService(), { permission: 'granted' as const });
+  const app = await renderApp({ records, services: { notifications } });
+  await expireToken(app);
+
+  await signInAs(app.server, app.user);
+
+  await waitFor(() => expect(app.server.getRequests('POST /push-tokens').at(-1)?.token).toBe('token-2'));
 });
 
 test('signing out clears the records, outbox, photos and token, and revokes the session', async () => {

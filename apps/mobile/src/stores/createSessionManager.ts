@@ -1,7 +1,7 @@
 import type { AxiosInstance } from 'axios';
 
 import { hasHttpStatus } from '../api/ApiError';
-import { createApiClient } from '../api/createApiClient';
+import { createApiClient, replaceApiToken } from '../api/createApiClient';
 import type { SessionCredentials, User } from '../api/types';
 import type { Services } from '../services/Services';
 import type { LocalDatabase } from '../storage/LocalDatabase';
@@ -10,7 +10,7 @@ import { clearDatabase, getDatabaseOwner, setDatabaseOwner } from '../storage/sy
 import { createSyncEngine } from '../sync/createSyncEngine';
 import { listPendingRecordIds } from '../sync/outbox';
 import { POST_PULL_STEPS } from '../sync/postPullSteps';
-import { useSessionStore } from './useSessionStore';
+import { type Session, useSessionStore } from './useSessionStore';
 import { useSettingsStore } from './useSettingsStore';
 
 export const SESSION_TOKEN_KEY = 'sessionToken';
@@ -21,7 +21,10 @@ export interface SessionManager {
   anonymousApiClient: AxiosInstance;
   /** Resumes the stored session without a network request. */
   restoreSession: () => Promise<void>;
-  /** Clears the device first unless its data belongs to `credentials.user`. */
+  /**
+   * Clears the device first unless its data belongs to `credentials.user`. An expired session of
+   * that user is renewed in place, so its screens keep their state.
+   */
   startSession: (credentials: SessionCredentials) => Promise<void>;
   /** Clears the device, including the outbox. It works offline. */
   endSession: () => Promise<void>;
@@ -35,6 +38,7 @@ export function createSessionManager(services: Services, database: LocalDatabase
   const transport = { baseUrl: services.config.apiUrl, adapter: services.httpTransport.adapter };
 
   async function activateSession({ token, user }: SessionCredentials): Promise<void> {
+    const sessionId = ids.createId();
     const queryClient = createQueryClient(crashReporter);
     const syncEngine = await createSyncEngine({
       userId: user.id,
@@ -42,7 +46,7 @@ export function createSessionManager(services: Services, database: LocalDatabase
       api: {
         ...transport,
         token,
-        onUnauthorized: () => void expireSession(token).catch(crashReporter.reportError),
+        onUnauthorized: () => void expireSession(sessionId).catch(crashReporter.reportError),
       },
       photos,
       ids,
@@ -53,7 +57,7 @@ export function createSessionManager(services: Services, database: LocalDatabase
     });
     useSettingsStore.setState({ unitSystem: user.unitSystem });
     useSessionStore.setState({
-      session: { id: ids.createId(), token, user, syncEngine, queryClient },
+      session: { id: sessionId, token, user, syncEngine, queryClient },
       expiredUser: null,
     });
   }
@@ -65,11 +69,16 @@ export function createSessionManager(services: Services, database: LocalDatabase
     useSessionStore.setState({ session: null, expiredUser });
   }
 
-  async function expireSession(token: string): Promise<void> {
+  async function expireSession(sessionId: string): Promise<void> {
     const { session } = useSessionStore.getState();
-    if (session?.token !== token) return;
-    deactivateSession(session.user);
+    if (session?.id !== sessionId) return;
+    useSessionStore.setState({ expiredUser: session.user });
     await secureStore.deleteItem(SESSION_TOKEN_KEY);
+  }
+
+  function renewSession(session: Session, { token, user }: SessionCredentials): void {
+    replaceApiToken(session.syncEngine.apiClient, token);
+    useSessionStore.setState({ session: { ...session, token, user }, expiredUser: null });
   }
 
   async function clearDevice(): Promise<void> {
@@ -103,11 +112,14 @@ export function createSessionManager(services: Services, database: LocalDatabase
     async startSession(credentials) {
       const owner = await getDatabaseOwner(database);
       if (owner?.id !== credentials.user.id) {
+        deactivateSession(owner);
         await clearDevice();
         await setDatabaseOwner(database, credentials.user);
       }
       await secureStore.setItem(SESSION_TOKEN_KEY, credentials.token);
-      await activateSession(credentials);
+      const { session } = useSessionStore.getState();
+      if (session) renewSession(session, credentials);
+      else await activateSession(credentials);
     },
     async endSession() {
       const { session } = useSessionStore.getState();

@@ -12,6 +12,7 @@ export interface Session extends SessionCredentials {
 }
 
 interface SessionState {
+  /** Outlives its token, until the app closes or another account signs in. */
   session: Session | null;
   /** The user whose session expired and whose data and outbox are still on the device. */
   expiredUser: User | null;
@@ -19,6 +20,10 @@ interface SessionState {
 
 export const useSessionStore = create<SessionState>(() => ({ session: null, expiredUser: null }));
 
-export function useIsSignedIn(): boolean {
+export function useHasSession(): boolean {
   return useSessionStore((state) => state.session !== null);
+}
+
+export function useIsSessionExpired(): boolean {
+  return useSessionStore((state) => state.expiredUser !== null);
 }

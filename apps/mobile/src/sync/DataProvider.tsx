@@ -7,7 +7,7 @@ import { initializeDatabase } from '../storage/initializeDatabase';
 import { createQueryClient } from '../storage/queryClient';
 import { createSessionManager, type SessionManager } from '../stores/createSessionManager';
 import { useCurrentUser } from '../stores/useCurrentUser';
-import { useSessionStore } from '../stores/useSessionStore';
+import { useIsSessionExpired, useSessionStore } from '../stores/useSessionStore';
 import { useSettingsStore } from '../stores/useSettingsStore';
 import { DataContext, IsOnlineContext } from './DataContext';
 import { useSyncTriggers } from './useSyncTriggers';
@@ -45,13 +45,14 @@ function SessionEffects(): null {
 
 /**
  * Opens the database, restores the session and keeps it in sync. `children` mount once both are
- * ready, and remount with an empty query cache whenever the session changes.
+ * ready, and remount with an empty query cache whenever `session.id` changes.
  */
 export function DataProvider({ children }: { children: ReactNode }): ReactNode {
   const services = useServices();
   const { network, crashReporter } = services;
   const sessionManager = useLoadedSessionManager(services);
   const session = useSessionStore((state) => state.session);
+  const isSessionExpired = useIsSessionExpired();
   const [anonymousQueryClient] = useState(() => createQueryClient(crashReporter));
   const [isOnline, setIsOnline] = useState(true);
 
@@ -67,7 +68,7 @@ export function DataProvider({ children }: { children: ReactNode }): ReactNode {
     <DataContext value={value}>
       <IsOnlineContext value={isOnline}>
         <QueryClientProvider key={session?.id} client={session?.queryClient ?? anonymousQueryClient}>
-          {session && <SessionEffects />}
+          {session && !isSessionExpired && <SessionEffects />}
           {children}
         </QueryClientProvider>
       </IsOnlineContext>

@@ -1,14 +1,18 @@
 import type { ReactNode } from 'react';
 
 import { Notice } from '../../components/Notice';
-import { formatCount } from '../../formatting/text';
+import { formatCount, joinSentences } from '../../formatting/text';
+import { useHasSession } from '../../stores/useSessionStore';
 import { useAuthFlow } from './AuthFlowContext';
 
 export function ExpiredSessionNotice(): ReactNode {
   const { pendingRecordCount } = useAuthFlow();
-  const message =
+  const hasSession = useHasSession();
+  const message = joinSentences([
     pendingRecordCount > 0
       ? `Sign in again to send ${formatCount(pendingRecordCount, 'change')} saved on this phone.`
-      : 'Sign in again to continue.';
+      : 'Sign in again to continue.',
+    hasSession && 'Anything you were typing is still there.',
+  ]);
   return <Notice tone="info" title="Your session has ended" message={message} />;
 }

@@ -55,6 +55,16 @@ it('opens the viewer on the pressed photo and moves to the next', async () => {
   expect(screen.getByText('3 of 3')).toBeOnTheScreen();
 });
 
+it('hides the viewer when the session expires', async () => {
+  const { server, syncNow } = await openDetail({ photoUrls: ['/photos/1'] });
+  await pressButton('View photo 1');
+
+  server.setRoute('GET /sync', () => ({ status: 401 }));
+  await syncNow();
+
+  expect(screen.queryByLabelText('Close photo', { includeHiddenElements: true })).toBeNull();
+});
+
 it('deletes the scouting after a confirmation and goes back', async () => {
   const { server, syncNow, getCurrentRoute } = await openDetail();
 

@@ -9,6 +9,7 @@ import { GlyphButton } from '../../../components/GlyphButton';
 import { COLORS } from '../../../constants/colors';
 import { LAYOUT } from '../../../constants/layout';
 import { SPACING } from '../../../constants/spacing';
+import { useIsSessionExpired } from '../../../stores/useSessionStore';
 import { ScoutingPhoto } from './ScoutingPhoto';
 import { ZoomableView } from './ZoomableView';
 
@@ -21,9 +22,11 @@ interface PhotoViewerProps {
 
 export function PhotoViewer({ photoUrls, index, onChangeIndex, onDismiss }: PhotoViewerProps): ReactNode {
   const insets = useSafeAreaInsets();
+  const isSessionExpired = useIsSessionExpired();
   const photoUrl = photoUrls[index];
   const photoCount = photoUrls.length;
-  if (photoUrl === undefined) return null;
+  // A native modal would stay above the sign-in screen of an expired session.
+  if (photoUrl === undefined || isSessionExpired) return null;
 
   function movePhotoIndex(offset: number): void {
     onChangeIndex((index + offset + photoCount) % photoCount);
