@@ -18,7 +18,7 @@ const BASELINE_OFFSET = 4;
 const X_LABEL_OFFSET = 20;
 const MIN_SPAN_WIDTH = 5;
 const BAND_OPACITY = 0.7;
-const FORECAST_SPAN_OPACITY = 0.4;
+const FORECAST_OPACITY = 0.4;
 
 function AxisLabel(props: TextProps): ReactNode {
   return (
@@ -83,7 +83,8 @@ function LinePanel({ data: { leftAxis, rightAxis, bands }, layout }: ChartLayerP
 function BarPanel({ data: { bars, xAxis }, layout }: ChartLayerProps): ReactNode {
   if (!bars) return null;
   const baselineY = layout.barPanel.top + layout.barPanel.height;
-  const [tallestBar] = listBarShapes(bars, xAxis, layout).sort((first, second) => second.value - first.value);
+  const shapes = listBarShapes(bars, xAxis, layout);
+  const [tallestBar] = [...shapes].sort((first, second) => second.value - first.value);
   const peakLabel =
     tallestBar &&
     positionLabel(
@@ -97,6 +98,19 @@ function BarPanel({ data: { bars, xAxis }, layout }: ChartLayerProps): ReactNode
       <AxisLabel x={layout.plotLeft - AXIS_LABEL_GAP} y={baselineY} textAnchor="end">
         {bars.unitSymbol}
       </AxisLabel>
+      {shapes
+        .filter(({ height, solidHeight }) => height > solidHeight)
+        .map(({ left, width, height }) => (
+          <Rect
+            key={left}
+            x={left}
+            y={baselineY - height}
+            width={width}
+            height={height}
+            fill={bars.color}
+            opacity={FORECAST_OPACITY}
+          />
+        ))}
       {peakLabel && (
         <AxisLabel
           x={Math.max(peakLabel.centerX, layout.plotLeft + peakLabel.width / 2)}
@@ -144,16 +158,14 @@ function Lanes({ data: { lanes, hasLaneTitles, xAxis }, layout }: ChartLayerProp
           </>
         )}
         {/* The opacity is on the group, so that overlapping forecast spans stay pale. */}
-        <G opacity={FORECAST_SPAN_OPACITY}>
-          {visibleSpans.filter((span) => span.isForecast).map(renderSpan)}
-        </G>
+        <G opacity={FORECAST_OPACITY}>{visibleSpans.filter((span) => span.isForecast).map(renderSpan)}</G>
         {visibleSpans.filter((span) => !span.isForecast).map(renderSpan)}
       </Fragment>
     );
   });
 }
 
-/** Draws everything behind the series: bands, grid, lanes and axis labels. */
+/** Draws everything behind the series: bands, grid, forecast bars, lanes and axis labels. */
 export const ChartBackground = memo(function ChartBackground({ data, layout }: ChartLayerProps): ReactNode {
   return (
     <Svg width={layout.width} height={layout.height}>

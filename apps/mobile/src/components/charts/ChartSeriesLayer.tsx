@@ -68,14 +68,14 @@ function SeriesLine({ series, data, layout }: ChartLayerProps & { series: LineSe
 function SeriesBars({ series, data, layout }: ChartLayerProps & { series: BarSeries }): ReactNode {
   const { barPanel, plotLeft } = layout;
   // BarChart positions each bar after the previous one, so an empty bar anchors the left edge.
-  const bars = [{ left: plotLeft, width: 1, height: 0 }, ...listBarShapes(series, data.xAxis, layout)];
+  const bars = [{ left: plotLeft, width: 1, solidHeight: 0 }, ...listBarShapes(series, data.xAxis, layout)];
 
   return (
     <View style={[styles.plot, { left: plotLeft, top: barPanel.top - TOP_MARGIN }]}>
       <BarChart
         {...getPlotProps(layout, barPanel.height)}
-        data={bars.map(({ left, width, height }, index) => ({
-          value: height,
+        data={bars.map(({ left, width, solidHeight }, index) => ({
+          value: solidHeight,
           barWidth: width,
           spacing: (bars[index + 1]?.left ?? layout.plotRight) - left - width,
         }))}

@@ -10,24 +10,29 @@ export interface BarShape {
   left: number;
   width: number;
   height: number;
+  /** The part of `height` that is not forecast. */
+  solidHeight: number;
 }
 
 /** Returns the pixel geometry of the positive values of `series` whose interval overlaps `xAxis`. */
 export function listBarShapes(series: BarSeries, xAxis: Axis, layout: ChartLayout): BarShape[] {
-  const points = series.points.flatMap(({ x, y }) =>
-    y !== null && y > 0 && x > xAxis.min && x - series.intervalX < xAxis.max ? [{ x, y }] : [],
-  );
-  const scaleMax = Math.max(series.minScaleY, ...points.map(({ y }) => y));
+  const points = series.points
+    .map(({ x, y, forecastY = 0 }) => ({ x, solidY: y ?? 0, totalY: (y ?? 0) + forecastY }))
+    .filter(({ x, totalY }) => totalY > 0 && x > xAxis.min && x - series.intervalX < xAxis.max);
+  const scaleMax = Math.max(series.minScaleY, ...points.map(({ totalY }) => totalY));
+  const getHeight = (y: number): number =>
+    y > 0 ? Math.max((y / scaleMax) * layout.barPanel.height, MIN_BAR_HEIGHT) : 0;
 
-  return points.map(({ x, y }) => {
+  return points.map(({ x, solidY, totalY }) => {
     const intervalLeft = layout.getPixelX(x - series.intervalX);
     const intervalWidth = layout.getPixelX(x) - intervalLeft;
     const width = Math.max(intervalWidth * BAR_WIDTH_FRACTION, MIN_BAR_WIDTH);
     return {
-      value: y,
+      value: totalY,
       left: intervalLeft + Math.max(intervalWidth - width, 0) / 2,
       width,
-      height: Math.max((y / scaleMax) * layout.barPanel.height, MIN_BAR_HEIGHT),
+      height: getHeight(totalY),
+      solidHeight: getHeight(solidY),
     };
   });
 }

@@ -11,6 +11,8 @@ export interface RainSample {
   /** The end of the interval. */
   time: DateInput;
   rainMm: number | null;
+  /** Expected in the interval, in addition to `rainMm`. */
+  forecastRainMm?: number;
 }
 
 /** "14 mm over 8 h": the consecutive rainy hours that contain the wettest one. */
@@ -30,7 +32,11 @@ export function createRainSeries(
   return {
     label: 'Rain',
     color: COLORS.rain,
-    points: samples.map(({ time, rainMm }) => ({ x: getEpochMs(time), y: rainMm })),
+    points: samples.map(({ time, rainMm, forecastRainMm }) => ({
+      x: getEpochMs(time),
+      y: rainMm,
+      forecastY: forecastRainMm,
+    })),
     intervalX: intervalHours * millisecondsInHour,
     unitSymbol: formatters.getUnitSymbol('rain'),
     minScaleY: MIN_SCALE_RAIN_MM,

@@ -47,3 +47,12 @@ it('names a forecast value in the title', () => {
 it('reads the bar under the touch and the spans that overlap it in a chart without lines', () => {
   expect(listRows({ ...CHART_DATA, lines: [] }, 13)).toEqual(['Rain: 5', 'Protected: Copper']);
 });
+
+it.each([
+  [2, ['Rain: 2', 'Rain forecast: 7']],
+  [null, ['Rain forecast: 7']],
+])('reads the forecast part of a bar apart from its value of %j', (y, expectedRows) => {
+  const bars = { ...CHART_DATA.bars!, points: [{ x: 20, y, forecastY: 7 }] };
+
+  expect(listRows({ xAxis: CHART_DATA.xAxis, bars }, 13)).toEqual(expectedRows);
+});

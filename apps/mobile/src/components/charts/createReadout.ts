@@ -1,4 +1,4 @@
-import type { ChartData, ChartLane, ChartPoint, ChartSeries } from './types';
+import type { BarPoint, ChartData, ChartLane, ChartPoint, ChartSeries } from './types';
 
 export interface ReadoutRow {
   label: string;
@@ -24,6 +24,13 @@ function createSeriesRow(
   point: ChartPoint | undefined,
 ): ReadoutRow {
   return { label, color, text: point?.y == null ? 'No data' : formatValue(point.y) };
+}
+
+function createBarRows(series: ChartSeries, bar: BarPoint | undefined): ReadoutRow[] {
+  const row = createSeriesRow(series, bar);
+  if (bar?.forecastY === undefined) return [row];
+  const forecastRow = { ...row, label: `${series.label} forecast`, text: series.formatValue(bar.forecastY) };
+  return bar.y === null ? [forecastRow] : [row, forecastRow];
 }
 
 function createLaneRows({ label, color, spans }: ChartLane, fromX: number, toX: number): ReadoutRow[] {
@@ -54,7 +61,7 @@ export function createReadout({ xAxis, lines = [], bars, lanes = [] }: ChartData
           line.points.find((point) => point.x === x),
         ),
       ),
-      ...(bars ? [createSeriesRow(bars, bar)] : []),
+      ...(bars ? createBarRows(bars, bar) : []),
       ...lanes.flatMap((lane) => createLaneRows(lane, laneFromX, laneToX)),
     ],
   };

@@ -44,7 +44,13 @@ export interface LineSeries extends ChartSeries {
   showsPoints?: boolean;
 }
 
+export interface BarPoint extends ChartPoint {
+  /** An expected amount, drawn pale on top of `y`. */
+  forecastY?: number;
+}
+
 export interface BarSeries extends ChartSeries {
+  points: readonly BarPoint[];
   /** Each bar covers the interval from `x - intervalX` to `x`. */
   intervalX: number;
   unitSymbol: string;

@@ -14,6 +14,7 @@ import { SectionHeader } from '../../components/SectionHeader';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { useContentPadding } from '../../components/useContentPadding';
 import { SPACING } from '../../constants/spacing';
+import { parseDate } from '../../formatting/dates';
 import { getDiseaseLabel, getDiseaseName, type Disease } from '../../formatting/diseases';
 import { formatCount } from '../../formatting/text';
 import { useWordingContext } from '../../formatting/useWordingContext';
@@ -24,6 +25,7 @@ import type { RiskSnapshot } from '../risk/types';
 import { listMonitoredDiseases } from '../risk/wording/explanation';
 import { OfflineBanner } from '../sync/OfflineBanner';
 import { usePullToRefresh } from '../sync/usePullToRefresh';
+import { useUnitHours } from '../weather/useUnitHours';
 import {
   createTimelineChart,
   findFirstKnownDate,
@@ -66,6 +68,8 @@ function SeasonTimeline({ snapshot, initialDisease }: SeasonTimelineProps): Reac
 
   const firstDate = findFirstKnownDate(monthlySummaries, snapshot.seasonStartsOn);
   const period = getTimelinePeriod(PAST_DAYS[range], firstDate, context.now);
+  const forecastHours =
+    useUnitHours(unitId, { from: parseDate(snapshot.computedAt), to: period.end }).data?.hours ?? [];
   const events = selectTimelineEvents(unitEvents ?? [], disease, period.start);
   const dateRange = context.formatters.formatDateRange(period.start, period.end);
 
@@ -86,13 +90,22 @@ function SeasonTimeline({ snapshot, initialDisease }: SeasonTimelineProps): Reac
       </ChipRow>
       <Card title={unit?.name ?? ''} accessory={dateRange}>
         <SeriesChart
-          data={createTimelineChart({ snapshot, context, disease, period, events, monthlySummaries })}
+          data={createTimelineChart({
+            snapshot,
+            context,
+            disease,
+            period,
+            events,
+            monthlySummaries,
+            forecastHours,
+          })}
           summary={`Timeline of rain, ${getDiseaseName(disease)} and protection, ${dateRange}. ${formatCount(events.length, 'infection')} listed below.`}
           plotHeight={64}
           hasLegend={false}
         />
         <AppText variant="caption" align="center">
-          Daily rain so far. Pale bands are expected.
+          Daily rain. Pale bars and bands are forecast. Beyond two days, only the rain of expected infections
+          is shown.
         </AppText>
       </Card>
       <SectionHeader

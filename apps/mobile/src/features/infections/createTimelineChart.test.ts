@@ -15,6 +15,7 @@ function buildChart(event: InfectionEvent) {
     period: getTimelinePeriod(14, '2027-01-01', context.now),
     events: [event],
     monthlySummaries: [{ ...RECORD_IDS, month: '2027-06', days }],
+    forecastHours: [],
   });
 }
 

@@ -8,8 +8,10 @@ import { TONES } from '../../constants/colors';
 import { getEpochMs, HOURS_PER_DAY, parseDate } from '../../formatting/dates';
 import type { Disease } from '../../formatting/diseases';
 import { capitalizeFirstLetter } from '../../formatting/text';
+import type { UnitHour } from '../../storage/weatherHours';
 import { createProtectionLane } from '../risk/createScoreChart';
 import type { SnapshotProps } from '../risk/types';
+import { listDailyRain } from './listDailyRain';
 import type { InfectionEvent } from './types';
 
 /** Covers the forecast and most incubations that are running. */
@@ -69,6 +71,7 @@ interface TimelineInputs extends SnapshotProps {
   period: TimelinePeriod;
   events: readonly InfectionEvent[];
   monthlySummaries: readonly MonthlySummary[];
+  forecastHours: readonly UnitHour[];
 }
 
 export function createTimelineChart({
@@ -78,13 +81,16 @@ export function createTimelineChart({
   period,
   events,
   monthlySummaries,
+  forecastHours,
 }: TimelineInputs): ChartData {
   const { formatters, now } = context;
-  const dailyRain = monthlySummaries
-    .flatMap((summary) => summary.days)
-    .map(({ date, rainMm }) => ({ time: addDays(parseDate(date), 1).getTime(), rainMm }))
-    .sort((first, second) => first.time - second.time);
   const occurredEvents = events.filter((event) => event.outcome !== 'cancelled');
+  const dailyRain = listDailyRain({
+    pastDays: monthlySummaries.flatMap((summary) => summary.days),
+    computedAt: snapshot.computedAt,
+    hours: forecastHours,
+    events: occurredEvents,
+  });
   const isStopped = (event: InfectionEvent): boolean => event.protected || event.outcome === 'cured';
   const infectingEvents = occurredEvents.filter((event) => !isStopped(event));
   const createWetSpans = (event: InfectionEvent): LaneSpan[] =>

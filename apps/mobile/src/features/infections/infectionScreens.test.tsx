@@ -1,9 +1,11 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { addHours } from 'date-fns';
 
 import { buildFarm } from '../../../test/factories/farm';
 import { buildForecastEvent, buildInfectionEvent } from '../../../test/factories/infectionEvent';
 import { buildAdvice, buildRiskSnapshot, COMPUTED_AT } from '../../../test/factories/riskSnapshot';
 import { buildUnit } from '../../../test/factories/unit';
+import { buildUnitHour, serveUnitHours } from '../../../test/factories/unitHour';
 import { pressButton } from '../../../test/interactions';
 import { renderApp } from '../../../test/renderApp';
 import type { InfectionEventRecord } from './types';
@@ -88,6 +90,18 @@ describe('Season timeline', () => {
     await fireEvent.press(screen.getByText('Season'));
 
     expect(await screen.findByText('Confirmed')).toBeOnTheScreen();
+  });
+
+  it('draws the stored forecast rain', async () => {
+    const { server, syncNow } = await openScreen('SeasonTimeline', []);
+    const time = addHours(COMPUTED_AT, 12).toISOString();
+    serveUnitHours(server, buildRiskSnapshot(), [buildUnitHour({ time, rainMm: 14, source: 'forecast' })]);
+
+    await syncNow();
+    const chart = await screen.findByRole('img', { name: /^Timeline of rain/ });
+    await fireEvent(chart, 'layout', { nativeEvent: { layout: { width: 300, height: 200 } } });
+
+    expect(chart.queryAll((element) => /^14\smm$/.test(element.props.content))).toHaveLength(1);
   });
 
   it('lists the infections of the selected disease', async () => {
