@@ -10,16 +10,14 @@ interface DetailRowProps {
   value: string | null | undefined;
 }
 
+/** A value that does not fit beside its label moves below it. */
 export function DetailRow({ label, value }: DetailRowProps): ReactNode {
   return (
     <View accessible style={styles.row}>
-      <AppText color="secondary" style={styles.label}>
-        {label}
-      </AppText>
+      <AppText color="secondary">{label}</AppText>
       <AppText
         variant={value ? 'bodyStrong' : 'body'}
         color={value ? 'text' : 'secondary'}
-        align="right"
         style={styles.value}
       >
         {value || 'Not recorded'}
@@ -29,7 +27,6 @@ export function DetailRow({ label, value }: DetailRowProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: SPACING.md },
-  label: { maxWidth: '60%' },
-  value: { flex: 1 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: SPACING.md },
+  value: { flexShrink: 1 },
 });

@@ -5,8 +5,9 @@ import type { SpriteName } from '../constants/art';
 import { COLORS } from '../constants/colors';
 import { LAYOUT } from '../constants/layout';
 import { RADIUS, SPACING } from '../constants/spacing';
-import { AppButton, type ButtonAction } from './AppButton';
+import type { ButtonAction } from './AppButton';
 import { AppText } from './AppText';
+import { CenteredButton } from './CenteredButton';
 import { Sprite } from './Sprite';
 
 interface EmptyStateProps {
@@ -31,7 +32,7 @@ export function EmptyState({ sprite, title, message, action }: EmptyStateProps):
           {message}
         </AppText>
       ) : null}
-      {action && <AppButton {...action} style={styles.action} />}
+      {action && <CenteredButton {...action} />}
     </View>
   );
 }
@@ -51,5 +52,4 @@ const styles = StyleSheet.create({
     backgroundColor: COLORS.track,
   },
   message: { maxWidth: 300 },
-  action: { minWidth: 200, marginTop: SPACING.md },
 });

@@ -1,16 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { LAYOUT } from '../constants/layout';
 import { SPACING } from '../constants/spacing';
 import { AppText } from './AppText';
-import { getTitleVariant } from './getTitleVariant';
 import { GlyphButton } from './GlyphButton';
 import { useLayoutSize } from './useLayoutSize';
-
-/** Mean width of a character in the `header` text style. */
-const HEADER_CHARACTER_WIDTH = 13.2;
+import { useTitleVariant } from './useTitleVariant';
 
 export interface ScreenHeaderProps {
   title: string;
@@ -30,9 +27,7 @@ export function ScreenHeader({
   const navigation = useNavigation();
   const { width: leftWidth, onLayout: onLeftLayout } = useLayoutSize();
   const { width: rightWidth, onLayout: onRightLayout } = useLayoutSize();
-  const { width: windowWidth, fontScale } = useWindowDimensions();
-  const titleWidth = windowWidth - 2 * (SPACING.gutter + SPACING.xs) - leftWidth - rightWidth;
-  const characterWidth = HEADER_CHARACTER_WIDTH * Math.min(fontScale, LAYOUT.maxCompactFontScale);
+  const titleVariant = useTitleVariant(title, leftWidth + rightWidth + 2 * SPACING.xs);
   const titleOffset = headerLeft ? 0 : rightWidth - leftWidth;
 
   return (
@@ -52,10 +47,9 @@ export function ScreenHeader({
       <View style={[styles.spacer, { maxWidth: Math.max(0, titleOffset) }]} />
       <AppText
         role="heading"
-        variant={getTitleVariant(title, titleWidth / characterWidth)}
+        variant={titleVariant}
         color="text"
         align={headerLeft ? 'left' : 'center'}
-        numberOfLines={3}
         maxFontSizeMultiplier={LAYOUT.maxCompactFontScale}
         style={styles.title}
       >

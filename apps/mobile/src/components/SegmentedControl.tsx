@@ -8,6 +8,10 @@ import { AppText } from './AppText';
 import { Touchable } from './Touchable';
 import { useLayoutSize } from './useLayoutSize';
 
+/** A narrower segment fits a label of eight characters only up to `MAX_NARROW_FONT_SCALE`. */
+const MIN_WIDE_SEGMENT_WIDTH = 108;
+const MAX_NARROW_FONT_SCALE = 1.1;
+
 export interface Segment<Value> {
   value: Value;
   label: string;
@@ -33,6 +37,8 @@ export function SegmentedControl<Value extends string | number>({
 }: SegmentedControlProps<Value>): ReactNode {
   const { width, onLayout } = useLayoutSize();
   const segmentWidth = width / options.length;
+  const maxFontScale =
+    segmentWidth < MIN_WIDE_SEGMENT_WIDTH ? MAX_NARROW_FONT_SCALE : LAYOUT.maxCompactFontScale;
   const selectedIndex = options.findIndex((option) => option.value === value);
   const translateX = position ? Animated.multiply(position, segmentWidth) : selectedIndex * segmentWidth;
 
@@ -56,7 +62,7 @@ export function SegmentedControl<Value extends string | number>({
             variant="tab"
             numberOfLines={1}
             adjustsFontSizeToFit
-            maxFontSizeMultiplier={LAYOUT.maxCompactFontScale}
+            maxFontSizeMultiplier={maxFontScale}
             style={{ color: index === selectedIndex ? COLORS.primary : COLORS.primaryMuted }}
           >
             {option.label}

@@ -1,10 +1,19 @@
 import type { TextVariant } from '../constants/fonts';
 
-const MAX_HEADER_LENGTH = 20;
-const MAX_TITLE_LENGTH = 36;
+const DEFAULT_LINE_LENGTH = 20;
 
-/** Selects a smaller style for a longer title, since titles contain names that users chose. */
-export function getTitleVariant(title: string, maxHeaderLength = MAX_HEADER_LENGTH): TextVariant {
-  if (title.length <= maxHeaderLength) return 'header';
-  return title.length <= MAX_TITLE_LENGTH ? 'title' : 'heading';
+/** Each style serves titles that would take up to `maxLineCount` lines in the `header` style. */
+const TITLE_STYLES = [
+  { variant: 'header', maxLineCount: 1 },
+  { variant: 'title', maxLineCount: 1.8 },
+  { variant: 'heading', maxLineCount: 4 },
+] as const;
+
+/**
+ * Selects a smaller style for a longer title, since titles contain names that users chose.
+ * `lineLength` is the number of characters that fit one line in the `header` style.
+ */
+export function getTitleVariant(title: string, lineLength = DEFAULT_LINE_LENGTH): TextVariant {
+  const style = TITLE_STYLES.find(({ maxLineCount }) => title.length <= maxLineCount * lineLength);
+  return style?.variant ?? 'captionStrong';
 }

@@ -40,7 +40,7 @@ export function PickerButton({
       style={[inputStyles.box, isInvalid && inputStyles.invalid, styles.button]}
     >
       {sprite && <Sprite name={sprite} style={styles.sprite} />}
-      <AppText variant="input" color={valueText ? 'text' : 'secondary'} numberOfLines={2} style={styles.text}>
+      <AppText variant="input" color={valueText ? 'text' : 'secondary'} style={styles.text}>
         {valueText || placeholder}
       </AppText>
       <Glyph name="menu-down" size={20} color="secondary" />

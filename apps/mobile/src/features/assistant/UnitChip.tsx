@@ -10,7 +10,7 @@ import { Touchable } from '../../components/Touchable';
 import { COLORS } from '../../constants/colors';
 import { getGrowthPhase } from '../../constants/growthStages';
 import { LAYOUT } from '../../constants/layout';
-import { RADIUS, SPACING } from '../../constants/spacing';
+import { SPACING } from '../../constants/spacing';
 import { sortByName } from '../../formatting/sorting';
 
 export const WHOLE_FARM_LABEL = 'Whole farm';
@@ -48,7 +48,7 @@ export function UnitChip({ units, unitId, onChange }: UnitChipProps): ReactNode 
         style={styles.chip}
       >
         <Sprite name={sprite} size={24} />
-        <AppText variant="label" color="primary" numberOfLines={1} style={styles.label}>
+        <AppText variant="label" color="primary" style={styles.label}>
           {label}
         </AppText>
         <Glyph name="chevron-down" size={20} />
@@ -74,7 +74,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: SPACING.sm,
     paddingHorizontal: SPACING.lg,
-    borderRadius: RADIUS.pill,
+    paddingVertical: SPACING.xs,
+    borderRadius: LAYOUT.touchTarget / 2,
     backgroundColor: COLORS.track,
   },
   label: { flexShrink: 1 },

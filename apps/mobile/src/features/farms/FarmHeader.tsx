@@ -6,9 +6,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { Farm } from '../../api/types';
 import { AppText } from '../../components/AppText';
-import { getTitleVariant } from '../../components/getTitleVariant';
 import { Scene } from '../../components/Scene';
 import { Sprite } from '../../components/Sprite';
+import { useTitleVariant } from '../../components/useTitleVariant';
 import { COLORS } from '../../constants/colors';
 import { LAYOUT } from '../../constants/layout';
 import { RADIUS, SPACING } from '../../constants/spacing';
@@ -21,6 +21,8 @@ import { FarmToolbar } from './FarmToolbar';
 import { getFarmConditions } from './getFarmConditions';
 
 const TALL_SCENE_HEIGHT = 200;
+/** Approximate width of the temperature beside the name. */
+const TEMPERATURE_WIDTH = 84;
 
 export function FarmHeader({ farm }: { farm: Farm }): ReactNode {
   const insets = useSafeAreaInsets();
@@ -28,6 +30,7 @@ export function FarmHeader({ farm }: { farm: Farm }): ReactNode {
   const isFocused = useIsFocused();
   const now = useNow();
   const { formatArea, formatTemperature } = useFormatters();
+  const titleVariant = useTitleVariant(farm.name, TEMPERATURE_WIDTH);
   const units = useUnitRiskSummaries(farm.id) ?? [];
   const { sky, isDormant, airTempC, computedAt } = getFarmConditions(units, now);
 
@@ -57,10 +60,9 @@ export function FarmHeader({ farm }: { farm: Farm }): ReactNode {
         <View style={styles.titleRow}>
           <AppText
             role="heading"
-            variant={getTitleVariant(farm.name)}
+            variant={titleVariant}
             style={styles.name}
             color="primary"
-            numberOfLines={3}
             maxFontSizeMultiplier={LAYOUT.maxCompactFontScale}
           >
             {farm.name}

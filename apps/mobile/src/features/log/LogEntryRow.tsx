@@ -88,7 +88,7 @@ export const LogEntryRow = memo(function LogEntryRow({
         <Sprite name={sprite} size={40} />
         <View style={styles.body}>
           <View style={styles.titleLine}>
-            <AppText variant="bodyStrong" color={titleColor} numberOfLines={2} style={styles.title}>
+            <AppText variant="bodyStrong" color={titleColor} style={styles.title}>
               {title}
             </AppText>
             {time ? <AppText variant="caption">{time}</AppText> : null}

@@ -42,7 +42,7 @@ export function LogFilterBar({ farmId, filter, offersUnits, onChange }: LogFilte
 
   return (
     <View style={styles.bar}>
-      <FieldRow minColumnWidth={100}>
+      <FieldRow>
         <TextBox
           aria-label="Search the log"
           placeholder="Search"

@@ -2,8 +2,8 @@ import { FlashList } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { AppButton } from '../../components/AppButton';
 import { CardSeparator } from '../../components/CardSeparator';
+import { CenteredButton } from '../../components/CenteredButton';
 import { EmptyState } from '../../components/EmptyState';
 import { QueryFallback } from '../../components/QueryFallback';
 import { ScrollContent } from '../../components/ScrollContent';
@@ -90,12 +90,7 @@ export function UnitsTab({ farmId }: { farmId: string }): ReactNode {
       }
       ListFooterComponent={
         addUnitAction && (
-          <AppButton
-            {...addUnitAction}
-            glyph="map-marker-plus-outline"
-            variant="secondary"
-            style={styles.addButton}
-          />
+          <CenteredButton {...addUnitAction} glyph="map-marker-plus-outline" variant="secondary" />
         )
       }
     />
@@ -104,5 +99,4 @@ export function UnitsTab({ farmId }: { farmId: string }): ReactNode {
 
 const styles = StyleSheet.create({
   map: { height: 156, marginBottom: SPACING.md, borderRadius: RADIUS.card },
-  addButton: { marginTop: SPACING.md },
 });

@@ -63,7 +63,7 @@ const styles = StyleSheet.create({
   removeButton: {
     position: 'absolute',
     top: 0,
-    right: SPACING.xs,
+    right: 0,
     width: LAYOUT.touchTarget,
     height: LAYOUT.touchTarget,
     alignItems: 'center',

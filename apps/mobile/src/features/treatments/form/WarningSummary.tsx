@@ -16,7 +16,7 @@ export function WarningSummary({ warnings }: { warnings: readonly TreatmentWarni
   return (
     <View style={styles.summary}>
       <Glyph name="alert-outline" size={18} color="medium" />
-      <AppText variant="captionStrong" color="medium" numberOfLines={2} style={styles.text}>
+      <AppText variant="captionStrong" color="medium" style={styles.text}>
         {warning.title}
         {suffix}. You can still save.
       </AppText>
