@@ -1,4 +1,5 @@
-// Writes the OpenAPI file and the app's types. With --check, fails instead if either is out of date.
+// Writes the OpenAPI file, and the app's types and engine thresholds.
+// With --check, fails instead if one of them is out of date.
 import { execFileSync } from 'node:child_process';
 import { readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
@@ -7,16 +8,27 @@ import openapiTypescript, { COMMENT_HEADER, astToString } from 'openapi-typescri
 
 import { API_DIRECTORY, ROOT_DIRECTORY, requirePythonPath } from './paths.mjs';
 
-const schemaText = execFileSync(
-  requirePythonPath(),
-  ['manage.py', 'spectacular', '--validate', '--fail-on-warn', '--settings', 'dev.settings'],
-  { cwd: API_DIRECTORY, encoding: 'utf8' },
+function runPython(...pythonArguments) {
+  return execFileSync(requirePythonPath(), pythonArguments, { cwd: API_DIRECTORY, encoding: 'utf8' });
+}
+
+const schemaText = runPython(
+  'manage.py',
+  'spectacular',
+  '--validate',
+  '--fail-on-warn',
+  '--settings',
+  'dev.settings',
 );
+const thresholdsJson = runPython('-m', 'dev.engine_thresholds');
 
 const generatedFiles = {
   'apps/api/openapi.yaml': schemaText,
   'apps/mobile/src/api/generated/schema.ts':
     COMMENT_HEADER + astToString(await openapiTypescript(schemaText)),
+  'apps/mobile/src/api/generated/engineThresholds.ts':
+    '// Generated from apps/api/dev/engine_thresholds.py by `npm run generate:api`. Do not edit.\n' +
+    `export const ENGINE_THRESHOLDS = ${thresholdsJson} as const;\n`,
 };
 
 for (const [relativePath, content] of Object.entries(generatedFiles)) {

@@ -1,5 +1,6 @@
 import { addHours } from 'date-fns';
 
+import { ENGINE_THRESHOLDS } from '../../api/generated/engineThresholds';
 import { parseDate } from '../../formatting/dates';
 import type { SprayAdvice, SprayHourCondition } from './types';
 
@@ -17,7 +18,7 @@ export const SPRAY_HOUR_LABELS: Record<SprayHourStatus, string> = {
   good: 'Fit for spraying',
   late: 'Past the deadline',
   rain: 'Rain',
-  rain_soon: 'Rain within 2 h',
+  rain_soon: `Rain within ${ENGINE_THRESHOLDS.sprayWindow.dryingHours} h`,
   dark: 'Dark',
   windy: 'Too windy',
   hot: 'Too hot',

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { Divider } from 'react-native-paper';
 
+import { ENGINE_THRESHOLDS } from '../../api/generated/engineThresholds';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { LEVEL_LABELS } from '../../components/LevelBadge';
@@ -14,9 +15,13 @@ const THRESHOLD_OPTIONS = [
   {
     value: 'medium',
     label: LEVEL_LABELS.medium,
-    meaning: 'alerts from a risk score of 35: earlier, and more often.',
+    meaning: `alerts from a risk score of ${ENGINE_THRESHOLDS.mediumFromScore}: earlier, and more often.`,
   },
-  { value: 'high', label: LEVEL_LABELS.high, meaning: 'alerts from a risk score of 65.' },
+  {
+    value: 'high',
+    label: LEVEL_LABELS.high,
+    meaning: `alerts from a risk score of ${ENGINE_THRESHOLDS.highFromScore}.`,
+  },
 ] as const;
 
 export function AlertSettingsCard(): ReactNode {

@@ -1,6 +1,6 @@
-const WET_HUMIDITY_PCT = 90;
+import { ENGINE_THRESHOLDS } from '../../api/generated/engineThresholds';
 
 /** Returns the humidity from which a forecast hour is wet. `humidityBiasPct` is station minus forecast. */
 export function getForecastWetThresholdPct(humidityBiasPct: number): number {
-  return WET_HUMIDITY_PCT - humidityBiasPct;
+  return ENGINE_THRESHOLDS.wetHumidityPct - humidityBiasPct;
 }

@@ -1,3 +1,4 @@
+import { ENGINE_THRESHOLDS } from '../../../api/generated/engineThresholds';
 import { formatAge } from '../../../formatting/dates';
 import { getDiseaseName } from '../../../formatting/diseases';
 import { formatNumber, formatPercent } from '../../../formatting/numbers';
@@ -111,10 +112,12 @@ const REASON_TEMPLATES: Record<AdviceReason['code'], SentenceTemplate> = {
   re_entry_running: ({ clockTime }) => `The re-entry interval runs until ${clockTime}.`,
   past_weather_missing: ({ percent, isPercentZero }) =>
     isPercentZero
-      ? 'There is no weather data for the last 48 hours.'
-      : `The weather is known for only ${percent} of the last 48 hours.`,
+      ? `There is no weather data for the last ${ENGINE_THRESHOLDS.coverageWindowHours} hours.`
+      : `The weather is known for only ${percent} of the last ${ENGINE_THRESHOLDS.coverageWindowHours} hours.`,
   forecast_missing: ({ percent, isPercentZero }) =>
-    isPercentZero ? 'No forecast has arrived.' : `The forecast covers only ${percent} of the next 48 hours.`,
+    isPercentZero
+      ? 'No forecast has arrived.'
+      : `The forecast covers only ${percent} of the next ${ENGINE_THRESHOLDS.coverageWindowHours} hours.`,
   no_infection_forecast: ({ until, rain }) =>
     `No infection is expected. The forecast runs until ${until} and shows ${rain}.`,
   no_susceptible_tissue: () =>

@@ -1,9 +1,10 @@
+import { ENGINE_THRESHOLDS } from '../../../api/generated/engineThresholds';
 import { describeBbchStage } from '../../../constants/growthStages';
 import type { Formatters } from '../../../formatting/createFormatters';
 import { formatAge } from '../../../formatting/dates';
 import { getDiseaseLabel, type Disease } from '../../../formatting/diseases';
 import { formatPercent } from '../../../formatting/numbers';
-import { joinDetails } from '../../../formatting/text';
+import { formatCount, joinDetails } from '../../../formatting/text';
 import type { WordingContext } from '../../../formatting/timePhrases';
 import { getForecastWetThresholdPct } from '../../weather/getForecastWetThresholdPct';
 import type { RiskSnapshot } from '../types';
@@ -80,17 +81,41 @@ export function listWeatherInputs(
   ]);
 }
 
-function describeDiseaseRule(disease: Disease, { formatRain, formatTemperature }: Formatters): string {
+function describeWetness(
+  { wetHours, tempC }: { wetHours: number; tempC: number },
+  formatters: Formatters,
+): string {
+  return `${formatCount(wetHours, 'hour')} at ${formatters.formatTemperature(tempC)}`;
+}
+
+function describeDownyMildewRule(formatters: Formatters): string {
+  const { minActionableRainMm, activeSymptomDays, downyMildew } = ENGINE_THRESHOLDS;
+  const { mild, cool, flowering } = downyMildew;
+  return `A spray is advised before at least ${formatters.formatRain(minActionableRainMm)} of rain that keeps the leaves wet long enough: ${describeWetness(mild, formatters)}, ${describeWetness(cool, formatters)}. At flowering, ${describeWetness(flowering, formatters)} is enough. Dew counts for ${formatCount(activeSymptomDays, 'day')} after a scouting finds the disease.`;
+}
+
+function describePowderyMildewRule({ formatTemperature }: Formatters): string {
+  const { continuousHours, tempRangeC, actionableIndex } = ENGINE_THRESHOLDS.powderyMildew;
+  const [minTempC, maxTempC] = tempRangeC;
+  return `Its index rises on days with ${formatCount(continuousHours, 'hour')} in a row between ${formatTemperature(minTempC)} and ${formatTemperature(maxTempC)}. From visible flower clusters to bunch closure, a spray is advised at an index of ${actionableIndex}, and always at flowering.`;
+}
+
+function describeDiseaseRule(disease: Disease, formatters: Formatters): string {
   switch (disease) {
     case 'downy_mildew':
-      return `A spray is advised before at least ${formatRain(2.5)} of rain that keeps the leaves wet long enough: 5 hours at ${formatTemperature(20)}, 10 hours at ${formatTemperature(10)}. At flowering, half that time is enough. Dew counts for 21 days after a scouting finds the disease.`;
+      return describeDownyMildewRule(formatters);
     case 'powdery_mildew':
-      return `Its index rises on days with 6 hours in a row between ${formatTemperature(21)} and ${formatTemperature(30)}. From visible flower clusters to bunch closure, a spray is advised at an index of 60, and always at flowering.`;
+      return describePowderyMildewRule(formatters);
     case 'botrytis':
-      return `A spray is advised before rain that keeps flowers or closed bunches wet for about 13 hours at ${formatTemperature(20)}, or longer when it is cooler.`;
+      return `A spray is advised before rain that keeps flowers or closed bunches wet for about ${describeWetness(ENGINE_THRESHOLDS.botrytis, formatters)}, or longer when it is cooler.`;
     case 'black_rot':
-      return `A spray is advised before rain that keeps young leaves and berries wet for about 11 hours at ${formatTemperature(20)}, or longer when it is cooler.`;
+      return `A spray is advised before rain that keeps young leaves and berries wet for about ${describeWetness(ENGINE_THRESHOLDS.blackRot, formatters)}, or longer when it is cooler.`;
   }
+}
+
+function describeSprayWeather({ formatWindSpeed, formatTemperature }: Formatters): string {
+  const { maxWindSpeedKmh, maxTempC, dryingHours, rainTimingMarginHours } = ENGINE_THRESHOLDS.sprayWindow;
+  return `Daylight, wind up to ${formatWindSpeed(maxWindSpeedKmh)}, at most ${formatTemperature(maxTempC)} and ${formatCount(dryingHours, 'dry hour')} afterwards. Where it can, the best window ends ${formatCount(rainTimingMarginHours, 'hour')} before the leaves get wet, because forecasts mistime rain.`;
 }
 
 /** The engine's thresholds in the grower's words, for the monitored diseases. */
@@ -102,12 +127,8 @@ export function listAdviceRules(snapshot: RiskSnapshot, formatters: Formatters):
     })),
     {
       label: 'Protection',
-      value:
-        'A spray works until its days run out, rain washes it off or, before fruit set, new leaves outgrow it. It must cover 90% of the unit.',
+      value: `A spray works until its days run out, rain washes it off or, before fruit set, new leaves outgrow it. It must cover ${formatPercent(ENGINE_THRESHOLDS.minCoveredAreaPct)} of the unit.`,
     },
-    {
-      label: 'Good spraying weather',
-      value: `Daylight, wind up to ${formatters.formatWindSpeed(19)}, at most ${formatters.formatTemperature(28)} and 2 dry hours afterwards. Where it can, the best window ends 6 hours before the leaves get wet, because forecasts mistime rain.`,
-    },
+    { label: 'Good spraying weather', value: describeSprayWeather(formatters) },
   ];
 }
