@@ -21,8 +21,13 @@ export function formatPercent(percent: number, maximumFractionDigits = 0): strin
   return `${formatNumber(percent, maximumFractionDigits)}%`;
 }
 
+/** Replaces a decimal comma and a Unicode minus sign with the characters that `Number` accepts. */
+export function normalizeNumberText(text: string): string {
+  return text.replace(',', '.').replace('−', '-');
+}
+
 /** Parses typed text with a decimal point or a decimal comma. Returns null for anything else. */
 export function parseDecimal(text: string): number | null {
-  const normalizedText = text.trim().replace(',', '.').replace('−', '-');
+  const normalizedText = normalizeNumberText(text.trim());
   return DECIMAL_PATTERN.test(normalizedText) ? Number(normalizedText) : null;
 }

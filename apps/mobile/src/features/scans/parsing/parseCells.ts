@@ -1,3 +1,4 @@
+import { normalizeNumberText } from '../../../formatting/numbers';
 import type { TimestampParser } from './createTimestampParser';
 import type { ColumnName, Header } from './findHeader';
 import type { SampleOrigin, SpectrumPoint } from './types';
@@ -12,7 +13,7 @@ const MAX_CELL_LENGTH = 40;
 type ParsedCells = { origin: SampleOrigin; point: SpectrumPoint } | string;
 
 function parseNumber(text: string): number {
-  const normalizedText = text.replace(',', '.').replace('−', '-');
+  const normalizedText = normalizeNumberText(text);
   return text.length <= MAX_CELL_LENGTH && NUMBER_PATTERN.test(normalizedText) ? Number(normalizedText) : NaN;
 }
 
