@@ -38,4 +38,6 @@ module.exports = {
   projects: [createProject('ios'), createProject('android')],
   // The first render of a test file transforms React Native's lazily loaded modules.
   testTimeout: 120_000,
+  // A worker without open handles takes over a second to exit after a full run; the default allows 500 ms.
+  workerGracefulExitTimeout: 5_000,
 };
