@@ -2,13 +2,14 @@ import { useEffect, useEffectEvent, useRef } from 'react';
 
 import { useSnackbar } from '../../components/useSnackbar';
 import { useFormatters } from '../../formatting/useFormatters';
+import { navigationRef } from '../../navigation/navigationRef';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import type { Rejection } from '../../sync/rejections';
 import { useRejections } from '../../sync/useRejections';
 import { describeRecord } from './describeRecord';
 import { getRejectionTitle } from './getRejectionTitle';
 
-/** Shows a message on any screen when the server rejects a change. */
+/** Shows a message when the server rejects a change, except on the screen that lists the rejections. */
 export function RejectionNotifier(): null {
   const navigation = useAppNavigation();
   const formatters = useFormatters();
@@ -17,6 +18,7 @@ export function RejectionNotifier(): null {
   const announcedSequenceRef = useRef<number | null>(null);
 
   const announceRejection = useEffectEvent(({ entity, data, kind, message }: Rejection) => {
+    if (navigationRef.getCurrentRoute()?.name === 'SyncStatus') return;
     const title = getRejectionTitle(kind, describeRecord(entity, data, formatters).subject);
     showSnackbar(`${title}. ${message}`, {
       label: 'Details',

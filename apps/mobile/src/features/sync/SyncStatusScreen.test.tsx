@@ -29,6 +29,26 @@ test('a 403 shows a message that leads to the typed values', async () => {
   expect(screen.getByText('Rows 1 to 14')).toBeOnTheScreen();
 });
 
+test('the summary counts the rejected changes', async () => {
+  await renderRejectedTreatment();
+
+  await pressButton('Details');
+
+  expect(await screen.findByText('Synced, except for 1 change')).toBeOnTheScreen();
+});
+
+test('no snackbar covers a rejection that arrives on the open screen', async () => {
+  const { server, saveRecords, navigate } = await renderApp({ records });
+  await navigate('SyncStatus');
+  server.rejectMutations(403, 'Only an owner can change this.');
+  await saveRecords('treatment', [buildTreatment()]);
+
+  await pressButton('Sync now');
+  await screen.findByText('Treatment not saved');
+
+  expect(screen.queryByRole('button', { name: 'Details' })).toBeNull();
+});
+
 test('a rejection stays in the banner after a restart, until it is dismissed', async () => {
   const { restartApp } = await renderRejectedTreatment();
   await restartApp();
