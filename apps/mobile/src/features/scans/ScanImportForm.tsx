@@ -56,6 +56,7 @@ export function ScanImportForm({ farmId, units, initialUnitId }: ScanImportFormP
 
   function getDisabledReason(): string | undefined {
     if (!unit) return 'Choose a unit.';
+    if (fileState.status === 'rejected') return 'This file cannot be saved.';
     if (fileState.status !== 'parsed') return 'Choose a file to see its preview.';
     return findSaveProblem(
       fileState.scan,

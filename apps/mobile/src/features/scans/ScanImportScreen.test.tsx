@@ -27,6 +27,12 @@ test('acceptance 8: a file with a non-numeric reflectance is rejected with its l
   expect(screen.getByRole('button', { name: 'Save scan' })).toBeDisabled();
 });
 
+test('a rejected file is named as the reason for the disabled button', async () => {
+  await pickFile({ text: 'not a scan' });
+
+  expect(await screen.findByText('This file cannot be saved.')).toBeOnTheScreen();
+});
+
 test('errors after the fifth are listed as line ranges', async () => {
   await pickFile({ text: buildScanCsv([...Array(8).fill('bad'), ...buildSampleRows(), 'bad']) });
 
