@@ -6,23 +6,33 @@ so the hour with index `i` runs from offset `i` to offset `i + 1`.
 
 import math
 from bisect import bisect_left
+from typing import TypeVar
 
 import numpy as np
+from msgspec import Struct
 from numpy.typing import NDArray
 
 FloatArray = NDArray[np.float64]
 IntArray = NDArray[np.int64]
 BoolArray = NDArray[np.bool_]
+RowT = TypeVar("RowT", bound=Struct)
 
 # Sums are compared with thresholds at this precision, so that fifty tips of 0.2 mm reach 10 mm.
 SUM_DECIMALS = 7
 SUM_TOLERANCE = 10.0**-SUM_DECIMALS
+# The offset of something that never happens. Unlike infinity, it fits an array of integers.
+UNREACHED_OFFSET = 10**7
+
+
+def create_rows(row_type: type[RowT], **columns: FloatArray | IntArray | BoolArray) -> list[RowT]:
+    """Return one `row_type` per element of `columns`, which holds an array for each of its fields."""
+    return list(map(row_type, *(columns[name].tolist() for name in row_type.__struct_fields__)))
 
 
 def compute_prefix_sums(values: FloatArray | BoolArray) -> FloatArray:
     """Return the sum of `values` up to each offset from 0 to `len(values)`."""
     sums = np.zeros(len(values) + 1)
-    values.cumsum(out=sums[1:])
+    sums[1:] = values.cumsum()
     return sums
 
 
@@ -64,10 +74,16 @@ def is_between(values: FloatArray | IntArray, bounds: tuple[float, float]) -> Bo
     return (values >= bounds[0]) & (values <= bounds[1])
 
 
-def find_runs(mask: BoolArray) -> list[tuple[int, int]]:
-    """Return the start and end offsets of each run of True in `mask`."""
-    edges = np.flatnonzero(np.diff(mask, prepend=False, append=False)).tolist()
-    return list(zip(edges[::2], edges[1::2], strict=True))
+def find_runs(mask: BoolArray) -> tuple[IntArray, IntArray]:
+    """Return the start offsets and the end offsets of the runs of True in `mask`."""
+    padded = np.concatenate(([False], mask, [False]))
+    edges = np.flatnonzero(padded[1:] != padded[:-1])
+    return edges[::2], edges[1::2]
+
+
+def find_next_offsets(ascending_offsets: IntArray, start_offsets: IntArray) -> IntArray:
+    """Return the first of `ascending_offsets` from each of `start_offsets`, or `UNREACHED_OFFSET`."""
+    return np.append(ascending_offsets, UNREACHED_OFFSET)[ascending_offsets.searchsorted(start_offsets)]
 
 
 def extend_runs(mask: BoolArray, continues: BoolArray) -> BoolArray:
@@ -117,14 +133,27 @@ class CumulativeSeries:
             return 0.0
         return self.get_total(end_offset) - self.get_total(start_offset)
 
-    def find_offset(self, start_offset: float, amount: float) -> float:
+    def get_amounts(self, start_offsets: IntArray, end_offsets: IntArray) -> FloatArray:
+        """Return the amount between each pair of whole offsets, without extrapolation."""
+        return self.totals.take(end_offsets, mode="clip") - self.totals.take(start_offsets, mode="clip")
+
+    def find_offset(self, start_offset: float, amount: float) -> int:
         """Return the end of the hour in which `amount` has accrued since `start_offset`.
 
-        The result is infinity if that never happens.
+        The result is `UNREACHED_OFFSET` if that never happens.
         """
         target = self.get_total(start_offset) + amount - SUM_TOLERANCE
         if target <= self._final_total:
             return bisect_left(self._view, target)
         if self._extrapolated_rate <= 0:
-            return math.inf
-        return self._hour_count + math.ceil((target - self._final_total) / self._extrapolated_rate)
+            return UNREACHED_OFFSET
+        remaining_hours = (target - self._final_total) / self._extrapolated_rate
+        return math.ceil(min(self._hour_count + remaining_hours, UNREACHED_OFFSET))
+
+    def find_offsets(self, start_offsets: IntArray, amount: float) -> IntArray:
+        """Return `find_offset` of each of `start_offsets`, with one search for those within the series."""
+        targets = self.totals.take(start_offsets, mode="clip") + amount - SUM_TOLERANCE
+        offsets = self.totals.searchsorted(targets)
+        is_beyond = offsets > self._hour_count
+        offsets[is_beyond] = [self.find_offset(start, amount) for start in start_offsets[is_beyond].tolist()]
+        return offsets

@@ -4,6 +4,7 @@ import math
 from dataclasses import dataclass
 from datetime import datetime, timedelta
 from enum import IntEnum
+from functools import lru_cache
 from typing import TypeVar
 
 import numpy as np
@@ -15,6 +16,11 @@ HOUR = timedelta(hours=1)
 HOURS_PER_DAY = 24
 
 ScalarT = TypeVar("ScalarT", np.float64, np.int64)
+
+
+@lru_cache(maxsize=2 * 365 * HOURS_PER_DAY)
+def _create_duration(hours: float) -> timedelta:
+    return HOUR * hours
 
 
 class HourSource(IntEnum):
@@ -51,7 +57,7 @@ class HourlyWeather:
 
     def get_time(self, offset_hours: float) -> datetime:
         """Return `start + offset_hours`: element `i` starts at offset `i` and ends at `i + 1`."""
-        return self.start + HOUR * offset_hours
+        return self.start + _create_duration(offset_hours)
 
     def get_offset_hours(self, time: datetime) -> float:
         """Return the hours from `start` to `time`."""

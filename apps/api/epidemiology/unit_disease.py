@@ -28,7 +28,6 @@ class UnitDisease:
         self.is_monitored = disease in unit.monitored_diseases
         self.scoutings = ScoutingHistory(analysis.weather, unit.scoutings, disease)
         self._analysis = analysis
-        self._base_event_id = uuid5(unit.unit_id, disease)
 
     def derive_event_id(self, started_at: datetime) -> UUID:
         """Return the id of a new event, the same for two workers that find it at once."""
@@ -51,6 +50,10 @@ class UnitDisease:
     @cached_property
     def protection(self) -> ProtectionStatus:
         return compute_protection_status(self.weather, self._analysis.new_leaves, self.deposits, self.disease)
+
+    @cached_property
+    def _base_event_id(self) -> UUID:
+        return uuid5(self.unit.unit_id, self.disease)
 
 
 def create_unit_diseases(analysis: WeatherAnalysis, unit: UnitInputs) -> dict[Disease, UnitDisease]:

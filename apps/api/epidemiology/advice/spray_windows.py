@@ -28,9 +28,7 @@ class SprayHours:
         self._first_index = math.floor(weather.now_offset)
         self._conditions = _classify_hours(weather, self._first_index)
         is_good = np.array([condition is SprayHourCondition.GOOD for condition in self._conditions])
-        self._good_runs = [
-            (self._first_index + start, self._first_index + end) for start, end in find_runs(is_good)
-        ]
+        self._good_runs: list[list[int]] = (self._first_index + np.transpose(find_runs(is_good))).tolist()
 
     def find_spray_windows(self, deadline: datetime) -> list[SprayWindow]:
         """Return each run of good hours between now and `deadline`, earliest first."""
@@ -86,7 +84,7 @@ def _classify_hours(weather: SeasonWeather, first_index: int) -> list[SprayHourC
     exclusions = {
         SprayHourCondition.UNKNOWN: np.isnan(temp_c) | np.isnan(rain_mm),
         SprayHourCondition.RAIN: is_raining,
-        SprayHourCondition.DARK: ~weather.is_daylight[first_index:],
+        SprayHourCondition.DARK: ~weather.mark_daylight_hours(first_index + np.arange(len(temp_c))),
         SprayHourCondition.RAIN_SOON: mark_preceding(is_raining, DRYING_HOURS),
         SprayHourCondition.WINDY: weather.hourly.wind_speed_kmh[first_index:] > MAX_WIND_SPEED_KMH,
         SprayHourCondition.HOT: temp_c > MAX_SPRAY_TEMP_C,

@@ -1,17 +1,17 @@
 """The course of one infection, from its wet period to its outcome."""
 
 from datetime import date
-from typing import NamedTuple
 
-from epidemiology.host.protection import find_cure_time
+from msgspec import Struct
+
+from epidemiology.host.protection import find_cure_time, find_effective_deposit
 from epidemiology.hourly_weather import HOURS_PER_DAY
 from epidemiology.ingredients.catalogue import get_longest_curative_window_hours
 from epidemiology.models.candidates import WetPeriod
+from epidemiology.models.incubation import IncubationSchedule
 from epidemiology.results.infection import InfectionOutcome, InfectionStage
 from epidemiology.unit_disease import UnitDisease
 
-# Warm weather shortens the curative window to this share of the incubation. Design choice.
-MAX_CURABLE_INCUBATION = 0.3
 # Young leaves show symptoms from this share of the incubation (Bleyer et al. 2008).
 EARLIEST_SYMPTOM_INCUBATION = 0.7
 # Design choices: an event expires this long after its latest symptom date or, if it has none,
@@ -20,15 +20,15 @@ LESION_LIFETIME_HOURS = 14 * HOURS_PER_DAY
 LATENT_EVENT_LIFETIME_HOURS = 7 * HOURS_PER_DAY
 
 
-class InfectionCourse(NamedTuple):
+class InfectionCourse(Struct, frozen=True):
     """The offsets at which an infection passes each stage. A stage that it never reaches is None."""
 
     start_offset: int
     infected_offset: int
-    curative_end_offset: float | None
+    curative_end_offset: int | None
     outcome: InfectionOutcome
     outcome_offset: float  # The event is open until then.
-    symptom_offsets: tuple[float, float] | None = None  # The earliest and the latest.
+    symptom_offsets: tuple[int, int] | None = None  # The earliest and the latest.
     lesion_end_offset: float | None = None  # Its lesions can bear spores until then.
     sporulation_offset: int | None = None
 
@@ -48,22 +48,23 @@ class InfectionCourse(NamedTuple):
 
 
 def trace_infection_course(
-    unit_disease: UnitDisease, period: WetPeriod, infected_offset: int, is_protected: bool
+    unit_disease: UnitDisease, period: WetPeriod, infected_offset: int
 ) -> InfectionCourse:
     """Return the course that the weather, the treatments and the scoutings imply."""
-    curative_end = _find_curative_end(unit_disease, infected_offset)
+    schedule = unit_disease.model.incubation_schedules.get(infected_offset)
+    curative_end = _find_curative_end(unit_disease, infected_offset, schedule)
     onset = (period.start_offset, infected_offset, curative_end)
-    if is_protected:
+    started_at = unit_disease.weather.hourly.get_time(period.start_offset)
+    if find_effective_deposit(unit_disease.deposits, started_at):
         return InfectionCourse(*onset, InfectionOutcome.BLOCKED, infected_offset)
     if (cure_offset := _find_cure(unit_disease, *onset)) is not None:
         return InfectionCourse(*onset, InfectionOutcome.CURED, cure_offset)
-    incubation = unit_disease.model.incubation
-    if incubation is None:
+    if schedule is None:
         expiry_offset = period.end_offset + LATENT_EVENT_LIFETIME_HOURS
         return InfectionCourse(*onset, InfectionOutcome.EXPIRED, expiry_offset)
 
-    symptoms_from, symptoms_to = incubation.find_symptom_offsets(infected_offset)
-    lesion_end = symptoms_to + LESION_LIFETIME_HOURS
+    symptoms_from, symptoms_to = schedule.earliest_symptom_offset, schedule.latest_symptom_offset
+    lesion_end: float = symptoms_to + LESION_LIFETIME_HOURS
     visible_from = infected_offset + EARLIEST_SYMPTOM_INCUBATION * (symptoms_from - infected_offset)
     scoutings = unit_disease.scoutings
     found_offset = _find_scouting(unit_disease, scoutings.symptom_dates, int(visible_from), lesion_end)
@@ -76,25 +77,23 @@ def trace_infection_course(
     else:
         outcome, outcome_offset = InfectionOutcome.EXPIRED, lesion_end
 
-    sporulation = unit_disease.model.find_sporulation_offset(symptoms_from)
-    if sporulation is not None and sporulation > lesion_end:
-        sporulation = None
+    sporulation = schedule.sporulation_offset if schedule.sporulation_offset <= lesion_end else None
     return InfectionCourse(
         *onset, outcome, outcome_offset, (symptoms_from, symptoms_to), lesion_end, sporulation
     )
 
 
-def _find_curative_end(unit_disease: UnitDisease, infected_offset: int) -> float | None:
+def _find_curative_end(
+    unit_disease: UnitDisease, infected_offset: int, schedule: IncubationSchedule | None
+) -> int | None:
     window_hours = get_longest_curative_window_hours(unit_disease.disease)
-    incubation = unit_disease.model.incubation
-    if window_hours is None or incubation is None:
+    if window_hours is None or schedule is None:
         return None
-    too_advanced_offset = incubation.find_progress_offset(infected_offset, MAX_CURABLE_INCUBATION)
-    return min(infected_offset + window_hours, too_advanced_offset)
+    return min(infected_offset + window_hours, schedule.incurable_offset)
 
 
 def _find_cure(
-    unit_disease: UnitDisease, start_offset: int, infected_offset: int, curative_end_offset: float | None
+    unit_disease: UnitDisease, start_offset: int, infected_offset: int, curative_end_offset: int | None
 ) -> float | None:
     if curative_end_offset is None or not unit_disease.deposits:
         return None

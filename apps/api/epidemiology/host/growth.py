@@ -1,5 +1,6 @@
 """A unit's growth stage in every hour, from dated observations and degree-days."""
 
+import math
 from collections.abc import Sequence
 from dataclasses import dataclass
 from itertools import pairwise
@@ -55,13 +56,13 @@ def estimate_growth_stages(
 
     spans = _assign_spans(anchor_indices, hourly.hour_count)
     for anchor, anchor_index, (start, end) in zip(anchors, anchor_indices, spans, strict=True):
-        indices = np.arange(start, end)
-        estimates = _extrapolate_stage(weather, degree_days, anchor, indices)
-        is_observed[start:end] = np.abs(indices - anchor_index) <= OBSERVATION_VALIDITY_HOURS
-        bbch_stages[start:end] = np.where(is_observed[start:end], anchor.bbch_stage, estimates)
+        bbch_stages[start:end] = _extrapolate_stage(weather, degree_days, anchor, start, end)
+        first_observed = max(start, anchor_index - OBSERVATION_VALIDITY_HOURS)
+        observed_hours = slice(first_observed, min(end, anchor_index + OBSERVATION_VALIDITY_HOURS + 1))
+        is_observed[observed_hours] = True
+        bbch_stages[observed_hours] = anchor.bbch_stage
         if anchor.shoot_length_cm is not None:
-            first_index = max(start, anchor_index - OBSERVATION_VALIDITY_HOURS)
-            shoot_length_cm[first_index:] = anchor.shoot_length_cm
+            shoot_length_cm[first_observed:] = anchor.shoot_length_cm
 
     current_stage = bbch_stages.item(weather.now_index)
     current = GrowthStage(
@@ -91,9 +92,10 @@ def _extrapolate_stage(
     weather: SeasonWeather,
     degree_days: CumulativeSeries,
     anchor: GrowthObservation,
-    indices: IntArray,
+    start_offset: int,
+    end_offset: int,
 ) -> IntArray:
-    """Return the stage that `anchor` implies for each of the hours in `indices`."""
+    """Return the stage that `anchor` implies for each hour between the two offsets."""
     anchor_offset = weather.hourly.get_offset_hours(anchor.observed_at)
     anchor_stage = _resolve_winter_stage(weather, anchor.bbch_stage, anchor_offset)
     if anchor_stage == phenology.BBCH_DORMANT:
@@ -101,12 +103,18 @@ def _extrapolate_stage(
     else:
         anchor_degree_days = phenology.get_stage_degree_days(anchor_stage)
 
-    elapsed_degree_days = degree_days.totals[indices + 1] - degree_days.get_total(anchor_offset)
-    stages = phenology.get_bbch_stages(anchor_degree_days + elapsed_degree_days)
+    totals = degree_days.totals[start_offset + 1 : end_offset + 1]
+    stages = phenology.get_bbch_stages(anchor_degree_days + (totals - degree_days.get_total(anchor_offset)))
+
+    def select_stages_from(offset: float) -> IntArray:
+        return stages[max(math.ceil(offset) - start_offset, 0) :]
+
     for leaf_fall_stage, season_day in LEAF_FALL_SEASON_DAYS.items():
-        is_due = indices >= _get_season_day_offset(weather, season_day)
-        stages[is_due & (stages >= phenology.BBCH_VERAISON)] = leaf_fall_stage
-    return np.where(indices >= anchor_offset, np.maximum(stages, anchor_stage), stages)
+        due_stages = select_stages_from(_get_season_day_offset(weather, season_day))
+        due_stages[due_stages >= phenology.BBCH_VERAISON] = leaf_fall_stage
+    later_stages = select_stages_from(anchor_offset)
+    later_stages[later_stages < anchor_stage] = anchor_stage
+    return stages
 
 
 def _resolve_winter_stage(weather: SeasonWeather, bbch_stage: int, offset: float) -> int:

@@ -1,12 +1,13 @@
 """Whether the sun is above the horizon, for a whole season at once."""
 
 from datetime import datetime
+from functools import lru_cache
 
 import numpy as np
 from astral.julian import julianday, julianday_to_juliancentury
 from astral.sun import eq_of_time, sun_declination
 
-from epidemiology.arrays import BoolArray, FloatArray
+from epidemiology.arrays import BoolArray, FloatArray, IntArray
 from epidemiology.hourly_weather import HOURS_PER_DAY
 from epidemiology.inputs import Site
 
@@ -17,13 +18,12 @@ MINUTES_PER_HOUR = 60
 SAMPLE_INTERVAL_HOURS = 10 * HOURS_PER_DAY
 
 
-def is_sun_up(site: Site, start: datetime, offsets: FloatArray) -> BoolArray:
-    """Return whether the sun is up at each of the ascending `offsets` from the UTC hour `start`."""
-    samples = np.arange(offsets[0], offsets[-1] + SAMPLE_INTERVAL_HOURS, SAMPLE_INTERVAL_HOURS)
+def is_sun_up(site: Site, start: datetime, offsets: FloatArray | IntArray) -> BoolArray:
+    """Return whether the sun is up at each of the `offsets` from the UTC hour `start`."""
+    samples = np.arange(0, offsets.max(initial=0) + SAMPLE_INTERVAL_HOURS, SAMPLE_INTERVAL_HOURS)
     julian_days = julianday(start.date()) + (start.hour + samples) / HOURS_PER_DAY
-    centuries = [julianday_to_juliancentury(day) for day in julian_days.tolist()]
-    declination = np.radians([sun_declination(century) for century in centuries])
-    equation_of_time_min = np.array([eq_of_time(century) for century in centuries])
+    declination_deg, equation_of_time_min = np.transpose(list(map(_locate_sun, julian_days.tolist())))
+    declination = np.radians(declination_deg)
 
     latitude = np.radians(site.latitude)
     cos_sunset_angle = (
@@ -38,3 +38,10 @@ def is_sun_up(site: Site, start: datetime, offsets: FloatArray) -> BoolArray:
     solar_days = solar_hours / HOURS_PER_DAY
     hours_from_noon: FloatArray = np.abs(solar_days - np.floor(solar_days) - 0.5) * HOURS_PER_DAY
     return hours_from_noon <= half_day_hours
+
+
+@lru_cache(maxsize=1024)
+def _locate_sun(julian_day: float) -> tuple[float, float]:
+    """Return the declination in degrees and the equation of time in minutes, the same for every site."""
+    century = julianday_to_juliancentury(julian_day)
+    return sun_declination(century), eq_of_time(century)

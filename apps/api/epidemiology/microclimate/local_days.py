@@ -1,6 +1,7 @@
 """The division of an hourly series into local calendar days."""
 
 from datetime import date, timedelta
+from functools import lru_cache
 from zoneinfo import ZoneInfo
 
 import numpy as np
@@ -24,7 +25,7 @@ class LocalDays:
         offsets = (timestamps - hourly.start.timestamp()) // HOUR.total_seconds()
         self.first_date = first_date
         self.start_offsets: IntArray = offsets[offsets < hourly.hour_count].astype(np.int64)
-        self.hour_counts: IntArray = np.diff(self.start_offsets, append=hourly.hour_count)
+        self.hour_counts: IntArray = np.append(self.start_offsets[1:], hourly.hour_count) - self.start_offsets
         self.day_count = len(self.start_offsets)
         # The day index of each hour: `daily_values[day_indices]` is an hourly array.
         self.day_indices: IntArray = np.repeat(np.arange(self.day_count), self.hour_counts)
@@ -59,6 +60,7 @@ class LocalDays:
         return np.repeat(daily_amounts / HOURS_PER_DAY, self.hour_counts)
 
 
+@lru_cache(maxsize=256)
 def _compute_midnight_timestamps(first_date: date, day_count: int, zone: ZoneInfo) -> FloatArray:
     """Return the Unix time of `day_count` consecutive local midnights."""
     wall_times = (np.datetime64(first_date) + np.arange(day_count)).astype("datetime64[s]")

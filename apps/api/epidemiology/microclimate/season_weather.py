@@ -10,6 +10,7 @@ from epidemiology.arrays import (
     BoolArray,
     CumulativeSeries,
     FloatArray,
+    IntArray,
     compute_trailing_sums,
     extend_runs,
     mark_preceding,
@@ -62,6 +63,7 @@ class SeasonWeather:
         self.season_start = get_season_start(site, now)
         self.season_start_date = get_local_date(site, self.season_start)
         self.season_start_offset = self.days.get_start_offset(self.season_start_date)
+        self._wet_periods: dict[int, WetPeriods] = {}
 
     @cached_property
     def is_known(self) -> BoolArray:
@@ -140,28 +142,29 @@ class SeasonWeather:
         daily_means = self.daily_mean_temp_c[self.days.day_indices]
         return replace_unknown(self.hourly.air_temp_c, daily_means)
 
-    @cached_property
-    def is_daylight(self) -> BoolArray:
-        """Hours that lie wholly between sunrise and sunset."""
-        return self._is_sun_up[:-1] & self._is_sun_up[1:]
+    def mark_daylight_hours(self, indices: IntArray) -> BoolArray:
+        """Return whether each of the hours in `indices` lies wholly between sunrise and sunset."""
+        return np.asarray(self._mark_sunlit_boundaries(indices).all(axis=0))
 
-    @cached_property
-    def is_dark(self) -> BoolArray:
-        """Hours that lie wholly between sunset and sunrise."""
-        return ~(self._is_sun_up[:-1] | self._is_sun_up[1:])
+    def mark_dark_hours(self, indices: IntArray) -> BoolArray:
+        """Return whether each of the hours in `indices` lies wholly between sunset and sunrise."""
+        return ~np.asarray(self._mark_sunlit_boundaries(indices).any(axis=0))
 
     def find_wet_periods(self, max_dry_gap_hours: int) -> WetPeriods:
-        is_dry = self._is_moisture_known & ~self.is_wet
-        return find_wet_periods(self.is_wet, is_dry, self.filled_temp_c, max_dry_gap_hours)
+        """Models with the same `max_dry_gap_hours` share one result."""
+        if max_dry_gap_hours not in self._wet_periods:
+            is_dry = self._is_moisture_known & ~self.is_wet
+            periods = find_wet_periods(self.is_wet, is_dry, self.filled_temp_c, max_dry_gap_hours)
+            self._wet_periods[max_dry_gap_hours] = periods
+        return self._wet_periods[max_dry_gap_hours]
 
     @cached_property
     def _is_moisture_known(self) -> BoolArray:
         return ~(np.isnan(self.hourly.rel_humidity_pct) & np.isnan(self.hourly.leaf_wetness_min))
 
-    @cached_property
-    def _is_sun_up(self) -> BoolArray:
-        offsets = np.arange(self.hourly.hour_count + 1, dtype=np.float64)
-        return is_sun_up(self.site, self.hourly.start, offsets)
+    def _mark_sunlit_boundaries(self, indices: IntArray) -> BoolArray:
+        """Return two rows: whether the sun is up at the start of each hour, and at its end."""
+        return is_sun_up(self.site, self.hourly.start, np.array([indices, indices + 1]))
 
 
 def accumulate_development(hourly_rates: FloatArray) -> CumulativeSeries:

@@ -1,7 +1,5 @@
 """Wet periods: wet hours joined across short interruptions."""
 
-from bisect import bisect_left, bisect_right
-from collections.abc import Iterator
 from dataclasses import dataclass
 from functools import cached_property
 
@@ -18,20 +16,26 @@ from epidemiology.arrays import (
 # An unknown hour is not dry, so a short outage does not split a period. Design choice.
 MAX_UNKNOWN_GAP_HOURS = 6
 
-WetHour = tuple[int, float]  # Index and temperature in °C.
-
 
 @dataclass(frozen=True, eq=False)
 class WetPeriods:
-    """All wet periods of a series. Arrays "per wet hour" are parallel to `hour_indices`."""
+    """All wet periods of a series.
+
+    Arrays "per wet hour" are parallel to `hour_indices`, and a *position* is an index into them.
+    """
 
     hour_indices: IntArray  # Index of every wet hour, ascending.
     temp_c: FloatArray  # Per wet hour.
-    first_positions: IntArray  # Per period: the position of its first hour in `hour_indices`.
+    first_positions: IntArray  # Per period: the position of its first hour.
+
+    @cached_property
+    def end_positions(self) -> IntArray:
+        """Per period: the position after its last hour."""
+        return np.append(self.first_positions, len(self.hour_indices))[1:]
 
     @cached_property
     def wet_hour_counts(self) -> IntArray:
-        return np.diff(self.first_positions, append=len(self.hour_indices))
+        return self.end_positions - self.first_positions
 
     @cached_property
     def start_offsets(self) -> IntArray:
@@ -39,7 +43,7 @@ class WetPeriods:
 
     @cached_property
     def end_offsets(self) -> IntArray:
-        return self.hour_indices[self.first_positions + self.wet_hour_counts - 1] + 1
+        return self.hour_indices[self.end_positions - 1] + 1
 
     @cached_property
     def running_wet_hours(self) -> FloatArray:
@@ -57,23 +61,9 @@ class WetPeriods:
         sums_before_period = np.repeat(sums[self.first_positions], self.wet_hour_counts)
         return (sums[1:] - sums_before_period).round(SUM_DECIMALS)
 
-    def iterate_remaining_hours(self, offset: float) -> Iterator[tuple[int, list[WetHour]]]:
-        """Yield the start of each period that ends after `offset`, with its wet hours from then on."""
-        first_position = bisect_left(self.hour_indices.data, offset)
-        end_positions = self._end_positions
-        for period_index in range(bisect_right(end_positions, first_position), len(end_positions)):
-            end_position = end_positions[period_index]
-            yield self.start_offsets.item(period_index), self._wet_hours[first_position:end_position]
-            first_position = end_position
-
-    @cached_property
-    def _wet_hours(self) -> list[WetHour]:
-        return list(zip(self.hour_indices.tolist(), self.temp_c.tolist(), strict=True))
-
-    @cached_property
-    def _end_positions(self) -> list[int]:
-        end_positions: list[int] = (self.first_positions + self.wet_hour_counts).tolist()
-        return end_positions
+    def compute_maxima(self, values: FloatArray) -> FloatArray:
+        """Return the maximum in each period of `values`, which is per wet hour."""
+        return np.maximum.reduceat(values, self.first_positions)
 
 
 def find_wet_periods(

@@ -3,7 +3,7 @@
 Spraying before every wet period that can infect takes as many sprays as a 10-day calendar.
 """
 
-from typing import NamedTuple
+from msgspec import Struct
 
 from epidemiology.host.phenology import BBCH_RIPE, FLOWERING_STAGES, is_stage_within
 from epidemiology.results.infection import Actionability, InfectionStrength
@@ -11,7 +11,7 @@ from epidemiology.results.infection import Actionability, InfectionStrength
 MIN_ACTIONABLE_RAIN_MM = 2.5
 
 
-class InfectionContext(NamedTuple):
+class InfectionContext(Struct, frozen=True):
     """An infection and the state of the unit when it completes."""
 
     strength: InfectionStrength

@@ -1,17 +1,26 @@
 """Wet periods whose weather allows an infection, before anything is known about the vines."""
 
 from dataclasses import dataclass
-from typing import NamedTuple
 
 import numpy as np
+from msgspec import Struct
 
-from epidemiology.arrays import SUM_DECIMALS, SUM_TOLERANCE, BoolArray, FloatArray
+from epidemiology.arrays import (
+    SUM_DECIMALS,
+    SUM_TOLERANCE,
+    FloatArray,
+    IntArray,
+    create_rows,
+    find_next_offsets,
+)
 from epidemiology.microclimate.season_weather import SeasonWeather
 from epidemiology.microclimate.wet_periods import WetPeriods
 from epidemiology.results.infection import InfectionPath, InfectionStrength
 
+STRENGTHS_BY_GRADE = tuple(InfectionStrength)
 
-class WetPeriod(NamedTuple):
+
+class WetPeriod(Struct, frozen=True):
     start_offset: int
     end_offset: int
     wet_hours: int
@@ -21,18 +30,18 @@ class WetPeriod(NamedTuple):
     rain_substituted: bool
 
 
-class InfectionRoute(NamedTuple):
+class InfectionRoute(Struct, frozen=True):
     """One way in which a wet period infects."""
 
     path: InfectionPath
     infected_offset: int
-    strength: InfectionStrength
+    grade: int  # Index into `STRENGTHS_BY_GRADE`.
     wetness_progress: float  # Share of the required wetness that has accrued by now.
     # If not empty, the route needs an active lesion in at least one of these hours.
     lesion_indices: tuple[int, ...] = ()
 
 
-class InfectionCandidate(NamedTuple):
+class InfectionCandidate(Struct, frozen=True):
     period: WetPeriod
     routes: list[InfectionRoute]
 
@@ -46,37 +55,30 @@ class SeverityScale:
     moderate: float
     strong: float
 
-    def grade_severity(self, severity: float) -> InfectionStrength:
-        if severity >= self.strong - SUM_TOLERANCE:
-            return InfectionStrength.STRONG
-        if severity >= self.moderate - SUM_TOLERANCE:
-            return InfectionStrength.MODERATE
-        return InfectionStrength.WEAK
+    def grade_severities(self, severities: FloatArray) -> IntArray:
+        """Return the index into `STRENGTHS_BY_GRADE` of each of `severities`."""
+        return np.digitize(severities, (self.moderate - SUM_TOLERANCE, self.strong - SUM_TOLERANCE))
 
-    def compute_progress(self, severity: float) -> float:
-        """Return `severity` as a share, from 0 to 1, of what a weak infection needs."""
-        return min(max((severity - self.initial) / (self.weak - self.initial), 0.0), 1.0)
+    def compute_progress(self, severities: FloatArray) -> FloatArray:
+        """Return each of `severities` as a share, from 0 to 1, of what a weak infection needs."""
+        return np.interp(severities, (self.initial, self.weak), (0.0, 1.0))
 
 
-def describe_wet_periods(
-    weather: SeasonWeather, periods: WetPeriods, is_selected: BoolArray
-) -> list[WetPeriod]:
-    """Return the totals of each of the `periods` for which `is_selected` is True."""
-    rain_totals = weather.cumulative_rain_mm.totals
-    rain_mm = rain_totals[periods.end_offsets] - rain_totals[periods.start_offsets]
+def describe_wet_periods(weather: SeasonWeather, periods: WetPeriods) -> list[WetPeriod]:
+    """Return the totals of each of `periods`."""
+    rain_mm = weather.cumulative_rain_mm.get_amounts(periods.start_offsets, periods.end_offsets)
     is_estimated = weather.is_wetness_estimated[periods.hour_indices]
     is_substituted = (weather.rain_mm > weather.hourly.rain_mm)[periods.hour_indices]
-    columns = (
-        periods.start_offsets,
-        periods.end_offsets,
-        periods.wet_hour_counts,
-        np.add.reduceat(periods.temp_c, periods.first_positions),
-        rain_mm.round(SUM_DECIMALS),
-        np.logical_or.reduceat(is_estimated, periods.first_positions),
-        np.logical_or.reduceat(is_substituted, periods.first_positions),
+    return create_rows(
+        WetPeriod,
+        start_offset=periods.start_offsets,
+        end_offset=periods.end_offsets,
+        wet_hours=periods.wet_hour_counts,
+        degree_hours=np.add.reduceat(periods.temp_c, periods.first_positions),
+        rain_mm=rain_mm.round(SUM_DECIMALS),
+        wetness_estimated=np.logical_or.reduceat(is_estimated, periods.first_positions),
+        rain_substituted=np.logical_or.reduceat(is_substituted, periods.first_positions),
     )
-    rows = zip(*(column[is_selected].tolist() for column in columns), strict=True)
-    return [WetPeriod(*row) for row in rows]
 
 
 def find_severity_candidates(
@@ -88,23 +90,16 @@ def find_severity_candidates(
 ) -> list[InfectionCandidate]:
     """Return the periods in which `severities`, the running value per wet hour, reach infection."""
     is_infected = severities >= scale.weak - SUM_TOLERANCE
-    is_selected = np.logical_or.reduceat(is_infected, periods.first_positions)
-    elapsed_wet_hours = int(periods.hour_indices.searchsorted(int(weather.now_offset)))
-    candidates = []
-    for period, first_position in zip(
-        describe_wet_periods(weather, periods, is_selected),
-        periods.first_positions[is_selected].tolist(),
-        strict=True,
-    ):
-        positions = slice(first_position, first_position + period.wet_hours)
-        period_severities = severities[positions].tolist()
-        elapsed_severities = period_severities[: max(elapsed_wet_hours - first_position, 0)]
-        infected_position = first_position + int(is_infected[positions].argmax())
-        route = InfectionRoute(
-            path=path,
-            infected_offset=periods.hour_indices.item(infected_position) + 1,
-            strength=scale.grade_severity(max(period_severities)),
-            wetness_progress=scale.compute_progress(max(elapsed_severities, default=scale.initial)),
+    infected_positions = find_next_offsets(np.flatnonzero(is_infected), periods.first_positions)
+    period_indices = np.flatnonzero(infected_positions < periods.end_positions)
+    infected_offsets = periods.hour_indices[infected_positions[period_indices]] + 1
+    grades = scale.grade_severities(periods.compute_maxima(severities)).tolist()
+    elapsed_severities = np.where(periods.hour_indices < int(weather.now_offset), severities, scale.initial)
+    progresses = scale.compute_progress(periods.compute_maxima(elapsed_severities)).tolist()
+    descriptions = describe_wet_periods(weather, periods)
+    return [
+        InfectionCandidate(
+            descriptions[index], [InfectionRoute(path, infected_offset, grades[index], progresses[index])]
         )
-        candidates.append(InfectionCandidate(period, [route]))
-    return candidates
+        for index, infected_offset in zip(period_indices.tolist(), infected_offsets.tolist(), strict=True)
+    ]

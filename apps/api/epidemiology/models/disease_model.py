@@ -8,7 +8,7 @@ from typing import ClassVar
 
 import numpy as np
 
-from epidemiology.arrays import BoolArray, IntArray, is_between
+from epidemiology.arrays import UNREACHED_OFFSET, BoolArray, IntArray, is_between
 from epidemiology.diseases import Disease
 from epidemiology.host.growth import GrowthTimeline
 from epidemiology.host.scouting_history import ScoutingHistory
@@ -16,7 +16,7 @@ from epidemiology.inputs import CanopyScan
 from epidemiology.microclimate.season_weather import SeasonWeather
 from epidemiology.models.actionability import InfectionContext, judge_wetness_infection
 from epidemiology.models.candidates import InfectionCandidate
-from epidemiology.models.incubation import Incubation
+from epidemiology.models.incubation import Incubation, IncubationSchedule
 from epidemiology.results.assessment import RiskDriver, RiskLevel
 from epidemiology.results.infection import Actionability
 
@@ -55,6 +55,17 @@ class DiseaseModel(ABC):
     def incubation(self) -> Incubation | None:
         """None if infections stay latent for an unpredictable time."""
 
+    @cached_property
+    def incubation_schedules(self) -> dict[int, IncubationSchedule]:
+        """By the `infected_offset` of each route of `candidates`. Empty without an `incubation`."""
+        if self.incubation is None:
+            return {}
+        offsets = list({route.infected_offset for entry in self.candidates for route in entry.routes})
+        schedules = self.incubation.create_schedules(
+            np.array(offsets, dtype=np.int64), self.find_sporulation_offsets
+        )
+        return dict(zip(offsets, schedules, strict=True))
+
     @abstractmethod
     def compute_risk_scores(
         self, growth: GrowthTimeline, scoutings: ScoutingHistory, scans: Sequence[CanopyScan]
@@ -78,9 +89,9 @@ class DiseaseModel(ABC):
     def judge_actionability(self, context: InfectionContext) -> Actionability:
         return judge_wetness_infection(context)
 
-    def find_sporulation_offset(self, lesion_offset: float) -> int | None:
-        """Return when a lesion that appears at `lesion_offset` first bears spores, if modelled."""
-        return None
+    def find_sporulation_offsets(self, lesion_offsets: IntArray) -> IntArray:
+        """Return when lesions that appear at `lesion_offsets` first bear spores, or `UNREACHED_OFFSET`."""
+        return np.full_like(lesion_offsets, UNREACHED_OFFSET)
 
     def get_level(self, score: int) -> RiskLevel:
         if score >= self.high_from_score:

@@ -14,10 +14,8 @@ from epidemiology.tests.scenarios import SOUTHERN_SITE, Scenario, create_array
 def find_sporulation_hours(scenario):
     """Return the completion and the death of each batch, in hours from now."""
     weather = scenario.analyze_weather().weather
-    return [
-        (batch.completed_offset - weather.now_offset, batch.death_offset - weather.now_offset)
-        for batch in find_sporulations(weather)
-    ]
+    _, completed_offsets, death_offsets = find_sporulations(weather)
+    return list(zip(completed_offsets - weather.now_offset, death_offsets - weather.now_offset, strict=True))
 
 
 def test_vapour_pressure_deficit_follows_the_magnus_formula():
@@ -54,13 +52,15 @@ def test_a_new_cohort_needs_an_hour_of_dry_litter_since_the_last():
     is_rainy = np.array([True, False, True, False, True])
     is_moist = np.array([True, True, True, False, True])
 
-    assert cohorts.find_cohort_starts(is_rainy, is_moist, CumulativeSeries(np.full(5, 2.0))) == [0, 4]
+    start_indices = cohorts.find_cohort_starts(is_rainy, is_moist, CumulativeSeries(np.full(5, 2.0)))
+
+    assert start_indices.tolist() == [0, 4]
 
 
 def test_no_cohort_starts_before_dormancy_breaks():
     is_rainy = np.full(4, True)
 
-    assert cohorts.find_cohort_starts(is_rainy, is_rainy, CumulativeSeries(np.full(4, 0.5))) == [2]
+    assert cohorts.find_cohort_starts(is_rainy, is_rainy, CumulativeSeries(np.full(4, 0.5))).tolist() == [2]
 
 
 def test_oospores_mature_at_140_degree_days_above_8():

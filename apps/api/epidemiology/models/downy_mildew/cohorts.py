@@ -6,13 +6,12 @@ lasts. A cohort's size is ignored, because it depends on how the rains are split
 """
 
 import math
-from collections.abc import Sequence
 
 import numpy as np
 
-from epidemiology.arrays import SUM_TOLERANCE, BoolArray, CumulativeSeries
+from epidemiology.arrays import BoolArray, CumulativeSeries, IntArray, find_next_offsets
 from epidemiology.microclimate.season_weather import SeasonWeather
-from epidemiology.microclimate.wet_periods import WetHour, WetPeriods
+from epidemiology.microclimate.wet_periods import WetPeriods
 from epidemiology.models.downy_mildew.survival import (
     accumulate_mortality,
     compute_detached_lifetime_days,
@@ -21,7 +20,7 @@ from epidemiology.models.downy_mildew.survival import (
 
 # 3 % of the oospores are past dormancy. There is no upper limit: they infect all season.
 MIN_HYDROTHERMAL_TIME = 1.3
-COHORT_INFECTION_DEGREE_HOURS = 60.0
+COHORT_INFECTION_DEGREE_HOURS = 60.0  # Above 0 °C.
 
 
 def is_release_complete(wet_hours: float, mean_temp_c: float) -> bool:
@@ -31,12 +30,11 @@ def is_release_complete(wet_hours: float, mean_temp_c: float) -> bool:
 
 def find_cohort_starts(
     is_rainy: BoolArray, is_moist: BoolArray, hydrothermal_time: CumulativeSeries
-) -> list[int]:
+) -> IntArray:
     """Return the index of the first rainy hour of each run of moist litter."""
     rainy_indices = np.flatnonzero(is_rainy & (hydrothermal_time.totals[1:] >= MIN_HYDROTHERMAL_TIME))
     dry_hours_before = np.cumsum(~is_moist)[rainy_indices]
-    start_indices: list[int] = rainy_indices[np.diff(dry_hours_before, prepend=-1) > 0].tolist()
-    return start_indices
+    return rainy_indices[np.diff(dry_hours_before, prepend=-1) > 0]
 
 
 def find_cohort_infections(
@@ -44,43 +42,46 @@ def find_cohort_infections(
     periods: WetPeriods,
     is_moist: BoolArray,
     hydrothermal_time: CumulativeSeries,
-) -> dict[int, int]:
-    """Map the start offset of each wet period in which a cohort infects to the first infection."""
+) -> IntArray:
+    """Return the ascending offsets at which cohorts infect."""
+    cohort_starts = find_cohort_starts(weather.is_rainy, is_moist, hydrothermal_time)
+    germinated_offsets = hydrothermal_time.find_offsets(cohort_starts, 1.0)
     dryness = compute_dryness(weather.hourly.air_temp_c, weather.calibrated_humidity_pct)
     mortality = accumulate_mortality(compute_detached_lifetime_days(dryness))
-    infected_offsets: dict[int, int] = {}
-    for cohort_start in find_cohort_starts(weather.is_rainy, is_moist, hydrothermal_time):
-        germinated_offset = hydrothermal_time.find_offset(cohort_start, 1.0)
-        death_offset = mortality.find_offset(germinated_offset, 1.0)
-        for period_start, wet_hours in periods.iterate_remaining_hours(germinated_offset):
-            release_index = _find_zoospore_release(wet_hours)
-            if release_index is None:
-                continue
-            if release_index < death_offset and (
-                offset := _find_infection(weather, wet_hours, release_index)
-            ):
-                infected_offsets[period_start] = min(offset, infected_offsets.get(period_start, offset))
-            break  # Sporangia release once, and their zoospores die when the wetness ends.
-    return infected_offsets
+    death_offsets = mortality.find_offsets(germinated_offsets, 1.0)
+    release_positions = _find_zoospore_releases(periods, germinated_offsets, death_offsets)
+    return np.sort(_find_infections(weather, periods, release_positions))
 
 
-def _find_zoospore_release(wet_hours: Sequence[WetHour]) -> int | None:
-    """Return the index of the hour in which sporangia have been wet long enough."""
-    degree_hours = 0.0
-    for wet_hour_count, (index, temp_c) in enumerate(wet_hours, start=1):
-        degree_hours += temp_c
-        if is_release_complete(wet_hour_count, degree_hours / wet_hour_count):
-            return index
-    return None
+def _find_zoospore_releases(
+    periods: WetPeriods, germinated_offsets: IntArray, death_offsets: IntArray
+) -> IntArray:
+    """Return the position of the wet hour in which each cohort releases, if it lives until then."""
+    temps_c, period_starts = periods.temp_c.tolist(), set(periods.first_positions.tolist())
+    lifetimes = periods.hour_indices.searchsorted([germinated_offsets, death_offsets]).T
+    release_positions = []
+    for first_position, death_position in lifetimes.tolist():
+        wet_hours, degree_hours = 0, 0.0
+        for position in range(first_position, death_position):
+            if position in period_starts:
+                wet_hours, degree_hours = 0, 0.0
+            wet_hours += 1
+            degree_hours += temps_c[position]
+            if is_release_complete(wet_hours, degree_hours / wet_hours):
+                release_positions.append(position)
+                break  # Sporangia release once.
+    return np.array(release_positions, dtype=np.int64)
 
 
-def _find_infection(weather: SeasonWeather, wet_hours: Sequence[WetHour], release_index: int) -> int | None:
-    """Return when zoospores infect, counting from the first rainy hour since their release."""
-    is_dispersed, degree_hours = False, 0.0
-    for index, temp_c in wet_hours:
-        is_dispersed = is_dispersed or (index >= release_index and weather.is_rainy.item(index))
-        if is_dispersed:
-            degree_hours += temp_c
-            if degree_hours >= COHORT_INFECTION_DEGREE_HOURS - SUM_TOLERANCE:
-                return index + 1
-    return None
+def _find_infections(weather: SeasonWeather, periods: WetPeriods, release_positions: IntArray) -> IntArray:
+    """Return when zoospores infect, counting from the first rainy hour since their release.
+
+    They die when the wet period of their release ends.
+    """
+    rainy_positions = np.flatnonzero(weather.is_rainy[periods.hour_indices])
+    dispersal_positions = find_next_offsets(rainy_positions, release_positions)
+    degree_hours = CumulativeSeries(np.maximum(periods.temp_c, 0.0))
+    infected_positions = degree_hours.find_offsets(dispersal_positions, COHORT_INFECTION_DEGREE_HOURS) - 1
+    period_indices = periods.end_positions.searchsorted(release_positions, side="right")
+    is_in_time = infected_positions < periods.end_positions[period_indices]
+    return periods.hour_indices[infected_positions[is_in_time]] + 1

@@ -1,11 +1,11 @@
 """Downy mildew's models behind the common interface."""
 
-from bisect import bisect_left
 from collections.abc import Sequence
 from functools import cached_property
-from operator import attrgetter
 
-from epidemiology.arrays import BoolArray, CumulativeSeries
+import numpy as np
+
+from epidemiology.arrays import BoolArray, CumulativeSeries, IntArray, find_next_offsets
 from epidemiology.diseases import Disease
 from epidemiology.host.growth import GrowthTimeline
 from epidemiology.host.scouting_history import ScoutingHistory
@@ -21,7 +21,11 @@ from epidemiology.models.downy_mildew.score import (
     compute_risk_score,
     summarize_score_weather,
 )
-from epidemiology.models.downy_mildew.sporulation import Sporulation, find_sporulations
+from epidemiology.models.downy_mildew.sporulation import (
+    SPORULATION_DARK_HOURS,
+    Sporulations,
+    find_sporulations,
+)
 from epidemiology.models.incubation import Incubation
 from epidemiology.results.unit_risk import OosporeMaturity
 
@@ -35,13 +39,12 @@ class DownyMildewModel(DiseaseModel):
     @cached_property
     def candidates(self) -> list[InfectionCandidate]:
         periods = self.weather.find_wet_periods(MAX_DRY_GAP_HOURS)
-        cohort_infections = {}
+        cohort_offsets = np.empty(0, dtype=np.int64)
         if oospores.is_season_weather_known(self.weather):
-            cohort_infections = find_cohort_infections(
+            cohort_offsets = find_cohort_infections(
                 self.weather, periods, self._is_litter_moist, self._hydrothermal_time
             )
-        finder = InfectionFinder(self.weather, cohort_infections, self._sporulations)
-        return finder.find_candidates(periods)
+        return InfectionFinder(self.weather, periods, self._sporulations).find_candidates(cohort_offsets)
 
     @cached_property
     def incubation(self) -> Incubation:
@@ -58,17 +61,17 @@ class DownyMildewModel(DiseaseModel):
     ) -> RiskScores:
         return compute_risk_score(self.weather, self._score_weather, growth, scoutings, scans)
 
-    def find_sporulation_offset(self, lesion_offset: float) -> int | None:
-        sporulations = self._sporulations
-        index = bisect_left(sporulations, lesion_offset, key=attrgetter("start_offset"))
-        return sporulations[index].completed_offset if index < len(sporulations) else None
+    def find_sporulation_offsets(self, lesion_offsets: IntArray) -> IntArray:
+        return find_next_offsets(
+            self._sporulations.completed_offsets, lesion_offsets + SPORULATION_DARK_HOURS
+        )
 
     @cached_property
     def _score_weather(self) -> ScoreWeather:
         return summarize_score_weather(self.weather)
 
     @cached_property
-    def _sporulations(self) -> list[Sporulation]:
+    def _sporulations(self) -> Sporulations:
         return find_sporulations(self.weather)
 
     @cached_property

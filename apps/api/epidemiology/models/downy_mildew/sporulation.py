@@ -2,7 +2,9 @@
 
 from typing import NamedTuple
 
-from epidemiology.arrays import CumulativeSeries, find_runs, is_between
+import numpy as np
+
+from epidemiology.arrays import CumulativeSeries, IntArray, find_runs, is_between
 from epidemiology.microclimate.season_weather import SeasonWeather
 from epidemiology.models.downy_mildew.survival import (
     accumulate_mortality,
@@ -19,30 +21,28 @@ LETHAL_TEMP_C = 30.0
 LETHAL_HEAT_HOURS = 6
 
 
-class Sporulation(NamedTuple):
-    """A night on which any active lesion bears a batch of sporangia."""
+class Sporulations(NamedTuple):
+    """The nights on which any active lesion bears a batch of sporangia. Each array ascends."""
 
-    start_offset: int  # The lesion must exist by then.
-    completed_offset: int
-    death_offset: float  # Infinity if the batch outlives the series.
+    start_offsets: IntArray  # The lesion must exist by then.
+    completed_offsets: IntArray
+    death_offsets: IntArray  # `UNREACHED_OFFSET` if the batch outlives the series.
 
 
-def find_sporulations(weather: SeasonWeather) -> list[Sporulation]:
-    """Return each run of 4 dark, mild and moist hours. All three offsets ascend with the list."""
+def find_sporulations(weather: SeasonWeather) -> Sporulations:
+    """Return each run of 4 dark, mild and moist hours."""
     temp_c, humidity_pct = weather.hourly.air_temp_c, weather.calibrated_humidity_pct
     is_moist = weather.is_wet | (humidity_pct >= SPORULATION_HUMIDITY_PCT)
-    is_suitable = weather.is_dark & is_moist & is_between(temp_c, SPORULATION_TEMP_RANGE_C)
-    lifetime_days = compute_attached_lifetime_days(compute_dryness(temp_c, humidity_pct))
-    mortality = accumulate_mortality(lifetime_days)
-    heat_hours = CumulativeSeries(temp_c > LETHAL_TEMP_C)
+    is_suitable = is_moist & is_between(temp_c, SPORULATION_TEMP_RANGE_C)
+    is_suitable[is_suitable] = weather.mark_dark_hours(np.flatnonzero(is_suitable))
+    run_starts, run_ends = find_runs(is_suitable)
+    start_offsets = run_starts[run_ends - run_starts >= SPORULATION_DARK_HOURS]
+    completed_offsets = start_offsets + SPORULATION_DARK_HOURS
 
-    sporulations = []
-    for start_offset, end_offset in find_runs(is_suitable):
-        completed_offset = start_offset + SPORULATION_DARK_HOURS
-        if completed_offset <= end_offset:
-            death_offset = min(
-                mortality.find_offset(completed_offset, 1.0),
-                heat_hours.find_offset(completed_offset, LETHAL_HEAT_HOURS),
-            )
-            sporulations.append(Sporulation(start_offset, completed_offset, death_offset))
-    return sporulations
+    mortality = accumulate_mortality(compute_attached_lifetime_days(compute_dryness(temp_c, humidity_pct)))
+    heat_hours = CumulativeSeries(temp_c > LETHAL_TEMP_C)
+    death_offsets = np.minimum(
+        mortality.find_offsets(completed_offsets, 1.0),
+        heat_hours.find_offsets(completed_offsets, LETHAL_HEAT_HOURS),
+    )
+    return Sporulations(start_offsets, completed_offsets, death_offsets)
