@@ -92,13 +92,17 @@ CELERY_BROKER_TRANSPORT_OPTIONS = {
     "ack_emulation": False,
 }
 # Mail and push have their own queue and worker, so that a stalled service delays no recomputation.
-# A worker that is started without --queues consumes both.
-CELERY_TASK_QUEUES = {name: {"exchange": name, "routing_key": name} for name in ("celery", "delivery")}
+# So has screening, which must keep up while recomputations wait.
+# A worker that is started without --queues consumes all three.
+CELERY_TASK_QUEUES = {
+    name: {"exchange": name, "routing_key": name} for name in ("celery", "delivery", "screening")
+}
 CELERY_TASK_ROUTES = {
     "alerts.tasks.deliver_pushes": {"queue": "delivery"},
     # With Redis, 9 is the lowest priority.
     "alerts.tasks.process_push_receipts": {"queue": "delivery", "priority": 9},
     "farms.tasks.send_due_invitations": {"queue": "delivery", "priority": 9},
+    "risk.tasks.screen_routine_request": {"queue": "screening"},
     # Urgent recomputations overtake these. They share one priority, so none starves another.
     "risk.tasks.process_routine_request": {"queue": "celery", "priority": 9},
     "risk.tasks.run_hourly_batch": {"queue": "celery", "priority": 9},

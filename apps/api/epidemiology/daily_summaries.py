@@ -1,31 +1,34 @@
 """Each local day's rain and highest scores, for reports and the season timeline."""
 
+from collections.abc import Iterable
 from datetime import date
 
 import numpy as np
 
 from epidemiology.arrays import round_known
-from epidemiology.inputs import UnitInputs
-from epidemiology.microclimate.season_weather import MIN_COVERAGE
+from epidemiology.microclimate.season_weather import MIN_COVERAGE, SeasonWeather
 from epidemiology.models.disease_model import DiseaseModel
 from epidemiology.results.assessment import DailyDiseaseRisk, DailySummary, RiskLevel
-from epidemiology.unit_disease import create_unit_diseases
-from epidemiology.weather_analysis import WeatherAnalysis
+from epidemiology.unit_disease import UnitDisease
 
 
-def summarize_days(analysis: WeatherAnalysis, unit: UnitInputs, first_date: date) -> list[DailySummary]:
+def summarize_days(
+    weather: SeasonWeather, diseases: Iterable[UnitDisease], first_date: date
+) -> list[DailySummary]:
     """Return the days from `first_date`, or the first day with weather if that is later, to today."""
-    weather, days = analysis.weather, analysis.weather.days
+    days = weather.days
     is_past = np.arange(weather.hourly.hour_count) <= weather.now_index
     rain_mm = days.compute_sums(np.where(is_past, weather.rain_mm, np.nan), min_known_hours=1)
     covered_hours = days.count_hours(is_past & weather.has_enough_data)
     is_covered = covered_hours >= MIN_COVERAGE * days.count_hours(is_past)
     max_scores = [
         (entry.model, np.maximum.reduceat(entry.scores.hourly_scores * is_past, days.start_offsets))
-        for entry in create_unit_diseases(analysis, unit).values()
+        for entry in diseases
     ]
     first_known_index = int(np.flatnonzero(weather.is_known).min(initial=weather.now_index))
     first_day = max(days.get_day_index(first_date), days.day_indices.item(first_known_index))
+    # In a half-hour time zone, the running hour can belong to the next day.
+    last_day = min(days.day_indices.item(weather.now_index), days.get_day_index(weather.today))
     return [
         DailySummary(
             date=days.get_date(day),
@@ -35,7 +38,7 @@ def summarize_days(analysis: WeatherAnalysis, unit: UnitInputs, first_date: date
                 for model, scores in max_scores
             ),
         )
-        for day in range(first_day, days.day_indices.item(weather.now_index) + 1)
+        for day in range(first_day, last_day + 1)
     ]
 
 

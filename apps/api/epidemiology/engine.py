@@ -1,11 +1,13 @@
 """The engine's entry point, which the hourly job, the triggers and the season replay all call."""
 
+from datetime import date
 from itertools import chain
 from operator import attrgetter
 
 from epidemiology.advice.selection import select_spray_advice
 from epidemiology.advice.situation import UnitSituation
 from epidemiology.assessments import create_risk_assessment, create_score_series
+from epidemiology.daily_summaries import summarize_days
 from epidemiology.diseases import Disease
 from epidemiology.events.detection import detect_infection_events
 from epidemiology.events.reconciliation import close_missing_events, reconcile_infection_events
@@ -16,8 +18,13 @@ from epidemiology.unit_disease import UnitDisease, create_unit_diseases
 from epidemiology.weather_analysis import WeatherAnalysis
 
 
-def evaluate_unit(analysis: WeatherAnalysis, unit: UnitInputs) -> UnitEvaluation:
-    """Return the assessments, infection events and advice of `unit` at the time of `analysis`."""
+def evaluate_unit(
+    analysis: WeatherAnalysis, unit: UnitInputs, first_summary_date: date | None = None
+) -> UnitEvaluation:
+    """Return the assessments, infection events and advice of `unit` at the time of `analysis`.
+
+    The daily summaries run from `first_summary_date`, and are omitted without one.
+    """
     weather = analysis.weather
     diseases = create_unit_diseases(analysis, unit)
     downy_mildew = diseases[Disease.DOWNY_MILDEW]
@@ -51,10 +58,12 @@ def evaluate_unit(analysis: WeatherAnalysis, unit: UnitInputs) -> UnitEvaluation
         current_conditions=analysis.current_conditions,
         season_starts_on=weather.season_start_date,
     )
+    summaries = summarize_days(weather, diseases.values(), first_summary_date) if first_summary_date else []
     return UnitEvaluation(
         risk=risk,
         infection_events=tuple(events),
         event_closures=tuple(close_missing_events(weather, unit, events)),
+        daily_summaries=tuple(summaries),
     )
 
 

@@ -18,7 +18,7 @@ from epidemiology.inputs import (
     UnitInputs,
 )
 from epidemiology.results.infection import InfectionOutcome
-from epidemiology.season import get_local_date, get_local_midnight
+from epidemiology.season import get_local_date, get_local_midnight, get_weather_start
 from farms.models import Farm, VineyardUnit
 from field_logs.models import OTHER_DISEASE, Scan, Scouting, Treatment
 from risk.models import StoredInfectionEvent
@@ -26,6 +26,11 @@ from risk.models import StoredInfectionEvent
 
 def get_site(unit: VineyardUnit) -> Site:
     return Site(unit.lat, unit.lon, unit.time_zone)
+
+
+def find_input_start(units: Sequence[VineyardUnit], now: datetime) -> datetime:
+    """Return the time from which the engine reads the weather and the records of `units`."""
+    return min(get_weather_start(get_site(unit), now) for unit in units)
 
 
 def load_unit_inputs(farm: Farm, units: Sequence[VineyardUnit], start: datetime) -> dict[UUID, UnitInputs]:

@@ -39,6 +39,8 @@ class UnitRiskSnapshot(ComputedRecord):
         VineyardUnit, primary_key=True, on_delete=models.CASCADE, related_name="risk_snapshot"
     )
     computed_at = models.DateTimeField()
+    # See `risk.screening`. The empty default matches no weather.
+    conditions_digest = models.CharField(max_length=32, default="")
 
 
 class UnitHistoryRecord(ComputedRecord):

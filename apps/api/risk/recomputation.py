@@ -13,6 +13,7 @@ from risk.evaluation import evaluate_farm
 from risk.inputs import get_site
 from risk.models import RecomputationRequest, UnitRiskSnapshot
 from risk.storage import store_farm_results
+from risk.weather_sources import UNIT_ORDER
 from weather.forecasts import refresh_forecasts
 
 # A reading covers the interval before its time, and a forecast refresh revises the last day.
@@ -38,7 +39,7 @@ def recompute_farm(farm_id: UUID, *, wait: bool, only_requested: bool = False) -
     with transaction.atomic():
         if not _acquire_farm_lock(farm_id, wait=wait):
             return False
-        if units := list(farm_units.select_related("farm").order_by("name", "id")):
+        if units := list(farm_units.select_related("farm").order_by(*UNIT_ORDER)):
             farm, now = units[0].farm, timezone.now()
             changed_from = _find_earliest_change(units, [request.changed_from for request in requests], now)
             store_farm_results(farm, evaluate_farm(farm, units, now, changed_from), now)

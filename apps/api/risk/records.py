@@ -14,7 +14,7 @@ from sync.entities import Record
 
 
 def build_snapshot(result: UnitResult) -> UnitRiskSnapshot:
-    unit, weather, risk = result.unit, result.weather, result.evaluation.risk
+    unit, weather, risk = result.unit, result.source.weather, result.evaluation.risk
     record: Record = convert_to_json(risk) | _get_parent_ids(unit)
     record |= convert_to_json(
         {
@@ -33,7 +33,12 @@ def build_snapshot(result: UnitResult) -> UnitRiskSnapshot:
     )
     for assessment, assessment_record in zip(risk.assessments, record["assessments"], strict=True):
         assessment_record.update(id=str(derive_assessment_id(unit.id, assessment)), unit_id=str(unit.id))
-    return UnitRiskSnapshot(unit=unit, computed_at=risk.computed_at, record=record)
+    return UnitRiskSnapshot(
+        unit=unit,
+        computed_at=risk.computed_at,
+        conditions_digest=result.source.conditions_digest,
+        record=record,
+    )
 
 
 def build_changed_events(
@@ -62,7 +67,8 @@ def close_event(event: StoredInfectionEvent, outcome: InfectionOutcome, now: dat
 
 
 def build_changed_summaries(result: UnitResult, stored_digests: Container[str]) -> Iterator[RiskSummary]:
-    for month, days in groupby(result.daily_summaries, key=lambda day: day.date.replace(day=1)):
+    daily_summaries = [*result.evaluation.daily_summaries, *result.earlier_season_summaries]
+    for month, days in groupby(daily_summaries, key=lambda day: day.date.replace(day=1)):
         summary_id = derive_summary_id(result.unit.id, month)
         summary = {"id": summary_id, "month": f"{month:%Y-%m}", "days": list(days)}
         digest = compute_digest(summary)

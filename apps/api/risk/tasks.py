@@ -9,6 +9,7 @@ from common.tasks import PeriodicTask, enqueue_on_commit
 from risk.hourly_job import list_due_batches, refresh_farms
 from risk.models import RecomputationRequest
 from risk.recomputation import recompute_farm
+from risk.screening import promote_alerting_request
 from risk.storage import delete_old_events
 
 REQUEST_SWEEP_INTERVAL = timedelta(seconds=30)
@@ -29,6 +30,12 @@ def process_routine_request(request_id: int) -> None:
     """Do nothing if another task has served the request. Under overload, that keeps the queue bounded."""
     if request := RecomputationRequest.objects.filter(id=request_id).first():
         process_recomputation_requests(str(request.farm_id))
+
+
+@shared_task
+def screen_routine_request(request_id: int) -> None:
+    if request := promote_alerting_request(request_id):
+        enqueue_request(request)
 
 
 @shared_task

@@ -6,7 +6,6 @@ from datetime import UTC, datetime, timedelta
 import numpy as np
 
 from epidemiology.arrays import BoolArray
-from epidemiology.microclimate.season_weather import WET_HUMIDITY_PCT, WET_SENSOR_MINUTES
 from weather.aggregation import MAX_INTERVAL_SECONDS, aggregate_hours
 from weather.hour_store import STATION_HOURS
 from weather.hours import SECONDS_PER_HOUR, HourRecords, get_hour_end, get_hour_range
@@ -22,7 +21,7 @@ _VALUE_FIELDS = [variable.name for variable in READING_VARIABLES]
 def store_readings(station: Station, readings: ReadingSeries, now: datetime) -> bool:
     """Upsert sorted, non-empty `readings` and aggregate again every hour that they can affect.
 
-    Return whether an hour gained rain or became wet.
+    Return whether an hour gained rain.
     """
     hours = _find_affected_hours(station, readings)
     stored_readings = _load_readings(station, hours)
@@ -39,7 +38,7 @@ def store_readings(station: Station, readings: ReadingSeries, now: datetime) -> 
     records = np.where(is_replaced, new_records, stored_records)
     _replace_hours(station, hours, stored_records, records)
     gains_rain = records["rain_mm"] > np.nan_to_num(stored_records["rain_mm"]) + _ROUNDING_TOLERANCE
-    return bool(np.any(gains_rain | (_mark_wet_hours(records) & ~_mark_wet_hours(stored_records))))
+    return bool(gains_rain.any())
 
 
 def store_history(station: Station, readings: ReadingSeries, now: datetime) -> None:
@@ -88,11 +87,6 @@ def _store_boundary_readings(station: Station, readings: ReadingSeries, hour: in
         )
     if is_kept.any():
         store_readings(station, readings.select_rows(is_kept), now)
-
-
-def _mark_wet_hours(records: HourRecords) -> BoolArray:
-    is_humid = records["rel_humidity_pct"] >= WET_HUMIDITY_PCT
-    return np.asarray(is_humid | (records["leaf_wetness_min"] >= WET_SENSOR_MINUTES))
 
 
 def _match_records(first: HourRecords, second: HourRecords) -> BoolArray:

@@ -26,11 +26,15 @@ class Stack:
     redis: ServiceProcess
     worker: ServiceProcess
     delivery_worker: ServiceProcess
+    screening_worker: ServiceProcess
     beat: ServiceProcess
     api: ServiceProcess
 
+    def list_workers(self) -> list[ServiceProcess]:
+        return [self.worker, self.delivery_worker, self.screening_worker]
+
     def list_services(self) -> list[ServiceProcess]:
-        return [self.redis, self.worker, self.delivery_worker, self.beat, self.api]
+        return [self.redis, *self.list_workers(), self.beat, self.api]
 
 
 @contextmanager
@@ -93,6 +97,7 @@ def define_stack(
         redis=ServiceProcess(redis_command, environment, redis_port),
         worker=ServiceProcess(build_worker_command("celery"), environment, log_file=log_file),
         delivery_worker=ServiceProcess(build_worker_command("delivery"), environment, log_file=log_file),
+        screening_worker=ServiceProcess(build_worker_command("screening"), environment, log_file=log_file),
         beat=ServiceProcess(beat_command, environment, log_file=log_file),
         api=ServiceProcess([*api_command, "--log-level", "warning"], environment, api_port, log_file),
     )

@@ -72,6 +72,10 @@ class DiseaseModel(ABC):
     ) -> RiskScores:
         """Return one unit's score in every hour, with the drivers of the current one."""
 
+    @abstractmethod
+    def describe_level_conditions(self) -> Sequence[object]:
+        """Return the values through which the weather decides the current level of any unit."""
+
     def mark_susceptible_hours(self, bbch_stages: IntArray) -> BoolArray:
         is_susceptible = np.zeros(len(bbch_stages), dtype=np.bool_)
         for stages in self.susceptible_stages:

@@ -133,14 +133,16 @@ class PowderyMildewModel(DiseaseModel):
         self, growth: GrowthTimeline, scoutings: ScoutingHistory, scans: Sequence[CanopyScan]
     ) -> RiskScores:
         scores = self._compute_hourly_indices(growth.bbch_stages)
-        today = self.weather.days.day_indices.item(self.weather.now_index)
-        recent_days = self._days[today - DRIVER_WINDOW_DAYS : today]
+        recent_days = self._list_complete_days()[-DRIVER_WINDOW_DAYS:]
         driver = RiskDriver(
             code=DriverCode.FAVOURABLE_DAYS,
             points=scores.item(self.weather.now_index),
             value=float(sum(day.is_favourable for day in recent_days)),
         )
         return RiskScores(scores, drivers=(driver,))
+
+    def describe_level_conditions(self) -> list[ConidialDay]:
+        return self._list_complete_days()
 
     def mark_event_hours(self, bbch_stages: IntArray) -> BoolArray:
         return is_between(bbch_stages, ASCOSPORE_STAGES)
@@ -166,6 +168,9 @@ class PowderyMildewModel(DiseaseModel):
         daily_indices = np.zeros(days.day_count, dtype=np.int64)
         daily_indices[budburst_day + 1 :] = compute_conidial_indices(self._days[budburst_day:-1])
         return np.where(is_susceptible, daily_indices[days.day_indices], 0)
+
+    def _list_complete_days(self) -> list[ConidialDay]:
+        return self._days[: self.weather.days.day_indices.item(self.weather.now_index)]
 
     @cached_property
     def _days(self) -> list[ConidialDay]:

@@ -18,7 +18,7 @@ from epidemiology.models.candidates import (
     find_severity_candidates,
 )
 from epidemiology.models.disease_model import MAX_SCORE, DiseaseModel, RiskScores
-from epidemiology.results.assessment import DriverCode, RiskDriver
+from epidemiology.results.assessment import DriverCode, RiskDriver, RiskLevel
 from epidemiology.results.infection import InfectionPath
 
 SCORE_WINDOW_HOURS = 24  # The score is that of the most severe wet hour in this window.
@@ -68,6 +68,9 @@ class WetnessModel(DiseaseModel):
             mean_temp_c=round(self.periods.running_mean_temp_c.item(position), 1),
         )
         return RiskScores(scores, drivers=(driver,))
+
+    def describe_level_conditions(self) -> list[RiskLevel]:
+        return [self.get_level(self._weather_scores.item(self.weather.now_index))]
 
     @cached_property
     def _weather_scores(self) -> IntArray:

@@ -4,7 +4,7 @@ from dataclasses import dataclass
 from datetime import date, datetime
 
 from epidemiology.results.advice import SprayAdvice
-from epidemiology.results.assessment import RiskAssessment, ScoreSeries
+from epidemiology.results.assessment import DailySummary, RiskAssessment, ScoreSeries
 from epidemiology.results.infection import EventClosure, InfectionEvent
 from epidemiology.results.protection import ProtectionStatus, ProtectionWindow
 from epidemiology.symptom_forecast import SymptomForecast
@@ -63,3 +63,4 @@ class UnitEvaluation:
     risk: UnitRisk
     infection_events: tuple[InfectionEvent, ...]  # Monitored diseases, this season, oldest first.
     event_closures: tuple[EventClosure, ...]  # Of previous events absent from `infection_events`.
+    daily_summaries: tuple[DailySummary, ...]  # Oldest first.

@@ -1,11 +1,11 @@
 from datetime import date
 
-from epidemiology.daily_summaries import summarize_days
+from epidemiology.engine import evaluate_unit
 from epidemiology.tests.scenarios import Scenario
 
 
 def summarize_downy_mildew(scenario, first_date=date(2024, 6, 8)):
-    summaries = summarize_days(scenario.analyze_weather(), scenario.create_unit(), first_date)
+    summaries = evaluate_unit(scenario.analyze_weather(), scenario.create_unit(), first_date).daily_summaries
     return [
         (day.date.day, day.rain_mm, day.diseases[0].max_score, day.diseases[0].level) for day in summaries
     ]

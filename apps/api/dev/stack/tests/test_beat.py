@@ -20,7 +20,7 @@ def list_hourly_runs(deployment, grower):
 def test_beat_enqueues_every_periodic_task_at_start_and_none_fails(deployment):
     stack = deployment.stack
     task_names = {periodic_task.task.name for periodic_task in get_periodic_tasks()}
-    for service in (stack.beat, stack.worker, stack.delivery_worker, stack.redis):
+    for service in (stack.beat, *stack.list_workers(), stack.redis):
         service.kill_process()
     log_offset = len(deployment.read_log())
 

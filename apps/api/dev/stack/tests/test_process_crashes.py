@@ -57,7 +57,7 @@ def test_services_that_start_before_redis_and_postgresql_recover(deployment, gro
     deployment.postgres.crash_server()
     log_offset = len(deployment.read_log())
 
-    for service in (stack.beat, stack.worker, stack.delivery_worker, stack.api):
+    for service in (stack.beat, *stack.list_workers(), stack.api):
         service.start_process()
     wait_until(lambda: "celery.beat" in deployment.read_log()[log_offset:], "beat has failed to connect")
     deployment.start_stopped_services()

@@ -27,6 +27,7 @@ from epidemiology.models.downy_mildew.sporulation import (
     find_sporulations,
 )
 from epidemiology.models.incubation import Incubation
+from epidemiology.results.assessment import RiskLevel
 from epidemiology.results.unit_risk import OosporeMaturity
 
 MAX_DRY_GAP_HOURS = 1  # Zoospores die when the leaf dries for longer.
@@ -60,6 +61,9 @@ class DownyMildewModel(DiseaseModel):
         self, growth: GrowthTimeline, scoutings: ScoutingHistory, scans: Sequence[CanopyScan]
     ) -> RiskScores:
         return compute_risk_score(self.weather, self._score_weather, growth, scoutings, scans)
+
+    def describe_level_conditions(self) -> list[RiskLevel]:
+        return list(map(self.get_level, self._score_weather.list_possible_scores(self.weather.now_index)))
 
     def find_sporulation_offsets(self, lesion_offsets: IntArray) -> IntArray:
         return find_next_offsets(

@@ -3,6 +3,8 @@
 from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import timedelta
+from functools import cached_property
+from itertools import product
 
 import numpy as np
 
@@ -46,13 +48,32 @@ SYMPTOM_MAX_AGE_DAYS = 7
 SYMPTOM_POINTS = 10
 
 
-@dataclass(frozen=True, slots=True, eq=False)
+@dataclass(frozen=True, eq=False)
 class ScoreWeather:
     """The weather of the windows that end with each hour."""
 
     mean_temp_c: FloatArray
     rain_mm: FloatArray
     wet_hours: IntArray
+
+    @cached_property
+    def allows_primary_infection(self) -> BoolArray:
+        return (self.mean_temp_c >= PRIMARY_MIN_TEMP_C) & (self.rain_mm >= PRIMARY_MIN_RAIN_MM)
+
+    @cached_property
+    def wet_hour_points(self) -> IntArray:
+        return POINTS_PER_WET_HOUR * np.minimum(self.wet_hours, MAX_COUNTED_WET_HOURS)
+
+    @cached_property
+    def mild_temperature_points(self) -> IntArray:
+        return MILD_TEMPERATURE_POINTS * is_between(self.mean_temp_c, MILD_TEMP_RANGE_C)
+
+    def list_possible_scores(self, index: int) -> list[int]:
+        """Return the score of hour `index` with and without each term that depends on the unit."""
+        weather_points = self.wet_hour_points.item(index) + self.mild_temperature_points.item(index)
+        primary_points = PRIMARY_INFECTION_POINTS * self.allows_primary_infection.item(index)
+        unit_terms = product((0, primary_points), (0, CANOPY_STRESS_POINTS), (0, SYMPTOM_POINTS))
+        return [weather_points + sum(points) for points in unit_terms]
 
 
 def summarize_score_weather(weather: SeasonWeather) -> ScoreWeather:
@@ -80,13 +101,11 @@ def compute_risk_score(
 ) -> RiskScores:
     """Return the score of every hour, with the drivers of the current one."""
     is_primary = _mark_primary_infection(windows, growth)
-    is_mild = is_between(windows.mean_temp_c, MILD_TEMP_RANGE_C)
-    counted_wet_hours = np.minimum(windows.wet_hours, MAX_COUNTED_WET_HOURS)
     has_symptoms = scoutings.mark_symptom_hours(SYMPTOM_MAX_AGE_DAYS)
     hourly_points = {
         DriverCode.PRIMARY_INFECTION: PRIMARY_INFECTION_POINTS * is_primary,
-        DriverCode.WET_HOURS: POINTS_PER_WET_HOUR * counted_wet_hours,
-        DriverCode.MILD_TEMPERATURE: MILD_TEMPERATURE_POINTS * is_mild,
+        DriverCode.WET_HOURS: windows.wet_hour_points,
+        DriverCode.MILD_TEMPERATURE: windows.mild_temperature_points,
         DriverCode.CANOPY_STRESS: CANOPY_STRESS_POINTS * _mark_canopy_stress(weather, scans),
         DriverCode.SYMPTOMS_SEEN: SYMPTOM_POINTS * has_symptoms,
     }
@@ -118,12 +137,8 @@ def compute_risk_score(
 def _mark_primary_infection(windows: ScoreWeather, growth: GrowthTimeline) -> BoolArray:
     has_shoots = growth.shoot_length_cm >= PRIMARY_MIN_SHOOT_LENGTH_CM
     has_leaves = growth.bbch_stages >= PRIMARY_MIN_BBCH_STAGE
-    return (
-        (windows.mean_temp_c >= PRIMARY_MIN_TEMP_C)
-        & (windows.rain_mm >= PRIMARY_MIN_RAIN_MM)
-        & (has_shoots | has_leaves)
-        & (growth.bbch_stages < BBCH_LEAF_FALL)
-    )
+    is_before_leaf_fall = growth.bbch_stages < BBCH_LEAF_FALL
+    return windows.allows_primary_infection & (has_shoots | has_leaves) & is_before_leaf_fall
 
 
 def _mark_canopy_stress(weather: SeasonWeather, scans: Sequence[CanopyScan]) -> BoolArray:
