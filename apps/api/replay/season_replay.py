@@ -16,7 +16,7 @@ from epidemiology.season import get_local_midnight
 from replay.recorded_season import RecordedSeason
 
 ADVICE_INTERVAL = timedelta(hours=3)
-UNSPRAYED_INTERVAL = timedelta(hours=12)
+UNSPRAYED_INTERVAL = timedelta(hours=6)  # Dormant vines are evaluated daily.
 DAILY_HOUR_UTC = 12
 
 UNIT_AREA_HA = 1.0
@@ -69,8 +69,12 @@ def replay_unsprayed_unit(season: RecordedSeason) -> UnsprayedSeason:
     """Return the events and daily assessments of all four diseases on a unit that is never sprayed."""
     unit = create_replay_unit(season, tuple(Disease))
     assessments: list[RiskAssessment] = []
+    is_susceptible = True
     for now in season.iterate_steps(UNSPRAYED_INTERVAL):
+        if not is_susceptible and now.hour != DAILY_HOUR_UTC:
+            continue
         evaluation = evaluate_unit(season.analyze_weather(now), unit)
+        is_susceptible = evaluation.risk.growth_stage.susceptible
         unit = replace(unit, previous_events=list(map(PreviousEvent.from_event, evaluation.infection_events)))
         if now.hour == DAILY_HOUR_UTC:
             assessments += evaluation.risk.assessments
