@@ -9,7 +9,7 @@ from epidemiology.diseases import Disease
 from epidemiology.host.growth import GrowthTimeline, estimate_growth_stages
 from epidemiology.host.protection import Deposit, compute_deposits
 from epidemiology.host.protection_status import compute_protection_status
-from epidemiology.host.scouting_history import ScoutingHistory
+from epidemiology.host.scouting_history import ACTIVE_SYMPTOM_DAYS, ScoutingHistory
 from epidemiology.inputs import UnitInputs
 from epidemiology.models.disease_model import RiskScores
 from epidemiology.results.protection import ProtectionStatus
@@ -40,6 +40,10 @@ class UnitDisease:
     @cached_property
     def has_pressure(self) -> BoolArray:
         return self.model.mark_pressure_hours(self.growth.bbch_stages)
+
+    @cached_property
+    def has_recent_symptoms(self) -> BoolArray:
+        return self.scoutings.mark_symptom_hours(ACTIVE_SYMPTOM_DAYS)
 
     @cached_property
     def deposits(self) -> list[Deposit]:

@@ -2,12 +2,10 @@
 
 from collections.abc import Sequence
 
-import numpy as np
 from msgspec import Struct
 
 from epidemiology.arrays import SUM_TOLERANCE
 from epidemiology.events.course import InfectionCourse, trace_infection_course
-from epidemiology.host.scouting_history import ACTIVE_SYMPTOM_DAYS
 from epidemiology.hourly_weather import HOUR
 from epidemiology.models.actionability import InfectionContext
 from epidemiology.models.candidates import STRENGTHS_BY_GRADE, InfectionRoute, WetPeriod
@@ -36,19 +34,14 @@ class Infection(Struct, frozen=True):
 
 def detect_infection_events(unit_disease: UnitDisease) -> list[InfectionEvent]:
     """Return one event per wet period of the season that infects the unit, oldest first."""
-    infections = _trace_infections(unit_disease)
-    contexts = _describe_contexts(unit_disease, infections)
-    return [
-        _create_event(unit_disease, infection, context)
-        for infection, context in zip(infections, contexts, strict=True)
-    ]
+    return [_create_event(unit_disease, infection) for infection in _trace_infections(unit_disease)]
 
 
 def _trace_infections(unit_disease: UnitDisease) -> list[Infection]:
     """The order matters: the lesions of each infection are a source of spores for later ones."""
     weather, model = unit_disease.weather, unit_disease.model
     is_susceptible = model.mark_event_hours(unit_disease.growth.bbch_stages)
-    has_lesions = unit_disease.scoutings.mark_symptom_hours(ACTIVE_SYMPTOM_DAYS)
+    has_lesions = unit_disease.has_recent_symptoms.copy()
     infections = []
     for candidate in model.candidates:
         routes = [
@@ -67,18 +60,15 @@ def _trace_infections(unit_disease: UnitDisease) -> list[Infection]:
     return infections
 
 
-def _describe_contexts(unit_disease: UnitDisease, infections: Sequence[Infection]) -> list[InfectionContext]:
-    indices = np.array([infection.course.infected_offset - 1 for infection in infections], dtype=np.int64)
-    return [
-        InfectionContext(_grade_routes(infection.routes), infection.period.rain_mm, *unit_state)
-        for infection, *unit_state in zip(
-            infections,
-            unit_disease.growth.bbch_stages[indices].tolist(),
-            unit_disease.has_pressure[indices].tolist(),
-            unit_disease.scoutings.mark_symptom_hours(ACTIVE_SYMPTOM_DAYS)[indices].tolist(),
-            strict=True,
-        )
-    ]
+def _describe_context(unit_disease: UnitDisease, infection: Infection) -> InfectionContext:
+    index = infection.course.infected_offset - 1
+    return InfectionContext(
+        strength=_grade_routes(infection.routes),
+        rain_mm=infection.period.rain_mm,
+        bbch_stage=unit_disease.growth.bbch_stages.item(index),
+        has_pressure=unit_disease.has_pressure.item(index),
+        has_recent_symptoms=unit_disease.has_recent_symptoms.item(index),
+    )
 
 
 def _grade_routes(routes: Sequence[InfectionRoute]) -> InfectionStrength:
@@ -89,14 +79,13 @@ def _grade_routes(routes: Sequence[InfectionRoute]) -> InfectionStrength:
     return STRENGTHS_BY_GRADE[grade]
 
 
-def _create_event(
-    unit_disease: UnitDisease, infection: Infection, context: InfectionContext
-) -> InfectionEvent:
+def _create_event(unit_disease: UnitDisease, infection: Infection) -> InfectionEvent:
     """Return the event as if seen for the first time; reconciliation restores its identity."""
     weather, unit = unit_disease.weather, unit_disease.unit
     period, course = infection.period, infection.course
     get_time, now_offset = weather.hourly.get_time, weather.now_offset
     started_at, ended_at = get_time(period.start_offset), get_time(period.end_offset)
+    context = _describe_context(unit_disease, infection)
     actionability = unit_disease.model.judge_actionability(context)
     is_actionable = actionability is Actionability.ACTIONABLE
     is_protected = course.outcome is InfectionOutcome.BLOCKED
@@ -111,7 +100,7 @@ def _create_event(
         stage=course.get_stage(now_offset),
         outcome=course.outcome if is_closed else None,
         strength=context.strength,
-        paths=tuple({route.path: None for route in infection.routes}),
+        paths=tuple(dict.fromkeys([route.path for route in infection.routes])),
         actionable=is_actionable,
         actionability=actionability,
         protected=is_protected,

@@ -57,7 +57,7 @@ def _find_zoospore_releases(
     periods: WetPeriods, germinated_offsets: IntArray, death_offsets: IntArray
 ) -> IntArray:
     """Return the position of the wet hour in which each cohort releases, if it lives until then."""
-    temps_c, period_starts = periods.temp_c.tolist(), set(periods.first_positions.tolist())
+    temps_c, period_starts = periods.temp_c.data, set(periods.first_positions.tolist())
     lifetimes = periods.hour_indices.searchsorted([germinated_offsets, death_offsets]).T
     release_positions = []
     for first_position, death_position in lifetimes.tolist():
