@@ -2,10 +2,12 @@
 
 from collections.abc import Iterable
 
-from epidemiology.arrays import SUM_DECIMALS
+import numpy as np
+
+from epidemiology.arrays import SUM_DECIMALS, UNREACHED_OFFSET
 from epidemiology.diseases import Disease
 from epidemiology.events.detection import WARNING_LEAD_HOURS
-from epidemiology.models.candidates import InfectionCandidate
+from epidemiology.models.candidates import InfectionCandidates
 from epidemiology.weather_analysis import WeatherAnalysis
 
 
@@ -20,24 +22,22 @@ def describe_alert_conditions(analysis: WeatherAnalysis, diseases: Iterable[Dise
     for disease in diseases:
         model = analysis.models[disease]
         conditions += model.describe_level_conditions()
-        conditions += [
-            _describe_candidate(candidate, weather.now_offset)
-            for candidate in model.candidates
-            if candidate.period.start_offset <= weather.now_offset + WARNING_LEAD_HOURS
-        ]
+        conditions += _describe_candidates(model.candidates, weather.now_offset)
     return conditions
 
 
-def _describe_candidate(candidate: InfectionCandidate, now_offset: float) -> object:
+def _describe_candidates(candidates: InfectionCandidates, now_offset: float) -> Iterable[object]:
     """Omit what moves with every temperature: degree-hours, and the time of an incomplete infection."""
-    period = candidate.period
-    routes = [
-        (
-            route.path,
-            route.grade,
-            route.lesion_indices,
-            route.infected_offset if route.infected_offset <= now_offset else None,
-        )
-        for route in candidate.routes
-    ]
-    return period.start_offset, period.start_offset <= now_offset, period.rain_mm, routes
+    routes, periods = candidates
+    columns = (
+        periods.start_offsets,
+        periods.start_offsets <= now_offset,
+        periods.rain_mm,
+        routes.path_flags,
+        routes.grades,
+        routes.first_night_indices,
+        routes.end_night_indices,
+        np.where(routes.infected_offsets <= now_offset, routes.infected_offsets, UNREACHED_OFFSET),
+    )
+    is_within_lead = periods.start_offsets <= now_offset + WARNING_LEAD_HOURS
+    return sorted(zip(*(column[is_within_lead].tolist() for column in columns), strict=True))

@@ -6,27 +6,19 @@ so the hour with index `i` runs from offset `i` to offset `i + 1`.
 
 import math
 from bisect import bisect_left
-from typing import TypeVar
 
 import numpy as np
-from msgspec import Struct
 from numpy.typing import NDArray
 
 FloatArray = NDArray[np.float64]
 IntArray = NDArray[np.int64]
 BoolArray = NDArray[np.bool_]
-RowT = TypeVar("RowT", bound=Struct)
 
 # Sums are compared with thresholds at this precision, so that fifty tips of 0.2 mm reach 10 mm.
 SUM_DECIMALS = 7
 SUM_TOLERANCE = 10.0**-SUM_DECIMALS
 # The offset of something that never happens. Unlike infinity, it fits an array of integers.
 UNREACHED_OFFSET = 10**7
-
-
-def create_rows(row_type: type[RowT], **columns: FloatArray | IntArray | BoolArray) -> list[RowT]:
-    """Return one `row_type` per element of `columns`, which holds an array for each of its fields."""
-    return list(map(row_type, *(columns[name].tolist() for name in row_type.__struct_fields__)))
 
 
 def compute_prefix_sums(values: FloatArray | BoolArray) -> FloatArray:
@@ -36,7 +28,7 @@ def compute_prefix_sums(values: FloatArray | BoolArray) -> FloatArray:
     return sums
 
 
-def replace_unknown(values: FloatArray, replacement: FloatArray | float) -> FloatArray:
+def replace_unknown(values: FloatArray, replacement: FloatArray | IntArray | float) -> FloatArray:
     """Return `values` with `replacement` instead of NaN."""
     return np.where(np.isnan(values), replacement, values)
 
@@ -133,9 +125,12 @@ class CumulativeSeries:
             return 0.0
         return self.get_total(end_offset) - self.get_total(start_offset)
 
-    def get_amounts(self, start_offsets: IntArray, end_offsets: IntArray) -> FloatArray:
-        """Return the amount between each pair of whole offsets, without extrapolation."""
-        return self.totals.take(end_offsets, mode="clip") - self.totals.take(start_offsets, mode="clip")
+    def get_amounts(self, start_offsets: IntArray, end_offsets: IntArray | FloatArray) -> FloatArray:
+        """Return the amount between each pair of offsets within the series."""
+        indices = end_offsets.astype(np.int64)
+        totals = self.totals[indices]
+        hourly_amounts = self.totals.take(indices + 1, mode="clip") - totals
+        return totals + (end_offsets - indices) * hourly_amounts - self.totals[start_offsets]
 
     def find_offset(self, start_offset: float, amount: float) -> int:
         """Return the end of the hour in which `amount` has accrued since `start_offset`.
@@ -145,15 +140,19 @@ class CumulativeSeries:
         target = self.get_total(start_offset) + amount - SUM_TOLERANCE
         if target <= self._final_total:
             return bisect_left(self._view, target)
-        if self._extrapolated_rate <= 0:
-            return UNREACHED_OFFSET
-        remaining_hours = (target - self._final_total) / self._extrapolated_rate
-        return math.ceil(min(self._hour_count + remaining_hours, UNREACHED_OFFSET))
+        return self._extrapolate_offset(target) if self._extrapolated_rate > 0 else UNREACHED_OFFSET
 
     def find_offsets(self, start_offsets: IntArray, amount: float) -> IntArray:
-        """Return `find_offset` of each of `start_offsets`, with one search for those within the series."""
+        """Return `find_offset` of each of `start_offsets`. One beyond the series counts as its end."""
         targets = self.totals.take(start_offsets, mode="clip") + amount - SUM_TOLERANCE
         offsets = self.totals.searchsorted(targets)
         is_beyond = offsets > self._hour_count
-        offsets[is_beyond] = [self.find_offset(start, amount) for start in start_offsets[is_beyond].tolist()]
+        if self._extrapolated_rate <= 0:
+            offsets[is_beyond] = UNREACHED_OFFSET
+        else:
+            offsets[is_beyond] = list(map(self._extrapolate_offset, targets[is_beyond].tolist()))
         return offsets
+
+    def _extrapolate_offset(self, target: float) -> int:
+        remaining_hours = (target - self._final_total) / self._extrapolated_rate
+        return math.ceil(min(self._hour_count + remaining_hours, UNREACHED_OFFSET))

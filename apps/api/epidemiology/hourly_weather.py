@@ -4,7 +4,6 @@ import math
 from dataclasses import dataclass
 from datetime import datetime, timedelta
 from enum import IntEnum
-from functools import lru_cache
 from typing import TypeVar
 
 import numpy as np
@@ -14,13 +13,9 @@ from epidemiology.arrays import FloatArray, IntArray
 
 HOUR = timedelta(hours=1)
 HOURS_PER_DAY = 24
+MICROSECONDS_PER_HOUR = HOUR / timedelta(microseconds=1)
 
 ScalarT = TypeVar("ScalarT", np.float64, np.int64)
-
-
-@lru_cache(maxsize=2 * 365 * HOURS_PER_DAY)
-def _create_duration(hours: float) -> timedelta:
-    return HOUR * hours
 
 
 class HourSource(IntEnum):
@@ -57,7 +52,12 @@ class HourlyWeather:
 
     def get_time(self, offset_hours: float) -> datetime:
         """Return `start + offset_hours`: element `i` starts at offset `i` and ends at `i + 1`."""
-        return self.start + _create_duration(offset_hours)
+        return self.start + HOUR * offset_hours
+
+    def get_times(self, offsets_hours: FloatArray | IntArray) -> list[datetime | None]:
+        """Return `get_time` of each of `offsets_hours`, and None for NaN."""
+        durations = np.rint(offsets_hours * MICROSECONDS_PER_HOUR).astype("timedelta64[us]").tolist()
+        return [None if duration is None else self.start + duration for duration in durations]
 
     def get_offset_hours(self, time: datetime) -> float:
         """Return the hours from `start` to `time`."""

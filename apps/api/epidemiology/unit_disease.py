@@ -1,15 +1,17 @@
 """One disease on one unit: the shared model joined with the unit's own records."""
 
-from datetime import datetime
 from functools import cached_property
 from uuid import UUID, uuid5
 
-from epidemiology.arrays import BoolArray
+import numpy as np
+
+from epidemiology.arrays import BoolArray, IntArray
 from epidemiology.diseases import Disease
 from epidemiology.host.growth import GrowthTimeline, estimate_growth_stages
 from epidemiology.host.protection import Deposit, compute_deposits
 from epidemiology.host.protection_status import compute_protection_status
 from epidemiology.host.scouting_history import ACTIVE_SYMPTOM_DAYS, ScoutingHistory
+from epidemiology.hourly_weather import HOUR
 from epidemiology.inputs import UnitInputs
 from epidemiology.models.disease_model import RiskScores
 from epidemiology.results.protection import ProtectionStatus
@@ -29,9 +31,11 @@ class UnitDisease:
         self.scoutings = ScoutingHistory(analysis.weather, unit.scoutings, disease)
         self._analysis = analysis
 
-    def derive_event_id(self, started_at: datetime) -> UUID:
-        """Return the id of a new event, the same for two workers that find it at once."""
-        return UUID(int=self._base_event_id.int ^ int(started_at.timestamp()))
+    def derive_event_ids(self, start_offsets: IntArray) -> list[UUID]:
+        """Return the ids of new events, the same for two workers that find them at once."""
+        timestamps = self.weather.hourly.start.timestamp() + start_offsets * HOUR.total_seconds()
+        base_id = uuid5(self.unit.unit_id, self.disease).int
+        return [UUID(int=base_id ^ timestamp) for timestamp in timestamps.astype(np.int64).tolist()]
 
     @cached_property
     def scores(self) -> RiskScores:
@@ -54,10 +58,6 @@ class UnitDisease:
     @cached_property
     def protection(self) -> ProtectionStatus:
         return compute_protection_status(self.weather, self._analysis.new_leaves, self.deposits, self.disease)
-
-    @cached_property
-    def _base_event_id(self) -> UUID:
-        return uuid5(self.unit.unit_id, self.disease)
 
 
 def create_unit_diseases(analysis: WeatherAnalysis, unit: UnitInputs) -> dict[Disease, UnitDisease]:

@@ -9,6 +9,7 @@ from epidemiology.arrays import SUM_TOLERANCE, find_runs, mark_preceding, round_
 from epidemiology.ingredients.deposit_limits import MINERAL_RAIN_LIMIT_MM
 from epidemiology.microclimate.season_weather import SeasonWeather
 from epidemiology.results.advice import SprayHourCondition, SprayHourStrip, SprayWindow
+from epidemiology.tables import classify_rows
 
 MAX_WIND_SPEED_KMH = 19.0  # Beaufort 3, the French legal limit.
 MAX_SPRAY_TEMP_C = 28.0
@@ -89,6 +90,4 @@ def _classify_hours(weather: SeasonWeather, first_index: int) -> list[SprayHourC
         SprayHourCondition.WINDY: weather.hourly.wind_speed_kmh[first_index:] > MAX_WIND_SPEED_KMH,
         SprayHourCondition.HOT: temp_c > MAX_SPRAY_TEMP_C,
     }
-    conditions = [*exclusions, SprayHourCondition.GOOD]
-    first_matches = np.argmax([*exclusions.values(), np.ones_like(is_raining)], axis=0)
-    return [conditions[match] for match in first_matches.tolist()]
+    return classify_rows(exclusions, SprayHourCondition.GOOD)

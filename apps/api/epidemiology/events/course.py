@@ -1,15 +1,17 @@
-"""The course of one infection, from its wet period to its outcome."""
+"""The course of each candidate infection on one unit, from its wet period to its outcome."""
 
 from datetime import date
+from typing import NamedTuple
 
-from msgspec import Struct
+import numpy as np
 
-from epidemiology.host.protection import find_cure_time, find_effective_deposit
+from epidemiology.arrays import BoolArray, FloatArray, IntArray, replace_unknown
+from epidemiology.host.protection import find_cure_offsets, mark_protected_offsets
 from epidemiology.hourly_weather import HOURS_PER_DAY
 from epidemiology.ingredients.catalogue import get_longest_curative_window_hours
-from epidemiology.models.candidates import WetPeriod
-from epidemiology.models.incubation import IncubationSchedule
+from epidemiology.microclimate.season_weather import SeasonWeather
 from epidemiology.results.infection import InfectionOutcome, InfectionStage
+from epidemiology.tables import classify_rows
 from epidemiology.unit_disease import UnitDisease
 
 # Young leaves show symptoms from this share of the incubation (Bleyer et al. 2008).
@@ -19,104 +21,87 @@ EARLIEST_SYMPTOM_INCUBATION = 0.7
 LESION_LIFETIME_HOURS = 14 * HOURS_PER_DAY
 LATENT_EVENT_LIFETIME_HOURS = 7 * HOURS_PER_DAY
 
-
-class InfectionCourse(Struct, frozen=True):
-    """The offsets at which an infection passes each stage. A stage that it never reaches is None."""
-
-    start_offset: int
-    infected_offset: int
-    curative_end_offset: int | None
-    outcome: InfectionOutcome
-    outcome_offset: float  # The event is open until then.
-    symptom_offsets: tuple[int, int] | None = None  # The earliest and the latest.
-    lesion_end_offset: float | None = None  # Its lesions can bear spores until then.
-    sporulation_offset: int | None = None
-
-    def get_stage(self, now_offset: float) -> InfectionStage:
-        """Return the stage at `now_offset`, or the last one reached before the outcome."""
-        offset = min(now_offset, self.outcome_offset)
-        if offset < self.start_offset:
-            return InfectionStage.FORECAST
-        if offset < self.infected_offset or self.outcome is InfectionOutcome.BLOCKED:
-            return InfectionStage.IN_PROGRESS
-        if self.sporulation_offset is not None and offset >= self.sporulation_offset:
-            return InfectionStage.SPORULATING
-        are_symptoms_due = self.symptom_offsets is not None and offset >= self.symptom_offsets[0]
-        if are_symptoms_due or self.outcome is InfectionOutcome.CONFIRMED:
-            return InfectionStage.SYMPTOMS_DUE
-        return InfectionStage.INCUBATING
+# An infection has the first of these that applies.
+RANKED_OUTCOMES = (
+    InfectionOutcome.BLOCKED,
+    InfectionOutcome.CURED,
+    InfectionOutcome.CONFIRMED,
+    InfectionOutcome.SYMPTOMS_ABSENT,
+    InfectionOutcome.EXPIRED,
+)
 
 
-def trace_infection_course(
-    unit_disease: UnitDisease, period: WetPeriod, infected_offset: int
-) -> InfectionCourse:
-    """Return the course that the weather, the treatments and the scoutings imply."""
-    schedule = unit_disease.model.incubation_schedules.get(infected_offset)
-    curative_end = _find_curative_end(unit_disease, infected_offset, schedule)
-    onset = (period.start_offset, infected_offset, curative_end)
-    started_at = unit_disease.weather.hourly.get_time(period.start_offset)
-    if find_effective_deposit(unit_disease.deposits, started_at):
-        return InfectionCourse(*onset, InfectionOutcome.BLOCKED, infected_offset)
-    if (cure_offset := _find_cure(unit_disease, *onset)) is not None:
-        return InfectionCourse(*onset, InfectionOutcome.CURED, cure_offset)
-    if schedule is None:
-        expiry_offset = period.end_offset + LATENT_EVENT_LIFETIME_HOURS
-        return InfectionCourse(*onset, InfectionOutcome.EXPIRED, expiry_offset)
+class InfectionCourses(NamedTuple):
+    """A table of the offsets at which infections pass each stage. NaN is a stage that is never reached."""
 
-    symptoms_from, symptoms_to = schedule.earliest_symptom_offset, schedule.latest_symptom_offset
-    lesion_end: float = symptoms_to + LESION_LIFETIME_HOURS
-    visible_from = infected_offset + EARLIEST_SYMPTOM_INCUBATION * (symptoms_from - infected_offset)
-    scoutings = unit_disease.scoutings
-    found_offset = _find_scouting(unit_disease, scoutings.symptom_dates, int(visible_from), lesion_end)
-    clean_offset = _find_scouting(unit_disease, scoutings.clean_dates, symptoms_from, lesion_end)
-    if found_offset is not None:
-        outcome, outcome_offset = InfectionOutcome.CONFIRMED, found_offset
-    elif clean_offset is not None:
-        outcome, outcome_offset = InfectionOutcome.SYMPTOMS_ABSENT, clean_offset
-        lesion_end = clean_offset
-    else:
-        outcome, outcome_offset = InfectionOutcome.EXPIRED, lesion_end
+    start_offsets: IntArray
+    infected_offsets: IntArray
+    curative_end_offsets: FloatArray
+    outcome_ranks: IntArray  # Indices into `RANKED_OUTCOMES`.
+    outcome_offsets: FloatArray  # The event is open until then.
+    earliest_symptom_offsets: FloatArray
+    latest_symptom_offsets: FloatArray
+    lesion_end_offsets: FloatArray  # Its lesions can bear spores until then.
 
-    sporulation = schedule.sporulation_offset if schedule.sporulation_offset <= lesion_end else None
-    return InfectionCourse(
-        *onset, outcome, outcome_offset, (symptoms_from, symptoms_to), lesion_end, sporulation
-    )
+    def mark_outcome(self, outcome: InfectionOutcome) -> BoolArray:
+        return np.equal(self.outcome_ranks, RANKED_OUTCOMES.index(outcome))
+
+    def mark_symptoms_due(self, offsets: FloatArray) -> BoolArray:
+        return (offsets >= self.earliest_symptom_offsets) | self.mark_outcome(InfectionOutcome.CONFIRMED)
+
+    def classify_stages(self, offsets: FloatArray, sporulation_offsets: FloatArray) -> list[InfectionStage]:
+        """Return the stage of each infection at its element of `offsets`."""
+        is_blocked = self.mark_outcome(InfectionOutcome.BLOCKED)
+        conditions = {
+            InfectionStage.FORECAST: offsets < self.start_offsets,
+            InfectionStage.IN_PROGRESS: (offsets < self.infected_offsets) | is_blocked,
+            InfectionStage.SPORULATING: offsets >= sporulation_offsets,
+            InfectionStage.SYMPTOMS_DUE: self.mark_symptoms_due(offsets),
+        }
+        return classify_rows(conditions, InfectionStage.INCUBATING)
 
 
-def _find_curative_end(
-    unit_disease: UnitDisease, infected_offset: int, schedule: IncubationSchedule | None
-) -> int | None:
+def trace_infection_courses(unit_disease: UnitDisease) -> InfectionCourses:
+    """Return the course that the weather, the treatments and the scoutings imply for each candidate."""
+    weather, deposits, scoutings = unit_disease.weather, unit_disease.deposits, unit_disease.scoutings
+    routes, periods = unit_disease.model.candidates
+    started, infected = periods.start_offsets, routes.infected_offsets
+    incurable, symptoms_from, symptoms_to = unit_disease.model.incubation_schedules
     window_hours = get_longest_curative_window_hours(unit_disease.disease)
-    if window_hours is None or schedule is None:
-        return None
-    return min(infected_offset + window_hours, schedule.incurable_offset)
+    curative_end = np.minimum(incurable, infected + (np.nan if window_hours is None else window_hours))
+    visible_from = np.floor(infected + EARLIEST_SYMPTOM_INCUBATION * (symptoms_from - infected))
+    lesion_end = symptoms_to + LESION_LIFETIME_HOURS
 
+    blocked = np.where(mark_protected_offsets(weather, deposits, started), infected, np.nan)
+    cured = find_cure_offsets(weather, deposits, started, infected, curative_end)
+    confirmed = _find_scouting_offsets(weather, scoutings.symptom_dates, visible_from, lesion_end)
+    absent = _find_scouting_offsets(weather, scoutings.clean_dates, symptoms_from, lesion_end)
+    expired = replace_unknown(lesion_end, periods.end_offsets + LATENT_EVENT_LIFETIME_HOURS)
+    ranked_offsets = np.array([blocked, cured, confirmed, absent, expired])
+    ranks = np.isfinite(ranked_offsets).argmax(axis=0)
 
-def _find_cure(
-    unit_disease: UnitDisease, start_offset: int, infected_offset: int, curative_end_offset: int | None
-) -> float | None:
-    if curative_end_offset is None or not unit_disease.deposits:
-        return None
-    hourly = unit_disease.weather.hourly
-    cured_at = find_cure_time(
-        unit_disease.deposits,
-        started_at=hourly.get_time(start_offset),
-        infected_at=hourly.get_time(infected_offset),
-        deadline=hourly.get_time(curative_end_offset),
+    has_lesions = np.isnan(blocked) & np.isnan(cured)
+    lesion_end = np.where(np.isnan(confirmed), replace_unknown(absent, lesion_end), lesion_end)
+    return InfectionCourses(
+        start_offsets=started,
+        infected_offsets=infected,
+        curative_end_offsets=curative_end,
+        outcome_ranks=ranks,
+        outcome_offsets=ranked_offsets[ranks, np.arange(len(ranks))],
+        earliest_symptom_offsets=np.where(has_lesions, symptoms_from, np.nan),
+        latest_symptom_offsets=np.where(has_lesions, symptoms_to, np.nan),
+        lesion_end_offsets=np.where(has_lesions, lesion_end, np.nan),
     )
-    return None if cured_at is None else hourly.get_offset_hours(cured_at)
 
 
-def _find_scouting(
-    unit_disease: UnitDisease, dates: list[date], start_offset: float, end_offset: float
-) -> float | None:
-    """Return the time of the first of the ascending `dates` whose day overlaps the two offsets.
+def _find_scouting_offsets(
+    weather: SeasonWeather, dates: list[date], start_offsets: FloatArray, end_offsets: FloatArray
+) -> FloatArray:
+    """Return the time of the first of the ascending `dates` whose day overlaps each span, or NaN.
 
     A scouting has no time of day, so it takes the earliest time in that overlap, and at most now.
     """
-    weather = unit_disease.weather
-    for scouting_date in dates:
-        day_start = weather.days.get_start_offset(scouting_date)
-        if start_offset < day_start + HOURS_PER_DAY and day_start <= end_offset:
-            return min(max(day_start, start_offset), weather.now_offset)
-    return None
+    day_starts = np.array([*map(weather.days.get_start_offset, dates), np.nan])
+    first_day_starts = day_starts[day_starts[:-1].searchsorted(start_offsets - HOURS_PER_DAY, side="right")]
+    offsets = np.minimum(np.maximum(first_day_starts, start_offsets), weather.now_offset)
+    return np.where(first_day_starts <= end_offsets, offsets, np.nan)

@@ -4,10 +4,11 @@ from collections.abc import Sequence
 from dataclasses import dataclass, replace
 from datetime import datetime, timedelta
 
-from epidemiology.arrays import SUM_TOLERANCE, CumulativeSeries, IntArray
+import numpy as np
+
+from epidemiology.arrays import SUM_TOLERANCE, BoolArray, CumulativeSeries, FloatArray, IntArray
 from epidemiology.diseases import Disease
 from epidemiology.host.phenology import BBCH_FRUIT_SET
-from epidemiology.hourly_weather import HOUR
 from epidemiology.ingredients.catalogue import INGREDIENT_CATALOGUE
 from epidemiology.ingredients.matching import find_ingredient_effect
 from epidemiology.ingredients.types import DepositLimits
@@ -75,20 +76,34 @@ def find_effective_deposit(deposits: Sequence[Deposit], time: datetime) -> Depos
     return max(effective, key=lambda entry: entry.window.ends_at) if effective else None
 
 
-def find_cure_time(
-    deposits: Sequence[Deposit], started_at: datetime, infected_at: datetime, deadline: datetime
-) -> datetime | None:
-    """Return the first application from `started_at` to `deadline` that cures an infection."""
+def mark_protected_offsets(
+    weather: SeasonWeather, deposits: Sequence[Deposit], offsets: IntArray
+) -> BoolArray:
+    """Return whether any of `deposits` is effective at each of `offsets`."""
+    is_protected = np.zeros(len(offsets), dtype=np.bool_)
     for deposit in deposits:
-        applied_at = deposit.window.starts_at
-        if (
-            deposit.curative_window_hours is not None
-            and started_at <= applied_at <= deadline
-            and applied_at <= infected_at + HOUR * deposit.curative_window_hours
-            and _covers_unit(deposit.covered_area_pct)
-        ):
-            return applied_at
-    return None
+        start, end = map(weather.hourly.get_offset_hours, (deposit.window.starts_at, deposit.window.ends_at))
+        is_protected |= (start <= offsets) & (offsets < end)
+    return is_protected
+
+
+def find_cure_offsets(
+    weather: SeasonWeather,
+    deposits: Sequence[Deposit],
+    start_offsets: IntArray,
+    infected_offsets: IntArray,
+    deadline_offsets: FloatArray,
+) -> FloatArray:
+    """Return the first application between each infection's start and deadline that cures it, or NaN."""
+    cure_offsets = np.full(len(start_offsets), np.nan)
+    for deposit in reversed(deposits):
+        if deposit.curative_window_hours is not None and _covers_unit(deposit.covered_area_pct):
+            applied_offset = weather.hourly.get_offset_hours(deposit.window.starts_at)
+            latest_offsets = np.minimum(deadline_offsets, infected_offsets + deposit.curative_window_hours)
+            cure_offsets[(start_offsets <= applied_offset) & (applied_offset <= latest_offsets)] = (
+                applied_offset
+            )
+    return cure_offsets
 
 
 def _is_fruit_set_first(

@@ -8,15 +8,15 @@ from typing import ClassVar
 
 import numpy as np
 
-from epidemiology.arrays import UNREACHED_OFFSET, BoolArray, IntArray, is_between
+from epidemiology.arrays import BoolArray, IntArray, is_between
 from epidemiology.diseases import Disease
 from epidemiology.host.growth import GrowthTimeline
 from epidemiology.host.scouting_history import ScoutingHistory
 from epidemiology.inputs import CanopyScan
 from epidemiology.microclimate.season_weather import SeasonWeather
-from epidemiology.models.actionability import InfectionContext, judge_wetness_infection
-from epidemiology.models.candidates import InfectionCandidate
-from epidemiology.models.incubation import Incubation, IncubationSchedule
+from epidemiology.models.actionability import InfectionContexts, judge_wetness_infections
+from epidemiology.models.candidates import InfectionCandidates
+from epidemiology.models.incubation import Incubation, IncubationSchedules, Sporulations
 from epidemiology.results.assessment import RiskDriver, RiskLevel
 from epidemiology.results.infection import Actionability
 
@@ -47,7 +47,7 @@ class DiseaseModel(ABC):
 
     @cached_property
     @abstractmethod
-    def candidates(self) -> list[InfectionCandidate]:
+    def candidates(self) -> InfectionCandidates:
         """The wet periods that can infect, oldest first."""
 
     @cached_property
@@ -56,15 +56,19 @@ class DiseaseModel(ABC):
         """None if infections stay latent for an unpredictable time."""
 
     @cached_property
-    def incubation_schedules(self) -> dict[int, IncubationSchedule]:
-        """By the `infected_offset` of each route of `candidates`. Empty without an `incubation`."""
+    def incubation_schedules(self) -> IncubationSchedules:
+        """Parallel to `candidates`."""
+        infected_offsets = self.candidates.routes.infected_offsets
         if self.incubation is None:
-            return {}
-        offsets = list({route.infected_offset for entry in self.candidates for route in entry.routes})
-        schedules = self.incubation.create_schedules(
-            np.array(offsets, dtype=np.int64), self.find_sporulation_offsets
-        )
-        return dict(zip(offsets, schedules, strict=True))
+            never = np.full(len(infected_offsets), np.nan)
+            return IncubationSchedules(never, never, never)
+        return self.incubation.create_schedules(infected_offsets)
+
+    @cached_property
+    def sporulations(self) -> Sporulations:
+        """Empty if sporulation is not modelled."""
+        empty = np.empty(0, dtype=np.int64)
+        return Sporulations(empty, empty, empty)
 
     @abstractmethod
     def compute_risk_scores(
@@ -90,12 +94,8 @@ class DiseaseModel(ABC):
         """Return the hours that need protection even without a wet period."""
         return np.zeros(len(bbch_stages), dtype=np.bool_)
 
-    def judge_actionability(self, context: InfectionContext) -> Actionability:
-        return judge_wetness_infection(context)
-
-    def find_sporulation_offsets(self, lesion_offsets: IntArray) -> IntArray:
-        """Return when lesions that appear at `lesion_offsets` first bear spores, or `UNREACHED_OFFSET`."""
-        return np.full_like(lesion_offsets, UNREACHED_OFFSET)
+    def judge_actionability(self, contexts: InfectionContexts) -> list[Actionability]:
+        return judge_wetness_infections(contexts)
 
     def get_level(self, score: int) -> RiskLevel:
         if score >= self.high_from_score:

@@ -1,27 +1,33 @@
-"""The time from an infection to its first symptoms, for any disease."""
+"""The time from an infection to its first symptoms and spores, for any disease."""
 
-from collections.abc import Callable
 from dataclasses import dataclass
+from typing import NamedTuple
 
 import numpy as np
-from msgspec import Struct
 
-from epidemiology.arrays import CumulativeSeries, IntArray, create_rows
+from epidemiology.arrays import CumulativeSeries, FloatArray, IntArray
 from epidemiology.hourly_weather import HOURS_PER_DAY
 
 # Bounds the extrapolation in cold weather, where a rate may be 0. Design choice.
-MAX_INCUBATION_HOURS = 60 * HOURS_PER_DAY
+MAX_INCUBATION_HOURS = 60.0 * HOURS_PER_DAY
 # Warm weather shortens the curative window to this share of the incubation. Design choice.
 MAX_CURABLE_INCUBATION = 0.3
 
 
-class IncubationSchedule(Struct, frozen=True):
-    """When an infection that nothing stops passes each stage."""
+class IncubationSchedules(NamedTuple):
+    """A table of when infections that nothing stops pass each stage. NaN is a stage that is never reached."""
 
-    incurable_offset: int  # No ingredient cures it after this.
-    earliest_symptom_offset: int
-    latest_symptom_offset: int
-    sporulation_offset: int  # `UNREACHED_OFFSET` if its lesions never bear spores.
+    incurable_offsets: FloatArray  # No ingredient cures the infection after this.
+    earliest_symptom_offsets: FloatArray
+    latest_symptom_offsets: FloatArray
+
+
+class Sporulations(NamedTuple):
+    """A table of the nights on which any active lesion bears a batch of spores. Each column ascends."""
+
+    start_offsets: IntArray  # The lesion must exist by then.
+    completed_offsets: IntArray
+    death_offsets: IntArray  # `UNREACHED_OFFSET` if the batch outlives the series.
 
 
 @dataclass(frozen=True, slots=True)
@@ -31,20 +37,14 @@ class Incubation:
     fastest: CumulativeSeries
     slowest: CumulativeSeries
 
-    def create_schedules(
-        self, infected_offsets: IntArray, find_sporulation_offsets: Callable[[IntArray], IntArray]
-    ) -> list[IncubationSchedule]:
-        """Return the schedule of an infection that completes at each of `infected_offsets`."""
+    def create_schedules(self, infected_offsets: IntArray) -> IncubationSchedules:
+        limits = infected_offsets + MAX_INCUBATION_HOURS
 
-        def find_progress_offsets(series: CumulativeSeries, progress: float) -> IntArray:
-            offsets = series.find_offsets(infected_offsets, progress)
-            return np.minimum(offsets, infected_offsets + MAX_INCUBATION_HOURS)
+        def find_progress_offsets(series: CumulativeSeries, progress: float) -> FloatArray:
+            return np.asarray(np.minimum(limits, series.find_offsets(infected_offsets, progress)))
 
-        earliest_symptom_offsets = find_progress_offsets(self.fastest, 1.0)
-        return create_rows(
-            IncubationSchedule,
-            incurable_offset=find_progress_offsets(self.fastest, MAX_CURABLE_INCUBATION),
-            earliest_symptom_offset=earliest_symptom_offsets,
-            latest_symptom_offset=find_progress_offsets(self.slowest, 1.0),
-            sporulation_offset=find_sporulation_offsets(earliest_symptom_offsets),
+        return IncubationSchedules(
+            incurable_offsets=find_progress_offsets(self.fastest, MAX_CURABLE_INCUBATION),
+            earliest_symptom_offsets=find_progress_offsets(self.fastest, 1.0),
+            latest_symptom_offsets=find_progress_offsets(self.slowest, 1.0),
         )

@@ -13,15 +13,15 @@ import numpy as np
 from epidemiology.arrays import BoolArray, FloatArray, IntArray, compute_trailing_sums, is_between
 from epidemiology.diseases import Disease
 from epidemiology.host.growth import GrowthTimeline
-from epidemiology.host.phenology import BBCH_BUDBURST, BBCH_VERAISON, FLOWERING_STAGES, is_stage_within
+from epidemiology.host.phenology import BBCH_BUDBURST, BBCH_VERAISON, FLOWERING_STAGES
 from epidemiology.host.scouting_history import ScoutingHistory
 from epidemiology.hourly_weather import HOURS_PER_DAY
 from epidemiology.inputs import CanopyScan
 from epidemiology.microclimate.local_days import MIN_KNOWN_HOURS_PER_DAY, LocalDays
 from epidemiology.microclimate.season_weather import accumulate_development
-from epidemiology.models.actionability import InfectionContext
+from epidemiology.models.actionability import InfectionContexts
 from epidemiology.models.candidates import (
-    InfectionCandidate,
+    InfectionCandidates,
     SeverityScale,
     find_severity_candidates,
 )
@@ -29,6 +29,7 @@ from epidemiology.models.disease_model import MAX_SCORE, DiseaseModel, RiskScore
 from epidemiology.models.incubation import Incubation
 from epidemiology.results.assessment import DriverCode, RiskDriver
 from epidemiology.results.infection import Actionability, InfectionPath
+from epidemiology.tables import classify_rows
 
 # The conidial index, by the University of California's rules.
 FAVOURABLE_TEMP_RANGE_C = (21.0, 30.0)
@@ -108,7 +109,7 @@ class PowderyMildewModel(DiseaseModel):
     high_from_score = HIGH_INDEX
 
     @cached_property
-    def candidates(self) -> list[InfectionCandidate]:
+    def candidates(self) -> InfectionCandidates:
         periods = self.weather.find_wet_periods(ASCOSPORE_MAX_DRY_GAP_HOURS)
         severities = compute_ascospore_severity(periods.running_wet_hours, periods.running_mean_temp_c)
         rain_totals = self.weather.cumulative_rain_mm.totals
@@ -153,12 +154,12 @@ class PowderyMildewModel(DiseaseModel):
         has_bunches = is_between(bbch_stages, BUNCH_RISK_STAGES)
         return (is_high & has_bunches) | is_between(bbch_stages, FLOWERING_STAGES)
 
-    def judge_actionability(self, context: InfectionContext) -> Actionability:
-        if context.has_pressure:
-            return Actionability.ACTIONABLE
-        if is_stage_within(context.bbch_stage, BUNCH_RISK_STAGES):
-            return Actionability.LOW_INDEX
-        return Actionability.GROWTH_STAGE
+    def judge_actionability(self, contexts: InfectionContexts) -> list[Actionability]:
+        conditions = {
+            Actionability.ACTIONABLE: contexts.has_pressure,
+            Actionability.LOW_INDEX: is_between(contexts.bbch_stages, BUNCH_RISK_STAGES),
+        }
+        return classify_rows(conditions, Actionability.GROWTH_STAGE)
 
     def _compute_hourly_indices(self, bbch_stages: IntArray) -> IntArray:
         """Give each susceptible hour the index at the end of the previous local day."""

@@ -13,7 +13,7 @@ from epidemiology.host.scouting_history import ScoutingHistory
 from epidemiology.inputs import CanopyScan
 from epidemiology.microclimate.wet_periods import WetPeriods
 from epidemiology.models.candidates import (
-    InfectionCandidate,
+    InfectionCandidates,
     SeverityScale,
     find_severity_candidates,
 )
@@ -46,7 +46,7 @@ class WetnessModel(DiseaseModel):
         return self.weather.find_wet_periods(self.max_dry_gap_hours)
 
     @cached_property
-    def candidates(self) -> list[InfectionCandidate]:
+    def candidates(self) -> InfectionCandidates:
         return find_severity_candidates(
             self.weather, self.periods, self.severities, self.severity_scale, InfectionPath.WETNESS
         )

@@ -49,8 +49,8 @@ class Actionability(StrEnum):
     LOW_INDEX = "low_index"  # Powdery mildew: index under 60, outside flowering.
 
 
-# Never modified, but not `frozen`, which would double the time to create one.
-@dataclass(slots=True, kw_only=True)
+# Never modified, but not `frozen`, which is several times slower to create.
+@dataclass(slots=True)
 class InfectionEvent:
     """Times after now, and totals of a wet period that has not ended, include the forecast."""
 

@@ -33,6 +33,6 @@ def test_an_amount_beyond_the_series_is_unreached_without_extrapolation():
 )
 def test_the_array_search_equals_the_scalar_search(amounts, extrapolated_rate, amount):
     series = CumulativeSeries(create_array(*amounts), extrapolated_rate)
-    expected_offsets = [series.find_offset(start_offset, amount) for start_offset in range(25)]
+    expected_offsets = [series.find_offset(start_offset, amount) for start_offset in range(len(amounts) + 1)]
 
-    assert series.find_offsets(np.arange(25), amount).tolist() == expected_offsets
+    assert series.find_offsets(np.arange(len(amounts) + 1), amount).tolist() == expected_offsets

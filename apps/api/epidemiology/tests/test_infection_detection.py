@@ -183,3 +183,9 @@ def test_only_monitored_diseases_have_events():
     scenario = Scenario(temp_c=20, bbch_stage=65, monitored=(Disease.BOTRYTIS,)).add_rain(-24, 16)
 
     assert [event.disease for event in scenario.get_events()] == ["botrytis"]
+
+
+def test_a_cold_wet_week_is_not_extended_beyond_the_forecast():
+    scenario = Scenario(temp_c=2).add_rain(-168, 168, rain_mm=40).set_weather(-7, 7, air_temp_c=4)
+
+    assert scenario.get_events() == ()

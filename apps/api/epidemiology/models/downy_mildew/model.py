@@ -5,28 +5,25 @@ from functools import cached_property
 
 import numpy as np
 
-from epidemiology.arrays import BoolArray, CumulativeSeries, IntArray, find_next_offsets
+from epidemiology.arrays import BoolArray, CumulativeSeries
 from epidemiology.diseases import Disease
 from epidemiology.host.growth import GrowthTimeline
 from epidemiology.host.scouting_history import ScoutingHistory
 from epidemiology.inputs import CanopyScan
-from epidemiology.models.candidates import InfectionCandidate
+from epidemiology.models.candidates import InfectionCandidates
 from epidemiology.models.disease_model import DiseaseModel, RiskScores
 from epidemiology.models.downy_mildew import oospores
 from epidemiology.models.downy_mildew.cohorts import find_cohort_infections
 from epidemiology.models.downy_mildew.incubation import compute_incubation
-from epidemiology.models.downy_mildew.infection import InfectionFinder
+from epidemiology.models.downy_mildew.infection import find_candidates
+from epidemiology.models.downy_mildew.inoculum import find_inocula
 from epidemiology.models.downy_mildew.score import (
     ScoreWeather,
     compute_risk_score,
     summarize_score_weather,
 )
-from epidemiology.models.downy_mildew.sporulation import (
-    SPORULATION_DARK_HOURS,
-    Sporulations,
-    find_sporulations,
-)
-from epidemiology.models.incubation import Incubation
+from epidemiology.models.downy_mildew.sporulation import find_sporulations
+from epidemiology.models.incubation import Incubation, Sporulations
 from epidemiology.results.assessment import RiskLevel
 from epidemiology.results.unit_risk import OosporeMaturity
 
@@ -38,14 +35,19 @@ class DownyMildewModel(DiseaseModel):
     susceptible_stages = ((11, 92),)  # From the first unfolded leaf, which has stomata.
 
     @cached_property
-    def candidates(self) -> list[InfectionCandidate]:
+    def candidates(self) -> InfectionCandidates:
         periods = self.weather.find_wet_periods(MAX_DRY_GAP_HOURS)
         cohort_offsets = np.empty(0, dtype=np.int64)
         if oospores.is_season_weather_known(self.weather):
             cohort_offsets = find_cohort_infections(
                 self.weather, periods, self._is_litter_moist, self._hydrothermal_time
             )
-        return InfectionFinder(self.weather, periods, self._sporulations).find_candidates(cohort_offsets)
+        inocula = find_inocula(self.weather, periods, cohort_offsets, self.sporulations)
+        return find_candidates(self.weather, periods, inocula)
+
+    @cached_property
+    def sporulations(self) -> Sporulations:
+        return find_sporulations(self.weather)
 
     @cached_property
     def incubation(self) -> Incubation:
@@ -65,18 +67,9 @@ class DownyMildewModel(DiseaseModel):
     def describe_level_conditions(self) -> list[RiskLevel]:
         return list(map(self.get_level, self._score_weather.list_possible_scores(self.weather.now_index)))
 
-    def find_sporulation_offsets(self, lesion_offsets: IntArray) -> IntArray:
-        return find_next_offsets(
-            self._sporulations.completed_offsets, lesion_offsets + SPORULATION_DARK_HOURS
-        )
-
     @cached_property
     def _score_weather(self) -> ScoreWeather:
         return summarize_score_weather(self.weather)
-
-    @cached_property
-    def _sporulations(self) -> Sporulations:
-        return find_sporulations(self.weather)
 
     @cached_property
     def _is_litter_moist(self) -> BoolArray:

@@ -1,16 +1,15 @@
 """Night sporulation of downy mildew lesions, with VitiMeteo's thresholds (Dubuis et al. 2012)."""
 
-from typing import NamedTuple
-
 import numpy as np
 
-from epidemiology.arrays import CumulativeSeries, IntArray, find_runs, is_between
+from epidemiology.arrays import CumulativeSeries, find_runs, is_between
 from epidemiology.microclimate.season_weather import SeasonWeather
 from epidemiology.models.downy_mildew.survival import (
     accumulate_mortality,
     compute_attached_lifetime_days,
     compute_dryness,
 )
+from epidemiology.models.incubation import Sporulations
 
 SPORULATION_DARK_HOURS = 4
 SPORULATION_HUMIDITY_PCT = 92.0
@@ -19,14 +18,6 @@ SPORULATION_TEMP_RANGE_C = (12.0, 29.0)
 # Blaeser & Weltzien 1979: sporangia are dead after 6 h above 30 °C.
 LETHAL_TEMP_C = 30.0
 LETHAL_HEAT_HOURS = 6
-
-
-class Sporulations(NamedTuple):
-    """The nights on which any active lesion bears a batch of sporangia. Each array ascends."""
-
-    start_offsets: IntArray  # The lesion must exist by then.
-    completed_offsets: IntArray
-    death_offsets: IntArray  # `UNREACHED_OFFSET` if the batch outlives the series.
 
 
 def find_sporulations(weather: SeasonWeather) -> Sporulations:

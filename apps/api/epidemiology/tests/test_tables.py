@@ -1,0 +1,27 @@
+from dataclasses import dataclass
+
+import numpy as np
+
+from epidemiology.tables import classify_rows, create_records
+
+
+@dataclass
+class Sample:
+    name: str
+    count: int
+
+
+def test_a_row_takes_the_first_condition_that_holds_or_the_default():
+    conditions = {"first": np.array([True, False, False]), "second": np.array([True, True, False])}
+
+    assert classify_rows(conditions, "default") == ["first", "second", "default"]
+
+
+def test_records_take_their_columns_by_name():
+    assert create_records(Sample, count=np.array([1, 2]), name=["a", "b"]) == [Sample("a", 1), Sample("b", 2)]
+
+
+def test_records_hold_python_numbers():
+    [sample] = create_records(Sample, name=["a"], count=np.array([1]))
+
+    assert type(sample.count) is int
