@@ -17,7 +17,7 @@ from weather.forecasts import refresh_forecasts
 logger = logging.getLogger(__name__)
 
 # A batch shares one forecast request, and is short enough not to delay a station reading's alert.
-BATCH_FARM_COUNT = 5
+BATCH_FARM_COUNT = 2
 
 
 def list_due_batches() -> list[list[UUID]]:

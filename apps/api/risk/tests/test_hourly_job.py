@@ -21,19 +21,19 @@ def fetch_failed_health_checks():
     return response.status_code, [name for name, is_passing in response.json().items() if not is_passing]
 
 
-def test_farms_are_split_into_batches_of_five():
-    FarmFactory.create_batch(12)
+def test_farms_are_split_into_batches_of_two():
+    FarmFactory.create_batch(5)
 
-    assert [len(batch) for batch in list_due_batches()] == [5, 5, 2]
+    assert [len(batch) for batch in list_due_batches()] == [2, 2, 1]
 
 
 def test_batch_shares_one_forecast_request(forecast_service):
-    for lon in (7, 8, 9):
+    for lon in (7, 8):
         VineyardUnitFactory(lon=lon)
 
     fan_out_hourly_job()
 
-    assert (forecast_service.request_count, UnitRiskSnapshot.objects.count()) == (1, 3)
+    assert (forecast_service.request_count, UnitRiskSnapshot.objects.count()) == (1, 2)
 
 
 def test_farm_is_processed_once_per_clock_hour(unit, clock):
