@@ -13,7 +13,7 @@ from epidemiology.events.detection import detect_infection_events
 from epidemiology.events.reconciliation import close_missing_events, reconcile_infection_events
 from epidemiology.inputs import UnitInputs
 from epidemiology.results.unit_risk import UnitEvaluation, UnitRisk
-from epidemiology.symptom_forecast import FieldVisit, SymptomForecast, VisitHistory, forecast_symptoms
+from epidemiology.symptom_forecast import SymptomForecast, forecast_symptoms
 from epidemiology.unit_disease import UnitDisease, create_unit_diseases
 from epidemiology.weather_analysis import WeatherAnalysis
 
@@ -73,9 +73,4 @@ def _forecast_first_symptoms(analysis: WeatherAnalysis, downy_mildew: UnitDiseas
     has_symptoms = any(found >= weather.season_start_date for found in downy_mildew.scoutings.symptom_dates)
     if has_symptoms or not downy_mildew.growth.current.susceptible:
         return None
-    visits = VisitHistory(
-        FieldVisit(visit.unit_id.hex, visit.date, visit.symptoms)
-        for visit in chain(unit.scoutings, unit.farm_scoutings)
-        if visit.disease == Disease.DOWNY_MILDEW
-    )
-    return forecast_symptoms(analysis.daily_weather, visits, weather.today)
+    return forecast_symptoms(analysis.daily_weather, unit.farm_visits, weather.today)

@@ -1,7 +1,7 @@
 """What the engine needs to know about a vineyard unit. Every datetime is timezone-aware."""
 
-from collections.abc import Collection, Sequence
-from dataclasses import dataclass
+from collections.abc import Collection, Iterable, Sequence
+from dataclasses import dataclass, field
 from datetime import date, datetime
 from typing import Self
 from uuid import UUID
@@ -9,6 +9,7 @@ from uuid import UUID
 from epidemiology.diseases import DEFAULT_MONITORED_DISEASES, Disease
 from epidemiology.ingredients.types import DepositLimits
 from epidemiology.results.infection import InfectionEvent, InfectionOutcome
+from epidemiology.symptom_forecast import FieldVisit, VisitHistory
 
 
 @dataclass(frozen=True, slots=True)
@@ -83,7 +84,16 @@ class UnitInputs:
     growth_observations: Sequence[GrowthObservation]  # The unit's own and its scoutings'.
     treatments: Sequence[AppliedTreatment] = ()
     scoutings: Sequence[ScoutingVisit] = ()  # Of this unit.
-    farm_scoutings: Sequence[ScoutingVisit] = ()  # Of the farm's other units.
+    farm_visits: VisitHistory = field(default_factory=VisitHistory)  # Of all the farm's units.
     scans: Sequence[CanopyScan] = ()
     monitored_diseases: Collection[Disease] = DEFAULT_MONITORED_DISEASES
     previous_events: Sequence[PreviousEvent] = ()  # This season's, and older ones still open.
+
+
+def create_visit_history(scoutings: Iterable[ScoutingVisit]) -> VisitHistory:
+    """Index a farm's downy mildew `scoutings` once for the symptom forecasts of all its units."""
+    return VisitHistory(
+        FieldVisit(visit.unit_id.hex, visit.date, visit.symptoms)
+        for visit in scoutings
+        if visit.disease == Disease.DOWNY_MILDEW
+    )

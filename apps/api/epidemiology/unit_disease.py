@@ -51,6 +51,8 @@ class UnitDisease:
 
     @cached_property
     def deposits(self) -> list[Deposit]:
+        if not self.unit.treatments:
+            return []
         return compute_deposits(
             self.weather, self._analysis.new_leaves, self.growth.bbch_stages, self.unit, self.disease
         )

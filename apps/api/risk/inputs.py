@@ -3,6 +3,7 @@
 from collections import defaultdict
 from collections.abc import Sequence
 from datetime import datetime
+from itertools import chain
 from uuid import UUID
 
 from django.db.models import Q
@@ -16,6 +17,7 @@ from epidemiology.inputs import (
     ScoutingVisit,
     Site,
     UnitInputs,
+    create_visit_history,
 )
 from epidemiology.results.infection import InfectionOutcome
 from epidemiology.season import get_local_date, get_local_midnight, get_weather_start
@@ -37,6 +39,7 @@ def load_unit_inputs(farm: Farm, units: Sequence[VineyardUnit], start: datetime)
     """Return each unit's records from `start` onwards, by unit id."""
     treatments = _load_treatments(units, start)
     visits, observations = _load_scoutings(farm, units, start)
+    farm_visits = create_visit_history(chain.from_iterable(visits.values()))
     scans = _load_scans(units, start)
     previous_events = _load_previous_events(units, start)
     return {
@@ -49,8 +52,8 @@ def load_unit_inputs(farm: Farm, units: Sequence[VineyardUnit], start: datetime)
                 *observations[unit.id],
             ],
             treatments=treatments[unit.id],
-            scoutings=[visit for visit in visits if visit.unit_id == unit.id],
-            farm_scoutings=[visit for visit in visits if visit.unit_id != unit.id],
+            scoutings=visits[unit.id],
+            farm_visits=farm_visits,
             scans=scans[unit.id],
             monitored_diseases=[Disease(name) for name in farm.monitored_diseases],
             previous_events=previous_events[unit.id],
@@ -93,17 +96,17 @@ def _load_treatments(units: Sequence[VineyardUnit], start: datetime) -> dict[UUI
 
 def _load_scoutings(
     farm: Farm, units: Sequence[VineyardUnit], start: datetime
-) -> tuple[list[ScoutingVisit], dict[UUID, list[GrowthObservation]]]:
-    """Return the visits to the whole farm, and the growth observations of `units` by unit id."""
+) -> tuple[dict[UUID, list[ScoutingVisit]], dict[UUID, list[GrowthObservation]]]:
+    """Return the visits to the whole farm and the growth observations of `units`, each by unit id."""
     sites = {unit.id: get_site(unit) for unit in units}
     scoutings = Scouting.objects.filter(unit__farm=farm, date__gte=start.date()).order_by(
         "date", "created_at"
     )
-    visits, observations = [], defaultdict(list)
+    visits, observations = defaultdict(list), defaultdict(list)
     for unit_id, date, disease, symptoms, bbch_stage, created_at in scoutings.values_list(
         "unit_id", "date", "disease", "symptoms", "bbch_stage", "created_at"
     ):
-        visits.append(ScoutingVisit(unit_id, date, _parse_disease(disease), symptoms))
+        visits[unit_id].append(ScoutingVisit(unit_id, date, _parse_disease(disease), symptoms))
         if bbch_stage is not None and unit_id in sites:
             # The time of entry orders a scouting and an edit of the unit's stage on the same date.
             is_entered_that_day = get_local_date(sites[unit_id], created_at) == date

@@ -18,7 +18,7 @@ from epidemiology.host.scouting_history import ScoutingHistory
 from epidemiology.hourly_weather import HOURS_PER_DAY
 from epidemiology.inputs import CanopyScan
 from epidemiology.microclimate.local_days import MIN_KNOWN_HOURS_PER_DAY, LocalDays
-from epidemiology.microclimate.season_weather import accumulate_development
+from epidemiology.microclimate.season_weather import SeasonWeather, accumulate_development
 from epidemiology.models.actionability import InfectionContexts
 from epidemiology.models.candidates import (
     InfectionCandidates,
@@ -108,6 +108,10 @@ class PowderyMildewModel(DiseaseModel):
     medium_from_score = MODERATE_INDEX
     high_from_score = HIGH_INDEX
 
+    def __init__(self, weather: SeasonWeather) -> None:
+        super().__init__(weather)
+        self._indices_by_budburst_day: dict[int, IntArray] = {}
+
     @cached_property
     def candidates(self) -> InfectionCandidates:
         periods = self.weather.find_wet_periods(ASCOSPORE_MAX_DRY_GAP_HOURS)
@@ -163,12 +167,14 @@ class PowderyMildewModel(DiseaseModel):
 
     def _compute_hourly_indices(self, bbch_stages: IntArray) -> IntArray:
         """Give each susceptible hour the index at the end of the previous local day."""
-        days = self.weather.days
         is_susceptible = self.mark_susceptible_hours(bbch_stages)
+        days = self.weather.days
         budburst_day = days.day_indices.item(is_susceptible.argmax())
-        daily_indices = np.zeros(days.day_count, dtype=np.int64)
-        daily_indices[budburst_day + 1 :] = compute_conidial_indices(self._days[budburst_day:-1])
-        return np.where(is_susceptible, daily_indices[days.day_indices], 0)
+        if budburst_day not in self._indices_by_budburst_day:
+            daily_indices = np.zeros(days.day_count, dtype=np.int64)
+            daily_indices[budburst_day + 1 :] = compute_conidial_indices(self._days[budburst_day:-1])
+            self._indices_by_budburst_day[budburst_day] = daily_indices[days.day_indices]
+        return self._indices_by_budburst_day[budburst_day] * is_susceptible
 
     def _list_complete_days(self) -> list[ConidialDay]:
         return self._days[: self.weather.days.day_indices.item(self.weather.now_index)]

@@ -16,6 +16,7 @@ from epidemiology.inputs import (
     ScoutingVisit,
     Site,
     UnitInputs,
+    create_visit_history,
 )
 from epidemiology.season import get_local_date
 from epidemiology.weather_analysis import WeatherAnalysis
@@ -115,6 +116,7 @@ class Scenario:
             growth_observations=self.observations,
             treatments=self.treatments,
             scoutings=self.scoutings,
+            farm_visits=create_visit_history(self.scoutings),
             scans=self.scans,
             monitored_diseases=self.monitored,
             previous_events=self.previous_events,

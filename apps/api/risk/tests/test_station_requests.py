@@ -78,6 +78,16 @@ def test_station_request_gives_the_same_snapshot_as_the_whole_farm(farm, station
     assert station_record == UnitRiskSnapshot.objects.get(unit=unit).record
 
 
+def test_symptom_forecast_of_a_station_request_counts_scoutings_of_other_units(farm, station, unlinked_unit):
+    ScoutingFactory(unit=unlinked_unit, date=NOW.date() - timedelta(days=2), symptoms=True)
+    request_recomputation(farm.id, station_id=station.id)
+
+    process_recomputation_requests(str(farm.id))
+
+    reasons = UnitRiskSnapshot.objects.get().record["symptom_forecast"]["reasons"]
+    assert "symptoms_on_farm" in [reason["code"] for reason in reasons]
+
+
 def test_task_of_a_served_routine_request_leaves_newer_requests_to_their_own_tasks(farm, unit):
     served_request = RecomputationRequest.objects.create(farm_id=farm.id, is_urgent=False)
     process_recomputation_requests(str(farm.id))
