@@ -8,6 +8,8 @@ from typing import Any
 import httpx
 from django.conf import settings
 
+from common.tls import get_ssl_context
+
 MAX_MESSAGES_PER_REQUEST = 100
 MAX_RECEIPTS_PER_REQUEST = 300
 REQUEST_TIMEOUT_SECONDS = 15
@@ -74,6 +76,7 @@ def _post_json(operation: str, payload: object) -> Any:
         json=payload,
         headers={"Authorization": f"Bearer {access_token}"} if access_token else {},
         timeout=REQUEST_TIMEOUT_SECONDS,
+        verify=get_ssl_context(),
     )
     if response.status_code == httpx.codes.BAD_REQUEST:
         first_error = response.json()["errors"][0]

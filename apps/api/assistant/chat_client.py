@@ -11,6 +11,7 @@ import msgspec
 from django.conf import settings
 
 from assistant.polling import poll_items
+from common.tls import get_ssl_context
 
 CONNECT_TIMEOUT_S = 5.0
 # A self-hosted server loads the model and reads the whole prompt before it sends the first token.
@@ -80,7 +81,7 @@ async def _fetch_response_body(messages: list[PromptMessage]) -> AsyncIterator[b
     headers = {"Authorization": f"Bearer {settings.ASSISTANT_API_KEY}"} if settings.ASSISTANT_API_KEY else {}
     timeout = httpx.Timeout(READ_TIMEOUT_S, connect=CONNECT_TIMEOUT_S)
     async with (
-        httpx.AsyncClient(headers=headers, timeout=timeout) as client,
+        httpx.AsyncClient(headers=headers, timeout=timeout, verify=get_ssl_context()) as client,
         client.stream("POST", _get_completions_url(), json=request_body) as response,
     ):
         if not response.is_success:

@@ -6,6 +6,7 @@ from http import HTTPStatus
 import httpx
 from django.conf import settings
 
+from common.tls import get_ssl_context
 from weather.open_meteo.replies import (
     HOURLY_VARIABLES,
     ForecastReplyError,
@@ -57,6 +58,7 @@ def fetch_forecasts(
             params=parameters,
             headers={"X-Api-Key": settings.FORECAST_API_KEY} if settings.FORECAST_API_KEY else {},
             timeout=REQUEST_TIMEOUT,
+            verify=get_ssl_context(),
         )
         _raise_for_status(response)
         forecasts = parse_forecast_reply(response.content)
