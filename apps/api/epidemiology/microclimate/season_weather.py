@@ -112,8 +112,16 @@ class SeasonWeather:
 
     @cached_property
     def is_wet(self) -> BoolArray:
-        """Wet hours of the infection models: rain, else the sensor, else humidity."""
-        return self.is_rainy | self.is_sensor_wet | self.is_wetness_estimated
+        """Wet hours of the infection models: rain, else the sensor, else humidity.
+
+        The running hour needs only its elapsed share of the sensor's minutes. It would otherwise be
+        dry for its first half, and weaken a running infection once an hour.
+        """
+        is_wet = self.is_rainy | self.is_sensor_wet | self.is_wetness_estimated
+        elapsed_share = self.now_offset - self.now_index
+        wet_minutes_per_hour = self.hourly.leaf_wetness_min.item(self.now_index) / elapsed_share
+        is_wet[self.now_index] |= wet_minutes_per_hour >= WET_SENSOR_MINUTES - SUM_TOLERANCE
+        return is_wet
 
     @cached_property
     def is_wetness_estimated(self) -> BoolArray:

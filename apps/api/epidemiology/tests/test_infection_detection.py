@@ -189,3 +189,9 @@ def test_a_cold_wet_week_is_not_extended_beyond_the_forecast():
     scenario = Scenario(temp_c=2).add_rain(-168, 168, rain_mm=40).set_weather(-7, 7, air_temp_c=4)
 
     assert scenario.get_events() == ()
+
+
+def test_the_first_wet_minutes_of_an_hour_do_not_weaken_a_running_infection():
+    scenario = Scenario().add_rain(-6, 6).add_dew(0, 1, leaf_wetness_min=10)
+
+    assert scenario.get_only_event(hours=10 / 60).strength == "moderate"

@@ -39,6 +39,13 @@ def test_a_dry_sensor_overrules_humid_air():
     assert find_period_hours(Scenario().add_dew(-5, 5, leaf_wetness_min=0)) == []
 
 
+@pytest.mark.parametrize(("wet_minutes", "is_wet"), [(4, False), (5, True)])
+def test_ten_minutes_into_an_hour_it_is_wet_from_five_wet_minutes(wet_minutes, is_wet):
+    scenario = Scenario().set_weather(0, 1, leaf_wetness_min=wet_minutes)
+
+    assert scenario.evaluate_unit(hours=10 / 60).risk.current_conditions.leaves_wet is is_wet
+
+
 def test_one_gauge_tip_overrules_a_dry_sensor():
     assert find_period_hours(Scenario().set_weather(-1, 1, rain_mm=0.2, leaf_wetness_min=0)) == [[-1, 0]]
 
