@@ -5,7 +5,7 @@ from dataclasses import dataclass
 from datetime import datetime, timedelta
 from functools import cached_property
 
-from epidemiology.diseases import Disease
+from epidemiology.diseases import DISEASES_ALERTED_BY_LEVEL_ONLY
 from epidemiology.events.detection import WARNING_LEAD_HOURS
 from epidemiology.results.assessment import RiskAssessment, RiskLevel
 from epidemiology.results.infection import InfectionEvent
@@ -39,7 +39,7 @@ class DiseaseRisk:
 
     @cached_property
     def trigger_events(self) -> list[InfectionEvent]:
-        if self.assessment.disease == Disease.POWDERY_MILDEW:
+        if self.assessment.disease in DISEASES_ALERTED_BY_LEVEL_ONLY:
             return []
         return [
             event

@@ -5,7 +5,7 @@ from collections.abc import Iterable
 import numpy as np
 
 from epidemiology.arrays import SUM_DECIMALS, UNREACHED_OFFSET
-from epidemiology.diseases import Disease
+from epidemiology.diseases import DISEASES_ALERTED_BY_LEVEL_ONLY, Disease
 from epidemiology.events.detection import WARNING_LEAD_HOURS
 from epidemiology.models.candidates import InfectionCandidates
 from epidemiology.weather_analysis import WeatherAnalysis
@@ -15,14 +15,15 @@ def describe_alert_conditions(analysis: WeatherAnalysis, diseases: Iterable[Dise
     """Return values to compare between two analyses of one weather source.
 
     If they are equal, a unit with the same records and growth stages has the same levels and wash-off,
-    and the same infections up to `WARNING_LEAD_HOURS` ahead, each as strong and as far advanced.
+    and the same alerting infections up to `WARNING_LEAD_HOURS` ahead, each as strong and as far advanced.
     """
     weather = analysis.weather
     conditions: list[object] = [round(weather.cumulative_rain_mm.totals.item(-1), SUM_DECIMALS)]
     for disease in diseases:
         model = analysis.models[disease]
         conditions += model.describe_level_conditions()
-        conditions += _describe_candidates(model.candidates, weather.now_offset)
+        if disease not in DISEASES_ALERTED_BY_LEVEL_ONLY:
+            conditions += _describe_candidates(model.candidates, weather.now_offset)
     return conditions
 
 

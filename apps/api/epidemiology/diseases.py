@@ -11,3 +11,5 @@ class Disease(StrEnum):
 
 
 DEFAULT_MONITORED_DISEASES = (Disease.DOWNY_MILDEW, Disease.POWDERY_MILDEW)
+# Their infection events raise no alert.
+DISEASES_ALERTED_BY_LEVEL_ONLY = frozenset({Disease.POWDERY_MILDEW})

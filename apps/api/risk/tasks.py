@@ -15,6 +15,8 @@ from risk.storage import delete_old_events
 REQUEST_SWEEP_INTERVAL = timedelta(seconds=30)
 # Shorter than an hour, so that a batch lost with a worker or the broker is enqueued again soon.
 HOURLY_FAN_OUT_INTERVAL = timedelta(minutes=5)
+# Ahead of routine work (9) and behind rain and edits (0), because few promoted requests do raise an alert.
+PROMOTED_PRIORITY = 3
 
 
 @shared_task
@@ -35,7 +37,7 @@ def process_routine_request(request_id: int) -> None:
 @shared_task
 def screen_routine_request(request_id: int) -> None:
     if request := promote_alerting_request(request_id):
-        enqueue_request(request)
+        process_recomputation_requests.apply_async((str(request.farm_id),), priority=PROMOTED_PRIORITY)
 
 
 @shared_task

@@ -30,7 +30,7 @@ def list_alert_inputs(scenario):
                 event.wetness_progress_pct == 100,
             )
             for event in evaluation.infection_events
-            if event.started_at <= shift_now(48)
+            if event.started_at <= shift_now(48) and event.disease != Disease.POWDERY_MILDEW
         ),
     ]
 
