@@ -114,13 +114,13 @@ class SeasonWeather:
     def is_wet(self) -> BoolArray:
         """Wet hours of the infection models: rain, else the sensor, else humidity.
 
-        The running hour needs only its elapsed share of the sensor's minutes. It would otherwise be
-        dry for its first half, and weaken a running infection once an hour.
+        A running hour that has some wet minutes, and is followed by a wet forecast hour, is wet. It would
+        otherwise be dry for its first half, and weaken a running infection once an hour.
         """
         is_wet = self.is_rainy | self.is_sensor_wet | self.is_wetness_estimated
-        elapsed_share = self.now_offset - self.now_index
-        wet_minutes_per_hour = self.hourly.leaf_wetness_min.item(self.now_index) / elapsed_share
-        is_wet[self.now_index] |= wet_minutes_per_hour >= WET_SENSOR_MINUTES - SUM_TOLERANCE
+        index = self.now_index
+        if self.now_offset < index + 1 and self.hourly.leaf_wetness_min[index] > 0 and is_wet[index + 1]:
+            is_wet[index] = True
         return is_wet
 
     @cached_property

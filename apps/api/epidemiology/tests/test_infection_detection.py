@@ -192,6 +192,18 @@ def test_a_cold_wet_week_is_not_extended_beyond_the_forecast():
 
 
 def test_the_first_wet_minutes_of_an_hour_do_not_weaken_a_running_infection():
-    scenario = Scenario().add_rain(-6, 6).add_dew(0, 1, leaf_wetness_min=10)
+    scenario = Scenario().add_rain(-5, 5).add_dew(0, 2).set_weather(0, 1, leaf_wetness_min=10)
 
     assert scenario.get_only_event(hours=10 / 60).strength == "moderate"
+
+
+def test_the_first_wet_minutes_of_an_hour_do_not_strengthen_an_infection_before_a_dry_forecast():
+    scenario = Scenario().add_rain(-6, 6).set_weather(0, 1, leaf_wetness_min=5)
+
+    assert scenario.get_only_event(hours=5 / 60).strength == "weak"
+
+
+def test_a_wet_period_that_outlasts_the_incubation_spreads_its_own_lesions():
+    scenario = Scenario(temp_c=23, past_days=20).add_rain(-192, 168, rain_mm=60)
+
+    assert scenario.get_only_event().paths == ("rain_splash", "secondary")

@@ -39,11 +39,14 @@ def test_a_dry_sensor_overrules_humid_air():
     assert find_period_hours(Scenario().add_dew(-5, 5, leaf_wetness_min=0)) == []
 
 
-@pytest.mark.parametrize(("wet_minutes", "is_wet"), [(4, False), (5, True)])
-def test_ten_minutes_into_an_hour_it_is_wet_from_five_wet_minutes(wet_minutes, is_wet):
-    scenario = Scenario().set_weather(0, 1, leaf_wetness_min=wet_minutes)
+@pytest.mark.parametrize(
+    ("wet_minutes", "elapsed_minutes", "is_wet"),
+    [(0, 10, False), (5, 10, True), (5, 29, True), (5, 60, False)],
+)
+def test_a_running_hour_with_wet_minutes_is_wet_before_a_wet_forecast(wet_minutes, elapsed_minutes, is_wet):
+    scenario = Scenario().set_weather(0, 1, leaf_wetness_min=wet_minutes).add_dew(1, 1)
 
-    assert scenario.evaluate_unit(hours=10 / 60).risk.current_conditions.leaves_wet is is_wet
+    assert scenario.evaluate_unit(hours=elapsed_minutes / 60).risk.current_conditions.leaves_wet is is_wet
 
 
 def test_one_gauge_tip_overrules_a_dry_sensor():
