@@ -92,7 +92,7 @@ CELERY_BROKER_TRANSPORT_OPTIONS = {
     "ack_emulation": False,
 }
 # Mail and push have their own queue and worker, so that a stalled service delays no recomputation.
-# So has screening, which must keep up while recomputations wait.
+# Screening also has its own, because it must keep up while recomputations wait.
 # A worker that is started without --queues consumes all three.
 CELERY_TASK_QUEUES = {
     name: {"exchange": name, "routing_key": name} for name in ("celery", "delivery", "screening")
@@ -103,7 +103,9 @@ CELERY_TASK_ROUTES = {
     "alerts.tasks.process_push_receipts": {"queue": "delivery", "priority": 9},
     "farms.tasks.send_due_invitations": {"queue": "delivery", "priority": 9},
     "risk.tasks.screen_routine_request": {"queue": "screening"},
-    # Urgent recomputations overtake these. They share one priority, so none starves another.
+    # Behind rain readings and edits, because few promoted requests do raise an alert.
+    "risk.tasks.process_promoted_request": {"queue": "celery", "priority": 3},
+    # Other recomputations overtake these. They share one priority, so none starves another.
     "risk.tasks.process_routine_request": {"queue": "celery", "priority": 9},
     "risk.tasks.run_hourly_batch": {"queue": "celery", "priority": 9},
     "weather.tasks.publish_station_change": {"queue": "celery", "priority": 9},

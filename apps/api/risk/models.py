@@ -16,6 +16,8 @@ class RecomputationRequest(models.Model):
     # If set, only the units of this station are affected.
     station_id = models.UUIDField(null=True)
     is_urgent = models.BooleanField(default=True)
+    # Screening has found that this routine request can raise an alert.
+    is_promoted = models.BooleanField(default=False)
 
 
 class HourlyRun(models.Model):
@@ -39,7 +41,7 @@ class UnitRiskSnapshot(ComputedRecord):
         VineyardUnit, primary_key=True, on_delete=models.CASCADE, related_name="risk_snapshot"
     )
     computed_at = models.DateTimeField()
-    # See `risk.screening`. The empty default matches no weather.
+    # See `risk.screening`. The empty default equals no digest.
     conditions_digest = models.CharField(max_length=32, default="")
 
 

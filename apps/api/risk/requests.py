@@ -17,7 +17,7 @@ def request_recomputation(
 
     `changed_from` is the earliest time whose inputs changed; None stands for the whole current season.
     Pending requests coalesce. When all workers are busy, urgent requests overtake the others. A station's
-    request becomes urgent if `risk.screening` finds that its readings can raise an alert.
+    request comes next if `risk.screening` finds that its readings can raise an alert.
     """
     request = RecomputationRequest.objects.create(
         farm_id=farm_id, changed_from=changed_from, station_id=station_id, is_urgent=is_urgent

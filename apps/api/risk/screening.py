@@ -15,12 +15,12 @@ from risk.weather_sources import UNIT_ORDER, analyze_unit_weather
 
 
 def promote_alerting_request(request_id: int) -> RecomputationRequest | None:
-    """Make the request urgent and return it, if it is still pending and can raise an alert."""
+    """Promote the request and return it, if it is still pending and can raise an alert."""
     requests = RecomputationRequest.objects.filter(id=request_id)
     station_id = requests.values_list("station_id", flat=True).first()
     if station_id is None or not _have_conditions_changed(station_id):
         return None
-    requests.update(is_urgent=True)
+    requests.update(is_promoted=True)
     return requests.first()
 
 

@@ -15,8 +15,6 @@ from risk.storage import delete_old_events
 REQUEST_SWEEP_INTERVAL = timedelta(seconds=30)
 # Shorter than an hour, so that a batch lost with a worker or the broker is enqueued again soon.
 HOURLY_FAN_OUT_INTERVAL = timedelta(minutes=5)
-# Ahead of routine work (9) and behind rain and edits (0), because few promoted requests do raise an alert.
-PROMOTED_PRIORITY = 3
 
 
 @shared_task
@@ -35,9 +33,14 @@ def process_routine_request(request_id: int) -> None:
 
 
 @shared_task
+def process_promoted_request(request_id: int) -> None:
+    process_routine_request(request_id)
+
+
+@shared_task
 def screen_routine_request(request_id: int) -> None:
     if request := promote_alerting_request(request_id):
-        process_recomputation_requests.apply_async((str(request.farm_id),), priority=PROMOTED_PRIORITY)
+        enqueue_request(request)
 
 
 @shared_task
@@ -69,13 +72,15 @@ def prune_infection_events() -> None:
 def enqueue_request(request: RecomputationRequest) -> None:
     if request.is_urgent:
         enqueue_on_commit(process_recomputation_requests, str(request.farm_id))
+    elif request.is_promoted:
+        enqueue_on_commit(process_promoted_request, request.id)
     else:
         enqueue_on_commit(process_routine_request, request.id)
 
 
 def _enqueue_requests(requests: QuerySet[RecomputationRequest]) -> None:
     """Enqueue one task per farm, at the priority of its most urgent request."""
-    for request in requests.order_by("farm_id", "-is_urgent").distinct("farm_id"):
+    for request in requests.order_by("farm_id", "-is_urgent", "-is_promoted").distinct("farm_id"):
         enqueue_request(request)
 
 

@@ -10,7 +10,7 @@ from config.celery import celery_app
 from field_logs.tests.factories import TreatmentFactory
 from risk.models import RecomputationRequest, UnitRiskSnapshot
 from risk.recomputation import recompute_farm
-from risk.tasks import screen_routine_request
+from risk.tasks import process_promoted_request, screen_routine_request, sweep_recomputation_requests
 from risk.tests.helpers import NOW, build_readings, script_showers
 from weather.tests.factories import create_linked_station
 from weather.tests.helpers import post_readings
@@ -47,27 +47,18 @@ def test_reading_that_raises_the_level_is_recomputed_by_its_screening(
     assert [alert.cause["score"] for alert in Alert.objects.all()] == [75]
 
 
-def test_promoted_request_ranks_between_rain_and_routine_work(station):
-    request = post_temperature(station, 21)
-
-    with patch("risk.tasks.process_recomputation_requests.apply_async") as apply_async:
-        screen_routine_request(request.id)
-
-    assert apply_async.call_args.kwargs == {"priority": 3}
-
-
 def test_reading_that_changes_no_condition_stays_routine(station):
     screen_routine_request(post_temperature(station, 18).id)
 
-    assert not RecomputationRequest.objects.get().is_urgent
+    assert not RecomputationRequest.objects.get().is_promoted
 
 
-def test_snapshot_without_a_digest_is_recomputed_by_the_next_screening(station):
+def test_snapshot_without_a_digest_promotes_the_next_reading(station):
     UnitRiskSnapshot.objects.update(conditions_digest="")
 
     screen_routine_request(post_temperature(station, 18).id)
 
-    assert not RecomputationRequest.objects.exists()
+    assert RecomputationRequest.objects.get().is_promoted
 
 
 def test_served_request_is_screened_without_loading_weather(farm, station, django_assert_num_queries):
@@ -84,7 +75,18 @@ def test_reading_of_a_station_without_units_stays_routine(station):
 
     screen_routine_request(request.id)
 
-    assert not RecomputationRequest.objects.get().is_urgent
+    assert not RecomputationRequest.objects.get().is_promoted
+
+
+def test_sweep_keeps_the_priority_of_a_promoted_request(station, clock):
+    request = post_temperature(station, 21)
+    screen_routine_request(request.id)
+    clock.shift(timedelta(seconds=30))
+
+    with patch("risk.tasks.enqueue_on_commit") as enqueue_on_commit:
+        sweep_recomputation_requests()
+
+    enqueue_on_commit.assert_called_once_with(process_promoted_request, request.id)
 
 
 def test_routine_reading_enqueues_its_screening(station):
