@@ -3,6 +3,7 @@
 import logging
 from dataclasses import dataclass
 from datetime import timedelta
+from typing import Any
 
 from celery import current_app
 from django.db import Error as DatabaseError
@@ -18,6 +19,8 @@ logger = logging.getLogger(__name__)
 
 HOURLY_JOB_STALL_TIMEOUT = timedelta(hours=2)
 QUEUE_STALL_TIMEOUT = timedelta(minutes=15)
+# About QUEUE_STALL_TIMEOUT of 50 readings a second. No table records a pending screening.
+MAX_SCREENING_QUEUE_LENGTH = 50_000
 
 
 @dataclass(frozen=True)
@@ -29,13 +32,14 @@ class Health:
 
 
 def check_health() -> Health:
-    is_broker_reachable = _ping_broker()
+    screening_count = _count_queued_screenings()
+    is_broker_reachable = screening_count is not None
     try:
         return Health(
             database=True,
             broker=is_broker_reachable,
             hourly_job=not _is_hourly_job_stalled(),
-            queues=not _is_any_queue_stalled(),
+            queues=not _is_any_queue_stalled() and (screening_count or 0) <= MAX_SCREENING_QUEUE_LENGTH,
         )
     except DatabaseError as error:
         logger.warning("The database health check failed: %s", error)
@@ -58,11 +62,13 @@ def _is_any_queue_stalled() -> bool:
     )
 
 
-def _ping_broker() -> bool:
+def _count_queued_screenings() -> int | None:
+    """Return None if the broker is unreachable."""
     try:
         with current_app.connection_for_write() as broker_connection:
             broker_connection.ensure_connection(max_retries=0)
+            channel: Any = broker_connection.default_channel
+            return int(channel.queue_declare("screening").message_count)
     except (OperationalError, RedisError) as error:
         logger.warning("The broker health check failed: %s", error)
-        return False
-    return True
+        return None

@@ -4,6 +4,7 @@ import pytest
 
 from alerts.pushes import PushMessage, enqueue_push
 from alerts.tests.factories import PushTokenFactory
+from config.celery import celery_app
 from risk.health import check_health
 from risk.requests import request_recomputation
 
@@ -25,5 +26,17 @@ def test_health_notices_work_that_no_worker_finishes(
     queue_work(farm)
 
     clock.shift(timedelta(minutes=wait_minutes))
+
+    assert check_health().queues is expected_is_passing
+
+
+@pytest.mark.django_db
+@pytest.mark.parametrize(("message_count", "expected_is_passing"), [(1, True), (2, False)])
+def test_health_notices_screenings_that_no_worker_consumes(monkeypatch, message_count, expected_is_passing):
+    monkeypatch.setattr("risk.health.MAX_SCREENING_QUEUE_LENGTH", 1)
+    with celery_app.connection_for_write() as connection, connection.SimpleQueue("screening") as queue:
+        queue.clear()
+        for _ in range(message_count):
+            queue.put({})
 
     assert check_health().queues is expected_is_passing
