@@ -27,7 +27,7 @@ def classify_rows(conditions: Mapping[ValueT, BoolArray], default: ValueT) -> li
     return [values[index] for index in indices.tolist()]
 
 
-def create_records(record_type: type[ValueT], **columns: Iterable[Any]) -> list[ValueT]:
+def build_dataclass_rows(record_type: type[ValueT], **columns: Iterable[Any]) -> list[ValueT]:
     """Return one instance of the dataclass `record_type` per row. `columns` names each of its fields."""
     ordered_columns = (columns[name] for name in record_type.__annotations__)
     lists = (column.tolist() if isinstance(column, np.ndarray) else column for column in ordered_columns)

@@ -88,6 +88,7 @@ def write_group(user: User, group: list[Mutation]) -> list[Record]:
     entity = get_writable_entity(group[0].entity)
     mutations = {read_record_id(mutation): mutation for mutation in group}
     if len(mutations) < len(group):
+        # `apply_group` bisects the group, which separates them.
         raise ValueError("group holds several mutations of one record")
     write_records(user, entity, mutations)
     records = load_visible_records(user, entity, list(mutations))

@@ -75,11 +75,11 @@ def ingest_readings(station: Station, readings: ReadingSeries, now: datetime) ->
 
     accepted_readings = combine_readings(valid_readings.select_rows(~has_impossible_time))
     if len(accepted_readings):
-        has_new_rain = store_readings(station, accepted_readings, now)
+        gains_rain = store_readings(station, accepted_readings, now)
         latest_time = accepted_readings.get_time(-1)
         station.last_reading_at = max(latest_time, station.last_reading_at or latest_time)
         request_recomputation(
-            station.farm_id, accepted_readings.get_time(0), station_id=station.id, is_urgent=has_new_rain
+            station.farm_id, accepted_readings.get_time(0), station_id=station.id, is_urgent=gains_rain
         )
     save_ingest_state(station, now)
     return IngestResult(len(accepted_readings), rejections)

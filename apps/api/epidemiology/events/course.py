@@ -65,32 +65,35 @@ def trace_infection_courses(unit_disease: UnitDisease) -> InfectionCourses:
     """Return the course that the weather, the treatments and the scoutings imply for each candidate."""
     weather, deposits, scoutings = unit_disease.weather, unit_disease.deposits, unit_disease.scoutings
     routes, periods = unit_disease.model.candidates
-    started, infected = periods.start_offsets, routes.infected_offsets
-    incurable, symptoms_from, symptoms_to = unit_disease.model.incubation_schedules
+    start_offsets, infected_offsets = periods.start_offsets, routes.infected_offsets
+    incurable_offsets, symptoms_from, symptoms_to = unit_disease.model.incubation_schedules
     window_hours = get_longest_curative_window_hours(unit_disease.disease)
-    curative_end = np.minimum(incurable, infected + (np.nan if window_hours is None else window_hours))
-    visible_from = np.floor(infected + EARLIEST_SYMPTOM_INCUBATION * (symptoms_from - infected))
-    lesion_end = symptoms_to + LESION_LIFETIME_HOURS
+    curative_ends = np.minimum(incurable_offsets, infected_offsets + (window_hours or np.nan))
+    visible_from = np.floor(
+        infected_offsets + EARLIEST_SYMPTOM_INCUBATION * (symptoms_from - infected_offsets)
+    )
+    lesion_ends = symptoms_to + LESION_LIFETIME_HOURS
 
-    blocked = np.where(mark_protected_offsets(weather, deposits, started), infected, np.nan)
-    cured = find_cure_offsets(weather, deposits, started, infected, curative_end)
-    confirmed = _find_scouting_offsets(weather, scoutings.symptom_dates, visible_from, lesion_end)
-    absent = _find_scouting_offsets(weather, scoutings.clean_dates, symptoms_from, lesion_end)
-    expired = replace_unknown(lesion_end, periods.end_offsets + LATENT_EVENT_LIFETIME_HOURS)
-    ranked_offsets = np.array([blocked, cured, confirmed, absent, expired])
+    is_protected = mark_protected_offsets(weather, deposits, start_offsets)
+    blocked_offsets = np.where(is_protected, infected_offsets, np.nan)
+    cured_offsets = find_cure_offsets(weather, deposits, start_offsets, infected_offsets, curative_ends)
+    found_offsets = _find_scouting_offsets(weather, scoutings.symptom_dates, visible_from, lesion_ends)
+    clean_offsets = _find_scouting_offsets(weather, scoutings.clean_dates, symptoms_from, lesion_ends)
+    expiry_offsets = replace_unknown(lesion_ends, periods.end_offsets + LATENT_EVENT_LIFETIME_HOURS)
+    ranked_offsets = np.array([blocked_offsets, cured_offsets, found_offsets, clean_offsets, expiry_offsets])
     ranks = np.isfinite(ranked_offsets).argmax(axis=0)
 
-    has_lesions = np.isnan(blocked) & np.isnan(cured)
-    lesion_end = np.where(np.isnan(confirmed), replace_unknown(absent, lesion_end), lesion_end)
+    has_lesions = ~is_protected & np.isnan(cured_offsets)
+    lesion_ends = np.where(np.isnan(found_offsets), replace_unknown(clean_offsets, lesion_ends), lesion_ends)
     return InfectionCourses(
-        start_offsets=started,
-        infected_offsets=infected,
-        curative_end_offsets=curative_end,
+        start_offsets=start_offsets,
+        infected_offsets=infected_offsets,
+        curative_end_offsets=curative_ends,
         outcome_ranks=ranks,
         outcome_offsets=ranked_offsets[ranks, np.arange(len(ranks))],
         earliest_symptom_offsets=np.where(has_lesions, symptoms_from, np.nan),
         latest_symptom_offsets=np.where(has_lesions, symptoms_to, np.nan),
-        lesion_end_offsets=np.where(has_lesions, lesion_end, np.nan),
+        lesion_end_offsets=np.where(has_lesions, lesion_ends, np.nan),
     )
 
 

@@ -20,7 +20,7 @@ from epidemiology.results.infection import (
     InfectionPath,
     InfectionStrength,
 )
-from epidemiology.tables import create_records, select_rows
+from epidemiology.tables import build_dataclass_rows, select_rows
 from epidemiology.unit_disease import UnitDisease
 
 WARNING_LEAD_HOURS = 48  # An actionable, unprotected event counts as warned of from then on.
@@ -64,7 +64,7 @@ def _create_events(
     reached_offsets = np.minimum(courses.outcome_offsets, now_offset)
     sporulation_offsets = _find_sporulation_offsets(model, courses)
     earliest_end = weather.hourly.get_offset_hours(unit_disease.unit.created_at - MAX_AGE_AT_UNIT_CREATION)
-    return create_records(
+    return build_dataclass_rows(
         InfectionEvent,
         id=unit_disease.derive_event_ids(periods.start_offsets),
         disease=repeat(unit_disease.disease),

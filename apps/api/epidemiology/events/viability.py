@@ -25,20 +25,20 @@ class Infections(NamedTuple):
 def find_infections(unit_disease: UnitDisease, courses: InfectionCourses) -> Infections:
     """Take each period's earliest and strongest route, one grade higher if both primary paths agree."""
     routes = unit_disease.model.candidates.routes
-    indices, first_positions = _find_viable_routes(unit_disease, courses)
-    path_flags = np.bitwise_or.reduceat(routes.path_flags[indices], first_positions)
+    indices, group_starts = _find_viable_routes(unit_disease, courses)
+    path_flags = np.bitwise_or.reduceat(routes.path_flags[indices], group_starts)
     has_both_paths = path_flags & PRIMARY_PATH_FLAGS == PRIMARY_PATH_FLAGS
-    grades = np.maximum.reduceat(routes.grades[indices], first_positions) + has_both_paths
+    grades = np.maximum.reduceat(routes.grades[indices], group_starts) + has_both_paths
     return Infections(
-        candidate_indices=indices[first_positions],
+        candidate_indices=indices[group_starts],
         path_flags=path_flags,
         grades=np.minimum(grades, len(STRENGTHS_BY_GRADE) - 1),
-        wetness_progress=np.maximum.reduceat(routes.wetness_progress[indices], first_positions),
+        wetness_progress=np.maximum.reduceat(routes.wetness_progress[indices], group_starts),
     )
 
 
 def _find_viable_routes(unit_disease: UnitDisease, courses: InfectionCourses) -> tuple[IntArray, IntArray]:
-    """Return the indices of the viable routes, and the position among them at which each period begins.
+    """Return the indices of the viable routes, and where each period's group of them starts.
 
     A viable route finds susceptible tissue this season and, if it needs one, a lesion. The order
     matters: the lesions of each infection are a source of spores for later ones.
@@ -57,13 +57,13 @@ def _find_viable_routes(unit_disease: UnitDisease, courses: InfectionCourses) ->
 
     lesion_nights = set(np.flatnonzero(unit_disease.has_recent_symptoms[night_offsets]).tolist())
     viable_indices: list[int] = []
-    first_positions: dict[int, int] = {}
+    group_starts: dict[int, int] = {}
     for index in susceptible_indices.tolist():
         required_nights = range(first_nights[index], end_nights[index])
         if required_nights and lesion_nights.isdisjoint(required_nights):
             continue
-        if period_starts[index] not in first_positions:
-            first_positions[period_starts[index]] = len(viable_indices)
+        if period_starts[index] not in group_starts:
+            group_starts[period_starts[index]] = len(viable_indices)
             lesion_nights.update(range(first_lesion_nights[index], end_lesion_nights[index]))
         viable_indices.append(index)
-    return np.array(viable_indices, dtype=np.int64), np.fromiter(first_positions.values(), dtype=np.int64)
+    return np.array(viable_indices, dtype=np.int64), np.fromiter(group_starts.values(), dtype=np.int64)

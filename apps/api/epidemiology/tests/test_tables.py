@@ -2,7 +2,7 @@ from dataclasses import dataclass
 
 import numpy as np
 
-from epidemiology.tables import classify_rows, create_records
+from epidemiology.tables import build_dataclass_rows, classify_rows
 
 
 @dataclass
@@ -18,10 +18,13 @@ def test_a_row_takes_the_first_condition_that_holds_or_the_default():
 
 
 def test_records_take_their_columns_by_name():
-    assert create_records(Sample, count=np.array([1, 2]), name=["a", "b"]) == [Sample("a", 1), Sample("b", 2)]
+    assert build_dataclass_rows(Sample, count=np.array([1, 2]), name=["a", "b"]) == [
+        Sample("a", 1),
+        Sample("b", 2),
+    ]
 
 
 def test_records_hold_python_numbers():
-    [sample] = create_records(Sample, name=["a"], count=np.array([1]))
+    [sample] = build_dataclass_rows(Sample, name=["a"], count=np.array([1]))
 
     assert type(sample.count) is int
