@@ -79,9 +79,10 @@ export async function createSyncEngine({
       : REQUEST_TIMEOUT_MS;
   }
 
-  async function runPush(): Promise<void> {
-    const sentCount = await pushMutations(context, getTimeoutMs());
-    statusStore.setState((status) => ({ sentMutationCount: status.sentMutationCount + sentCount }));
+  function runPush(): Promise<void> {
+    return pushMutations(context, getTimeoutMs(), (sentCount) =>
+      statusStore.setState((status) => ({ sentMutationCount: status.sentMutationCount + sentCount })),
+    );
   }
 
   async function runPull(): Promise<void> {

@@ -62,6 +62,17 @@ test('a failed upload keeps the scouting queued and the file on the device', asy
   expect([...photos.storedUris]).toEqual([LOCAL_URI]);
 });
 
+test('a mutation sent past a failed upload is counted, so that its advice is pulled soon', async () => {
+  const { engine, server } = await createPhotoFixture();
+  server.setRoute('POST /photos', () => 'timeout');
+  await engine.saveRecords('scouting', [scouting]);
+  await engine.saveRecords('treatment', [buildTreatment()]);
+
+  await engine.requestSync();
+
+  expect(engine.statusStore.getState().sentMutationCount).toBe(1);
+});
+
 describe('while an upload keeps failing', () => {
   /** The queued edit adds the photo and moves the scouting from unit-2 to unit-1. */
   async function createFailingFixture(response: 'timeout' | { status: number } = { status: 500 }) {

@@ -113,11 +113,15 @@ async function storeResults({ database }: SyncContext, results: MutationResult[]
 }
 
 /**
- * Sends the outbox in order and returns the number of mutations sent. A mutation that fails, or
- * whose photo upload fails, stays queued, and its error is thrown after the others have been sent.
+ * Sends the outbox, oldest first, and calls `onBatchSent` with each batch's number of settled mutations.
+ * A mutation that fails, or whose photo upload fails, stays queued while later ones overtake it, and its
+ * error is thrown after they have been sent.
  */
-export async function pushMutations(context: SyncContext, timeoutMs: number): Promise<number> {
-  let sentCount = 0;
+export async function pushMutations(
+  context: SyncContext,
+  timeoutMs: number,
+  onBatchSent: (sentCount: number) => void,
+): Promise<void> {
   let failures: MutationResult[] = [];
   const state: PushState = { failedMutations: [], deferredIds: [], uploadErrors: [] };
   let batch = await prepareBatch(context, state);
@@ -130,10 +134,9 @@ export async function pushMutations(context: SyncContext, timeoutMs: number): Pr
     failures = results.filter(isFailed);
     const failedIds = new Set(failures.map(({ mutationId }) => mutationId));
     state.failedMutations = batch.filter(({ mutationId }) => failedIds.has(mutationId));
-    sentCount += batch.length - failures.length;
+    onBatchSent(batch.length - failures.length);
     batch = await prepareBatch(context, state);
   }
   if (state.uploadErrors.length > 0) throw state.uploadErrors[0];
   if (failures[0]) throw createResultError(failures[0]);
-  return sentCount;
 }
