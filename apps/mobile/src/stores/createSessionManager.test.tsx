@@ -8,6 +8,7 @@ import { fillField, pressButton } from '../../test/interactions';
 import { renderApp } from '../../test/renderApp';
 import { createFakeNotificationService } from '../../test/services/createFakeNotificationService';
 import type { User } from '../api/types';
+import { useSessionStore } from './useSessionStore';
 
 const OTHER_USER = buildUser({ id: 'user-2', email: 'rui@example.com', displayName: 'Rui Costa' });
 const records = { farm: [buildFarm()] };
@@ -130,6 +131,21 @@ test('signing in again does not send the expired token', async () => {
   await signInAs(server, user);
 
   expect(server.getRequests('POST /auth/login')).toMatchObject([{ token: undefined }]);
+});
+
+test('a 401 during the new sign-in leaves its token stored', async () => {
+  const { server, user, services } = await renderExpiredForm();
+  const { setItem } = services.secureStore;
+  jest.spyOn(services.secureStore, 'setItem').mockImplementationOnce(async (key, value) => {
+    await setItem(key, value);
+    await useSessionStore.getState().session?.syncEngine.requestSync();
+  });
+  const deleteItem = jest.spyOn(services.secureStore, 'deleteItem').mockClear();
+
+  await signInAs(server, user);
+  await screen.findByDisplayValue('Rose Hill');
+
+  expect(deleteItem).not.toHaveBeenCalled();
 });
 
 test('another account does not inherit the open form', async () => {

@@ -70,8 +70,9 @@ export function createSessionManager(services: Services, database: LocalDatabase
   }
 
   async function expireSession(sessionId: string): Promise<void> {
-    const { session } = useSessionStore.getState();
-    if (session?.id !== sessionId) return;
+    const { session, expiredUser } = useSessionStore.getState();
+    // A repeated 401 must not delete the token that a new sign-in is storing.
+    if (session?.id !== sessionId || expiredUser !== null) return;
     useSessionStore.setState({ expiredUser: session.user });
     await secureStore.deleteItem(SESSION_TOKEN_KEY);
   }
