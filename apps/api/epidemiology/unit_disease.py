@@ -51,8 +51,6 @@ class UnitDisease:
 
     @cached_property
     def deposits(self) -> list[Deposit]:
-        if not self.unit.treatments:
-            return []
         return compute_deposits(
             self.weather, self._analysis.new_leaves, self.growth.bbch_stages, self.unit, self.disease
         )
