@@ -46,9 +46,8 @@ def _find_viable_routes(unit_disease: UnitDisease, courses: InfectionCourses) ->
     model = unit_disease.model
     routes, periods = model.candidates
     is_susceptible = model.mark_event_hours(unit_disease.growth.bbch_stages[routes.infected_offsets - 1])
-    [susceptible_indices] = (
-        is_susceptible & (periods.end_offsets > model.weather.season_start_offset)
-    ).nonzero()
+    is_in_season = periods.end_offsets > model.weather.season_start_offset
+    susceptible_indices = np.flatnonzero(is_susceptible & is_in_season)
     night_offsets = model.sporulations.start_offsets
     first_lesion_nights = night_offsets.searchsorted(courses.earliest_symptom_offsets).tolist()
     end_lesion_nights = night_offsets.searchsorted(np.floor(courses.lesion_end_offsets)).tolist()

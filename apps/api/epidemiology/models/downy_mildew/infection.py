@@ -38,23 +38,21 @@ def find_candidates(weather: SeasonWeather, periods: WetPeriods, inocula: Inocul
     if added_hours := _estimate_remaining_wet_hours(weather, totals, degree_hours, running_index):
         totals = _extend_period(totals, running_index, added_hours)
         is_splash = inocula.path_flags == PATH_FLAGS[InfectionPath.RAIN_SPLASH]
-        wetness_offsets[is_splash & (inocula.period_indices == running_index)] = totals.end_offsets[
-            running_index
-        ]
+        is_running = inocula.period_indices == running_index
+        wetness_offsets[is_splash & is_running] = totals.end_offsets[running_index]
 
     infected_offsets = np.maximum(wetness_offsets, inocula.earliest_offsets)
-    [indices] = (infected_offsets <= totals.end_offsets[inocula.period_indices]).nonzero()
+    indices = np.flatnonzero(infected_offsets <= totals.end_offsets[inocula.period_indices])
     indices = indices[infected_offsets[indices].argsort(kind="stable")]
     inocula = select_rows(inocula, indices)
     totals = select_rows(totals, inocula.period_indices)
-    initial_degree_hours = degree_hours.totals[inocula.wet_from_offsets]
-    elapsed_degree_hours = degree_hours.get_total(weather.now_offset) - initial_degree_hours
+    wet_from_offsets = inocula.wet_from_offsets
+    final_degree_hours = degree_hours.get_amounts(wet_from_offsets, totals.end_offsets)
+    elapsed_degree_hours = degree_hours.get_total(weather.now_offset) - degree_hours.totals[wet_from_offsets]
     routes = InfectionRoutes(
         path_flags=inocula.path_flags,
         infected_offsets=infected_offsets[indices],
-        grades=DEGREE_HOUR_SCALE.grade_severities(
-            degree_hours.totals[totals.end_offsets] - initial_degree_hours
-        ),
+        grades=DEGREE_HOUR_SCALE.grade_severities(final_degree_hours),
         wetness_progress=DEGREE_HOUR_SCALE.compute_progress(elapsed_degree_hours),
         first_night_indices=inocula.first_night_indices,
         end_night_indices=inocula.end_night_indices,

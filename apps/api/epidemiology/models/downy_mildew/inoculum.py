@@ -59,7 +59,7 @@ def _find_surviving_sporangia(periods: WetPeriods, sporulations: Sporulations) -
     """Sporangia that are alive at the start of a period use all of its wetness."""
     first_nights = sporulations.death_offsets.searchsorted(periods.start_offsets, side="right")
     end_nights = sporulations.completed_offsets.searchsorted(periods.start_offsets, side="right")
-    [indices] = (first_nights < end_nights).nonzero()
+    indices = np.flatnonzero(first_nights < end_nights)
     offsets = periods.start_offsets[indices]
     return _create_secondary_inocula(indices, offsets, first_nights[indices], end_nights[indices])
 
@@ -68,7 +68,7 @@ def _find_new_sporangia(periods: WetPeriods, sporulations: Sporulations) -> Inoc
     """Sporangia that form during a period use the remainder of its wetness."""
     offsets = sporulations.completed_offsets
     ended_counts = periods.end_offsets.searchsorted(offsets, side="right")
-    [nights] = (periods.start_offsets.searchsorted(offsets) > ended_counts).nonzero()
+    nights = np.flatnonzero(periods.start_offsets.searchsorted(offsets) > ended_counts)
     return _create_secondary_inocula(ended_counts[nights], offsets[nights], nights, nights + 1)
 
 
