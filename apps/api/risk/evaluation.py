@@ -40,8 +40,9 @@ def _evaluate_units(
     farm: Farm, units: Sequence[VineyardUnit], now: datetime, changed_from: datetime
 ) -> Iterator[UnitResult]:
     """The daily summaries cover the season of `now`, from the month that contains `changed_from`."""
-    inputs = load_unit_inputs(farm, units, find_input_start(units, now))
-    sources = analyze_unit_weather(farm, units, now)
+    start = find_input_start(units, now)
+    inputs = load_unit_inputs(farm, units, start)
+    sources = analyze_unit_weather(farm, units, start, now)
     for unit in units:
         source, site = sources[unit.id], get_site(unit)
         first_date = get_local_date(site, max(changed_from, get_season_start(site, now))).replace(day=1)

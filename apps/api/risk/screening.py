@@ -10,6 +10,7 @@ from django.db.models import F
 from django.utils import timezone
 
 from farms.models import VineyardUnit
+from risk.inputs import find_input_start
 from risk.models import RecomputationRequest
 from risk.weather_sources import UNIT_ORDER, analyze_unit_weather
 
@@ -34,5 +35,6 @@ def _have_conditions_changed(station_id: UUID) -> bool:
     )
     if not units:
         return False
-    sources = analyze_unit_weather(units[0].farm, units, timezone.now())
+    now = timezone.now()
+    sources = analyze_unit_weather(units[0].farm, units, find_input_start(units, now), now)
     return any(sources[unit.id].conditions_digest != unit.stored_digest for unit in units)

@@ -12,7 +12,7 @@ from epidemiology.season import get_season_start
 from epidemiology.weather_analysis import WeatherAnalysis
 from farms.models import Farm, VineyardUnit
 from risk.encoding import compute_digest
-from risk.inputs import find_input_start, get_site
+from risk.inputs import get_site
 from weather.loading import UnitWeather, load_unit_weather
 
 # A source is analysed at the position of its first unit, so every caller sorts the units alike.
@@ -32,10 +32,10 @@ class AnalyzedSource:
 
 
 def analyze_unit_weather(
-    farm: Farm, units: Sequence[VineyardUnit], now: datetime
+    farm: Farm, units: Sequence[VineyardUnit], start: datetime, now: datetime
 ) -> dict[UUID, AnalyzedSource]:
     """Return the sources by unit id. Units with the same station, grid cell and calendar share one."""
-    weather_by_unit_id = load_unit_weather(units, find_input_start(units, now), now)
+    weather_by_unit_id = load_unit_weather(units, start, now)
     sources: dict[tuple[str, datetime], AnalyzedSource] = {}
     sources_by_unit_id = {}
     for unit in units:
