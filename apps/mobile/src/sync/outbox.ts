@@ -39,7 +39,7 @@ export async function enqueueMutation(
 export async function listPendingMutations(
   database: DatabaseReader,
   maxCount: number,
-  deferredIds: readonly string[] = [],
+  deferredIds: readonly string[],
 ): Promise<Mutation[]> {
   const rows = await database.selectRows<Omit<Mutation, 'record'> & { data: string }>(
     `WITH deferred_records AS (
